@@ -1,0 +1,3 @@
+export * from './buildRouteUrl';
+export * from './route';
+export * from './systemRoutes';

@@ -1,0 +1,4 @@
+export * from './bmi';
+export * from './metrics';
+export * from './routes';
+export * from './schemas';

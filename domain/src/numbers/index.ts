@@ -1,0 +1,3 @@
+export * from './formatNumber';
+export * from './parseDecimal';
+export * from './roundHalfUp';
