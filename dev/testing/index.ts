@@ -1,0 +1,4 @@
+export * from '../api/accounts';
+export * from '../api/apiClient';
+export * from './mail';
+export * from './setUpTestServer';

@@ -1,0 +1,4 @@
+export interface AttentionTables {
+  attentionSnoozes: { patientId: string };
+  archivedPatients: { patientId: string };
+}

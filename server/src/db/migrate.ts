@@ -1,0 +1,26 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { type Migration, Migrator, sql } from 'kysely';
+import type { Database } from './database';
+
+const MIGRATIONS_DIRECTORY = new URL('./migrations/', import.meta.url);
+
+async function loadMigrations(): Promise<Record<string, Migration>> {
+  const migrations: Record<string, Migration> = {};
+  for (const fileName of await readdir(MIGRATIONS_DIRECTORY)) {
+    const statements = await readFile(new URL(fileName, MIGRATIONS_DIRECTORY), 'utf8');
+    migrations[fileName] = {
+      async up(db) {
+        await sql.raw(statements).execute(db);
+      },
+    };
+  }
+  return migrations;
+}
+
+/** Applies the pending migrations. Kysely holds a lock, so several servers may start concurrently. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const { error } = await new Migrator({ db, provider: { getMigrations: loadMigrations } }).migrateToLatest();
+  if (error) {
+    throw new Error('Database migration failed', { cause: error });
+  }
+}

@@ -1,0 +1,18 @@
+import type { CalendarDate } from '@mesura/domain/dates';
+import type { Goal } from '@mesura/domain/goals';
+import type { Generated } from 'kysely';
+import type { Timestamp } from '../db/columns';
+
+export interface GoalTables {
+  goals: {
+    id: Generated<string>;
+    patientId: string;
+    metric: Goal['metric'];
+    startValue: number;
+    targetValue: number;
+    startDate: CalendarDate;
+    deadline: CalendarDate | null;
+    droppedAt: Timestamp | null;
+    createdAt: Timestamp;
+  };
+}

@@ -1,0 +1,39 @@
+import { measurementRoutes } from '@mesura/domain/measurements';
+import { recordAuditEntry } from '../audit/auditEntries';
+import { implementRoute } from '../http/endpoint';
+import { assertNoFutureDate } from '../practices/queries';
+import { deleteMeasurement, getMeasurement, insertMeasurement, listMeasurements, updateMeasurement } from './queries';
+
+export const measurementEndpoints = [
+  implementRoute(measurementRoutes.list, async ({ db, params }) => ({ items: await listMeasurements(db, params.id) })),
+
+  implementRoute(measurementRoutes.create, async ({ db, caller, patient, body, now }) => {
+    await assertNoFutureDate(db, caller.userId, { date: body.date }, now);
+    return insertMeasurement(db, patient.id, body);
+  }),
+
+  implementRoute(measurementRoutes.update, async ({ db, caller, patient, params, body, now }) => {
+    const previous = await getMeasurement(db, patient.id, params.measurementId);
+    await assertNoFutureDate(db, caller.userId, { date: body.date }, now);
+    await recordAuditEntry(db, {
+      patientId: patient.id,
+      actor: caller,
+      action: 'measurementCorrected',
+      details: { previous },
+      at: now,
+    });
+    return updateMeasurement(db, previous, body);
+  }),
+
+  implementRoute(measurementRoutes.delete, async ({ db, caller, patient, params, now }) => {
+    const previous = await getMeasurement(db, patient.id, params.measurementId);
+    await recordAuditEntry(db, {
+      patientId: patient.id,
+      actor: caller,
+      action: 'measurementRemoved',
+      details: { previous },
+      at: now,
+    });
+    await deleteMeasurement(db, previous.id);
+  }),
+];

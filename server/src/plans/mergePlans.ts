@@ -1,0 +1,4 @@
+import type { DatabaseTransaction } from '../db/database';
+import type { RecordMerge } from '../transfers/recordMerge';
+
+export async function mergePlans(_db: DatabaseTransaction, _merge: RecordMerge): Promise<void> {}

@@ -1,0 +1,4 @@
+export interface PlanTables {
+  mealPlans: { patientId: string };
+  planDrafts: { patientId: string };
+}

@@ -1,0 +1,5 @@
+import type { Timestamp } from '../db/columns';
+
+export interface ThrottleTables {
+  throttles: { keyHash: Buffer; attemptCount: number; expiresAt: Timestamp };
+}

@@ -1,0 +1,4 @@
+export interface VisitTables {
+  visitNotes: { patientId: string };
+  diaryComments: { patientId: string };
+}
