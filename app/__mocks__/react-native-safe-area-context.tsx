@@ -1,0 +1,12 @@
+const actualModule = jest.requireActual('react-native-safe-area-context');
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+function SafeAreaProvider(props) {
+  return <actualModule.SafeAreaProvider {...props} initialMetrics={PHONE_METRICS} />;
+}
+
+module.exports = { ...actualModule, SafeAreaProvider };

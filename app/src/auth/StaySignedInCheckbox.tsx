@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { Checkbox } from '../components';
+import { useServices } from '../platform/useServices';
+
+export function StaySignedInCheckbox(props: { isChecked: boolean; onChange(isChecked: boolean): void }) {
+  const { t } = useTranslation();
+  return useServices().credentialStore.offersStaySignedIn && <Checkbox label={t('auth.staySignedIn')} {...props} />;
+}

@@ -1,0 +1,68 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+} from 'react';
+import { useRequiredContext } from '../../utils/useRequiredContext';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { Toast } from './Toast';
+import { type Confirmation, type OverlayActions, OverlayActionsContext, type ToastContent } from './useOverlay';
+
+interface OverlayState {
+  overlays: ReactNode;
+  topHostId: string | undefined;
+  registerHost(hostId: string): () => void;
+}
+
+const OverlayStateContext = createContext<OverlayState | null>(null);
+
+/** Renders the dialog and the toast inside the topmost modal, because iOS presents a modal only from that one. */
+export function OverlayHost() {
+  const hostId = useId();
+  const { overlays, topHostId, registerHost } = useRequiredContext(OverlayStateContext, 'OverlayProvider');
+  useEffect(() => registerHost(hostId), [hostId, registerHost]);
+  return hostId === topHostId ? overlays : null;
+}
+
+export function OverlayProvider({ children }: PropsWithChildren) {
+  const [hostIds, setHostIds] = useState<string[]>([]);
+  const [dialog, setDialog] = useState<(Confirmation & { onAnswer(isConfirmed: boolean): void }) | null>(null);
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const dismissToast = useCallback(() => setToast(null), []);
+
+  const registerHost = useCallback((hostId: string) => {
+    setHostIds((ids) => [...ids, hostId]);
+    return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
+  }, []);
+
+  const actions = useMemo<OverlayActions>(
+    () => ({
+      askConfirmation: (confirmation) =>
+        new Promise<boolean>((resolve) => setDialog({ ...confirmation, onAnswer: resolve })).finally(() =>
+          setDialog(null),
+        ),
+      showToast: setToast,
+    }),
+    [],
+  );
+
+  const overlays = (
+    <>
+      {toast && <Toast content={toast} onDismiss={dismissToast} />}
+      {dialog && <ConfirmationDialog {...dialog} />}
+    </>
+  );
+  return (
+    <OverlayActionsContext value={actions}>
+      <OverlayStateContext value={{ overlays, topHostId: hostIds.at(-1), registerHost }}>
+        {children}
+      </OverlayStateContext>
+      {hostIds.length === 0 && overlays}
+    </OverlayActionsContext>
+  );
+}

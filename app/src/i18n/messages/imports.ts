@@ -1,0 +1,3 @@
+export const imports = {
+  title: { en: 'Import', es: 'Importar' },
+};

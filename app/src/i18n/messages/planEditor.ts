@@ -1,0 +1,3 @@
+export const planEditor = {
+  title: { en: 'Meal plan', es: 'Plan de comidas' },
+};

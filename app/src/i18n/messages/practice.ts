@@ -1,0 +1,3 @@
+export const practice = {
+  title: { en: 'Practice settings', es: 'Ajustes de la consulta' },
+};

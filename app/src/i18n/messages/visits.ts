@@ -1,0 +1,3 @@
+export const visits = {
+  title: { en: 'Brief and notes', es: 'Resumen y notas' },
+};

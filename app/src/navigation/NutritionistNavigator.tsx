@@ -1,0 +1,72 @@
+import type { NavigationState } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePurgeTransferredPatients } from '../hooks/usePatients';
+import { NotificationProvider } from '../notifications/NotificationProvider';
+import { Agenda } from '../screens/Agenda';
+import { Import } from '../screens/Import';
+import { Notices } from '../screens/Notices';
+import { PatientDetails } from '../screens/PatientDetails';
+import { InviteSheetProvider, PatientList, PatientListPane } from '../screens/PatientList';
+import { PatientProfile } from '../screens/PatientProfile';
+import { PlanEditor } from '../screens/PlanEditor';
+import { PracticeSettings } from '../screens/PracticeSettings';
+import { Settings } from '../screens/Settings';
+import { Subscription } from '../screens/Subscription';
+import { VisitBrief } from '../screens/VisitBrief';
+import { ROOT_STACK_PROPS, RootStack } from './RootStack';
+import { TabNavigator } from './TabNavigator';
+import { NUTRITIONIST_TABS } from './tabs';
+import { getSelectedTab, WideLayout } from './WideLayout';
+
+const TAB_SCREENS = { Agenda, Patients: PatientList, Notices, Settings };
+
+function NutritionistTabs() {
+  return <TabNavigator tabs={NUTRITIONIST_TABS} screens={TAB_SCREENS} />;
+}
+
+function renderLayout({ state, children }: PropsWithChildren<{ state: NavigationState }>) {
+  const route = state.routes[state.index];
+  const { patientId } = (route?.params ?? {}) as { patientId?: string };
+  const selectedTab = patientId ? 'Patients' : (getSelectedTab(state) ?? 'Agenda');
+  const hasListPane = selectedTab === 'Patients' && route?.name !== 'PlanEditor' && route?.name !== 'Import';
+  return (
+    <WideLayout
+      tabsRouteName="NutritionistTabs"
+      tabs={NUTRITIONIST_TABS}
+      selectedTab={selectedTab}
+      listPane={hasListPane && <PatientListPane selectedPatientId={patientId} />}
+    >
+      {children}
+    </WideLayout>
+  );
+}
+
+export default function NutritionistNavigator() {
+  const { t } = useTranslation();
+  usePurgeTransferredPatients();
+  return (
+    <NotificationProvider>
+      <InviteSheetProvider>
+        <RootStack.Navigator {...ROOT_STACK_PROPS} layout={renderLayout}>
+          <RootStack.Screen name="NutritionistTabs" component={NutritionistTabs} />
+          <RootStack.Screen name="PatientProfile" component={PatientProfile} />
+          <RootStack.Screen
+            name="PatientDetails"
+            component={PatientDetails}
+            options={{ title: t('patients.details') }}
+          />
+          <RootStack.Screen name="VisitBrief" component={VisitBrief} options={{ title: t('visits.title') }} />
+          <RootStack.Screen name="PlanEditor" component={PlanEditor} options={{ title: t('planEditor.title') }} />
+          <RootStack.Screen name="Import" component={Import} options={{ title: t('imports.title') }} />
+          <RootStack.Screen
+            name="PracticeSettings"
+            component={PracticeSettings}
+            options={{ title: t('practice.title') }}
+          />
+          <RootStack.Screen name="Subscription" component={Subscription} options={{ title: t('subscription.title') }} />
+        </RootStack.Navigator>
+      </InviteSheetProvider>
+    </NotificationProvider>
+  );
+}

@@ -1,0 +1,61 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabBarInsetContext } from '../components';
+import { sizes, spacing } from '../constants/theme';
+import { useIsWide } from '../hooks/useIsWide';
+import { CapsuleTabBar } from './CapsuleTabBar';
+import { renderScreenLayout } from './RootStack';
+import type { TabListProps, TabName } from './tabs';
+
+const Tab = createBottomTabNavigator();
+
+interface TabNavigatorProps<Name extends TabName> {
+  tabs: readonly Name[];
+  screens: Record<Name, ComponentType>;
+  initialTab?: Name;
+  /** The bar above the content on a wide screen. Without one, the side rail selects the tab. */
+  WideTabBar?: ComponentType<TabListProps>;
+  backBehavior?: 'history' | 'none';
+}
+
+export function TabNavigator<Name extends TabName>({
+  tabs,
+  screens,
+  initialTab,
+  WideTabBar,
+  backBehavior = 'history',
+}: TabNavigatorProps<Name>) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const TabBar = isWide ? WideTabBar : CapsuleTabBar;
+
+  function renderTabBar({ state, navigation }: BottomTabBarProps) {
+    return (
+      TabBar && (
+        <TabBar tabs={tabs} selectedTab={state.routeNames[state.index]} onSelect={(tab) => navigation.navigate(tab)} />
+      )
+    );
+  }
+
+  return (
+    <TabBarInsetContext value={isWide ? 0 : sizes.capsuleHeight + spacing.md}>
+      <Tab.Navigator
+        initialRouteName={initialTab}
+        backBehavior={backBehavior}
+        tabBar={renderTabBar}
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'top' : 'bottom' }}
+      >
+        {tabs.map((tab: TabName) => (
+          <Tab.Screen
+            key={tab}
+            name={tab}
+            component={screens[tab as Name]}
+            options={{ title: t(`tabs.${tab}.title`) }}
+          />
+        ))}
+      </Tab.Navigator>
+    </TabBarInsetContext>
+  );
+}

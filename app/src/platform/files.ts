@@ -1,0 +1,4 @@
+export interface FileService {
+  /** Deletes the exported files that the app still holds. */
+  clear(): Promise<void>;
+}

@@ -1,0 +1,90 @@
+import { formatDate, getCalendarDate, parseCalendarDate } from '@mesura/domain/dates';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { AppText, Button, Icon, IconButton, Sheet, Touchable } from '../../components';
+import { inputStyles } from '../../components/form/inputStyles';
+import { layoutStyles } from '../../constants/layoutStyles';
+import { useLanguage } from '../../i18n/useLanguage';
+import type { DateTimeInputProps } from '../services';
+
+const DEFAULT_TIME = '09:00';
+
+function toPickerDate({ mode, value, maxDate }: DateTimeInputProps): Date {
+  if (mode === 'date') {
+    return parseCalendarDate(value ?? maxDate ?? getCalendarDate(new Date()));
+  }
+  const [hours, minutes] = (value ?? DEFAULT_TIME).split(':').map(Number);
+  // A fixed day without a daylight-saving transition, so that every time of day exists.
+  return new Date(2001, 0, 15, hours, minutes);
+}
+
+export function DateTimeInput(props: DateTimeInputProps) {
+  const { mode, label, value, onChange, minDate, maxDate, isClearable, isInvalid } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [iosDraft, setIosDraft] = useState<Date | null>(null);
+  const displayedValue = value && mode === 'date' ? formatDate(value, language) : value;
+  const pickerOptions = {
+    mode,
+    minimumDate: minDate ? parseCalendarDate(minDate) : undefined,
+    maximumDate: maxDate ? parseCalendarDate(maxDate) : undefined,
+  };
+
+  function commitDate(date: Date) {
+    onChange(mode === 'date' ? getCalendarDate(date) : lightFormat(date, 'HH:mm'));
+    setIosDraft(null);
+  }
+
+  function openPicker() {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open({
+        ...pickerOptions,
+        value: toPickerDate(props),
+        is24Hour: true,
+        onValueChange: (_event, date) => commitDate(date),
+      });
+    } else {
+      setIosDraft(toPickerDate(props));
+    }
+  }
+
+  return (
+    <View style={layoutStyles.row}>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={displayedValue ?? undefined}
+        onPress={openPicker}
+        style={[inputStyles.box, isInvalid && inputStyles.invalid, layoutStyles.spacedRow, layoutStyles.fill]}
+      >
+        <AppText color={value ? 'text' : 'muted'}>{displayedValue ?? t('common.choose')}</AppText>
+        <Icon name={mode === 'date' ? 'calendar' : 'clock-outline'} size={20} />
+      </Touchable>
+      {isClearable && value !== null && (
+        <IconButton icon="close" label={t('common.clearField', { label })} onPress={() => onChange(null)} />
+      )}
+      {iosDraft && (
+        <Sheet
+          title={label}
+          onClose={() => setIosDraft(null)}
+          footer={<Button label={t('common.done')} onPress={() => commitDate(iosDraft)} />}
+        >
+          <DateTimePicker
+            {...pickerOptions}
+            value={iosDraft}
+            display="spinner"
+            themeVariant="dark"
+            locale={language}
+            onValueChange={(_event, date) => setIosDraft(date)}
+            style={styles.picker}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

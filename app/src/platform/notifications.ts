@@ -1,0 +1,4 @@
+export interface NotificationService {
+  /** Removes every shown and scheduled notification. */
+  clear(): Promise<void>;
+}

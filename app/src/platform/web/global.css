@@ -1,0 +1,25 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+html {
+  background: #121212;
+  color-scheme: dark;
+  scrollbar-color: #4a4a4a transparent;
+}
+body {
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}
+/* The id-level specificity overrides the outline reset of react-native-web. */
+:is(#root, body) :focus-visible {
+  outline: 2px solid #fff;
+  outline-offset: -2px;
+}
+:is(#root, body) :is(input, textarea):focus-visible {
+  outline-color: #22c55e;
+}

@@ -1,0 +1,24 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { storageNames } from '../../constants/storageKeys';
+import type { Services } from '../services';
+import { createBrowserStorage } from './browserStorage';
+import { DateTimeInput } from './DateTimeInput';
+import { filePicker } from './filePicker';
+import { files } from './files';
+import { loadIconFont } from './iconFont';
+import { notifications } from './notifications';
+import { textSharing } from './textSharing';
+
+export function createWebServices(): Services {
+  return {
+    serverUrl: window.location.origin,
+    ...createBrowserStorage(),
+    deviceStorage: createAsyncStorage(storageNames.device),
+    files,
+    filePicker,
+    notifications,
+    textSharing,
+    DateTimeInput,
+    IconFont: loadIconFont(),
+  };
+}

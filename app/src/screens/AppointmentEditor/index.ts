@@ -1,0 +1,1 @@
+export { BookVisitButton } from './BookVisitButton';

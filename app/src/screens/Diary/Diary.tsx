@@ -1,0 +1,3 @@
+export function Diary() {
+  return null;
+}

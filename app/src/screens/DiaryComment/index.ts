@@ -1,0 +1,1 @@
+export { DiaryCommentCard } from './DiaryCommentCard';

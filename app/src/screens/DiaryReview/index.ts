@@ -1,0 +1,1 @@
+export { DiaryReview } from './DiaryReview';

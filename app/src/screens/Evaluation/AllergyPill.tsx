@@ -1,0 +1,3 @@
+export function AllergyPill() {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { AllergyPill } from './AllergyPill';
+export { Evaluation } from './Evaluation';

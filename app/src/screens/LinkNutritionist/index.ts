@@ -1,0 +1,1 @@
+export { LinkNutritionist } from './LinkNutritionist';

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  step: { gap: spacing.lg },
+  consequence: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+});

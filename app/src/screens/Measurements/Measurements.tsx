@@ -1,0 +1,3 @@
+export function Measurements() {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { FileHistoryCard } from './FileHistoryCard';
+export { MyFile } from './MyFile';

@@ -1,0 +1,3 @@
+export function NoticesButton() {
+  return null;
+}

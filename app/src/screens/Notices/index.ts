@@ -1,0 +1,3 @@
+export { Notices } from './Notices';
+export { NoticesButton } from './NoticesButton';
+export { UnreadBadge } from './UnreadBadge';

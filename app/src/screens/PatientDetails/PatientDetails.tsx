@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
+import { sizes } from '../../constants/theme';
+import { PatientIdContext } from '../../hooks/usePatientId';
+import { usePatient } from '../../hooks/usePatients';
+import type { RootScreenProps } from '../../navigation/types';
+import { FileHistoryCard } from '../MyFile';
+import { VisitListCard } from '../PatientVisits';
+import { AccountCard } from './AccountCard';
+import { DetailsCard } from './DetailsCard';
+
+export function PatientDetails({ route }: RootScreenProps<'PatientDetails'>) {
+  const { t } = useTranslation();
+  const patientQuery = usePatient(route.params.patientId);
+  return (
+    <Screen
+      maxWidth={sizes.columnWidth}
+      header={<ScreenHeader hasBackButton title={t('patients.details')} subtitle={patientQuery.data?.name} />}
+    >
+      <ScrollContent>
+        <QueryView query={patientQuery}>
+          {(patient) => (
+            <PatientIdContext key={patient.id} value={patient.id}>
+              <DetailsCard patient={patient} />
+              <AccountCard patient={patient} />
+              <VisitListCard />
+              <FileHistoryCard />
+            </PatientIdContext>
+          )}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { type Patient, patientDetailsSchema, SEXES } from '@mesura/domain/patients';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField, DateTimeField, FormSheet, Pill, TextField, useSchemaForm } from '../../components';
+import { usePracticeToday } from '../../hooks/useClock';
+import { useUpdatePatient } from '../../hooks/usePatients';
+
+export function PatientDetailsSheet({ patient, onClose }: { patient: Patient; onClose(): void }) {
+  const { t } = useTranslation();
+  const today = usePracticeToday();
+  const { mutateAsync: updatePatient } = useUpdatePatient(patient.id);
+  const form = useSchemaForm({
+    schema: patientDetailsSchema,
+    defaultValues: patient,
+    onSubmit: (details) => updatePatient(details).then(onClose),
+  });
+  const { control } = form;
+  const sexOptions = SEXES.map((value) => ({ value, label: t(`patients.sexes.${value}`) }));
+  return (
+    <FormSheet form={form} title={t('patients.details')} onClose={onClose}>
+      <Pill tone="info" icon="eye-outline" label={t('common.visibleToPatient')} />
+      <TextField control={control} name="name" kind="name" label={t('common.fullName')} />
+      <TextField
+        control={control}
+        name="email"
+        kind="email"
+        label={t('common.email')}
+        hint={patient.status === 'pending' ? t('patients.emailChangeHint') : undefined}
+      />
+      <TextField control={control} name="phone" kind="phone" label={t('patients.phone')} />
+      <DateTimeField control={control} name="birthDate" label={t('patients.birthDate')} maxDate={today} isClearable />
+      <ChoiceField control={control} name="sex" label={t('patients.sex')} options={sexOptions} isClearable />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,3 @@
+export { InviteCode } from './InviteCode';
+export { PatientDetails } from './PatientDetails';
+export { PatientDetailsSheet } from './PatientDetailsSheet';

@@ -1,0 +1,3 @@
+export function LatestRecommendationCard() {
+  return null;
+}

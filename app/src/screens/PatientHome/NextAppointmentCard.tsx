@@ -1,0 +1,3 @@
+export function NextAppointmentCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export { InviteSheetProvider } from './InviteSheetProvider';
+export { PatientList } from './PatientList';
+export { PatientListPane } from './PatientListPane';

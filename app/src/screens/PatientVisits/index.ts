@@ -1,0 +1,2 @@
+export { PatientVisits } from './PatientVisits';
+export { VisitListCard } from './VisitListCard';

@@ -1,0 +1,2 @@
+export { AteAsPlannedButton } from './AteAsPlannedButton';
+export { Plan } from './Plan';

@@ -1,0 +1,1 @@
+export { PracticeSettings } from './PracticeSettings';

@@ -1,0 +1,2 @@
+export { PatientRecommendations } from './PatientRecommendations';
+export { Recommendations } from './Recommendations';

@@ -1,0 +1,2 @@
+export { PatientReport } from './PatientReport';
+export { Reports } from './Reports';

@@ -1,0 +1,3 @@
+export function PracticeExportRow() {
+  return null;
+}

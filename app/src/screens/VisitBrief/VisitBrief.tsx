@@ -1,0 +1,3 @@
+export function VisitBrief() {
+  return null;
+}

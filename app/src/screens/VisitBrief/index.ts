@@ -1,0 +1,1 @@
+export { VisitBrief } from './VisitBrief';

@@ -1,0 +1,7 @@
+export function getDeviceLocale(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().locale;
+}
+
+export function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

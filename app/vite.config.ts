@@ -1,0 +1,32 @@
+import { fileURLToPath } from 'node:url';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { createIconSubsetPlugin } from './web/plugins/iconSubsetPlugin.ts';
+
+// React Native libraries ship their browser builds as `.web.js` files, some of them with untranspiled JSX.
+const EXTENSIONS = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const MODULE_TYPES = { '.js': 'jsx' } as const;
+
+function resolvePath(relativePath: string): string {
+  return fileURLToPath(new URL(relativePath, import.meta.url));
+}
+
+export default defineConfig(({ command }) => {
+  const define = { __DEV__: String(command === 'serve'), global: 'globalThis' };
+  return {
+    root: resolvePath('web'),
+    publicDir: resolvePath('web/public'),
+    plugins: [react(), createIconSubsetPlugin(resolvePath('src'))],
+    define,
+    resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
+    optimizeDeps: {
+      rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS }, transform: { define } },
+    },
+    build: {
+      outDir: resolvePath('dist'),
+      emptyOutDir: true,
+      chunkSizeWarningLimit: 2000,
+      rolldownOptions: { moduleTypes: MODULE_TYPES },
+    },
+  };
+});
