@@ -1,0 +1,74 @@
+import { expect, getButton, getDialog, getField, getText, invitePatient, openTab, test } from './support';
+
+function getPatientRow(page, name) {
+  return page.getByRole('button', { name: new RegExp(`^${name}`) }).first();
+}
+
+test('a profile tab has its own URL and title, and survives a reload', async ({ openPage, nutritionist, patient }) => {
+  const page = await openPage(nutritionist, '/patients');
+  await getPatientRow(page, 'Ana Ruiz').click();
+  await openTab(page, 'Goals');
+  await expect(page).toHaveURL(`/patients/${patient.patientId}/goals`);
+
+  await page.reload();
+
+  await expect(page.getByRole('tab', { name: 'Goals', selected: true })).toBeVisible();
+  await expect(page).toHaveTitle('Goals · Mesura');
+});
+
+test("the browser's Back button returns from a profile to the list", async ({ openPage, nutritionist, patient }) => {
+  const page = await openPage(nutritionist);
+  await openTab(page, 'Patients');
+  await getPatientRow(page, 'Ana Ruiz').click();
+  await expect(page).toHaveURL(`/patients/${patient.patientId}/measurements`);
+
+  await page.goBack();
+
+  await expect(page).toHaveURL('/patients');
+  await expect(getField(page, 'Search by name')).toBeVisible();
+});
+
+test('the patient search ignores accents and case', async ({ openPage, nutritionist }) => {
+  await invitePatient(nutritionist, { name: 'Begoña Muñoz' });
+  await invitePatient(nutritionist, { name: 'Tom Becker' });
+  const page = await openPage(nutritionist, '/patients');
+
+  await getField(page, 'Search by name').fill('MUNOZ');
+
+  await expect(getText(page, 'Begoña Muñoz')).toBeVisible();
+  await expect(getText(page, 'Tom Becker')).toBeHidden();
+});
+
+test('a list of 3,000 patients stays virtualized while it is hidden, and keeps its position', async ({
+  server,
+  openPage,
+  nutritionist,
+}) => {
+  const rows = Array.from({ length: 3000 }, (_, index) => ({
+    nutritionistId: nutritionist.user.id,
+    name: `Person ${1000 + index}`,
+    createdAt: new Date(),
+  }));
+  await server.db.insertInto('patients').values(rows).execute();
+  const page = await openPage(nutritionist, '/patients');
+  await getPatientRow(page, 'Person 1003').hover();
+  await page.mouse.wheel(0, 64 * 100);
+
+  await getPatientRow(page, 'Person 1103').click();
+  await expect(page.getByRole('heading', { name: 'Person 1103' })).toBeVisible();
+  expect(await page.getByText(/^Person \d+$/).count()).toBeLessThan(100);
+
+  await page.goBack();
+  await expect(getPatientRow(page, 'Person 1103')).toBeInViewport();
+});
+
+test('Escape asks before it discards typed text', async ({ openPage, nutritionist }) => {
+  const page = await openPage(nutritionist, '/patients');
+  await getButton(page, '+ Invite patient').click();
+  await getField(page, 'Full name').fill('Tom');
+
+  await page.keyboard.press('Escape');
+  await getButton(getDialog(page), 'Keep editing').click();
+
+  await expect(getField(page, 'Full name')).toHaveValue('Tom');
+});
