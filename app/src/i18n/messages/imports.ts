@@ -1,3 +1,4 @@
 export const imports = {
   title: { en: 'Import', es: 'Importar' },
+  scaleTitle: { en: 'Import from a scale', es: 'Importar de una báscula' },
 };

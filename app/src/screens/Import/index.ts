@@ -1,1 +1,2 @@
 export { Import } from './Import';
+export { ImportScaleButton } from './ImportScaleButton';

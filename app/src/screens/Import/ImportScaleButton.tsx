@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components';
+import { usePatientId } from '../../hooks/usePatientId';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+
+export function ImportScaleButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
+  const patientId = usePatientId();
+  return (
+    <Button
+      variant="secondary"
+      icon="scale-bathroom"
+      label={t('imports.scaleTitle')}
+      {...guardWrite(() => navigation.navigate('Import', { patientId }))}
+    />
+  );
+}
