@@ -1,0 +1,1 @@
+export { FinishVisitSheet } from './FinishVisitSheet';

@@ -1,0 +1,35 @@
+import { diaryCommentRoutes, visitNoteRoutes } from '@mesura/domain/visits';
+import { RECORD_PRACTICE, RECORD_READERS, RECORD_WRITERS } from '../../http/testing/callers';
+import { addComment, addVisitNote, VALID_COMMENT, VALID_NOTE } from './fixtures';
+
+async function createNoteParams({ nutritionist, params }) {
+  const note = await addVisitNote(nutritionist, params.id);
+  return { ...params, noteId: note.id };
+}
+
+async function createCommentParams({ nutritionist, params }) {
+  const comment = await addComment(nutritionist, params.id);
+  return { ...params, commentId: comment.id };
+}
+
+export const routeExamples = [
+  { route: visitNoteRoutes.list, allowed: RECORD_PRACTICE },
+  { route: visitNoteRoutes.create, allowed: RECORD_WRITERS, createInput: () => ({ body: VALID_NOTE }) },
+  {
+    route: visitNoteRoutes.update,
+    allowed: RECORD_WRITERS,
+    createInput: async (scenario) => ({ params: await createNoteParams(scenario), body: VALID_NOTE }),
+  },
+  {
+    route: visitNoteRoutes.delete,
+    allowed: RECORD_WRITERS,
+    createInput: async (scenario) => ({ params: await createNoteParams(scenario) }),
+  },
+  { route: diaryCommentRoutes.list, allowed: RECORD_READERS },
+  { route: diaryCommentRoutes.create, allowed: RECORD_WRITERS, createInput: () => ({ body: VALID_COMMENT }) },
+  {
+    route: diaryCommentRoutes.delete,
+    allowed: RECORD_WRITERS,
+    createInput: async (scenario) => ({ params: await createCommentParams(scenario) }),
+  },
+];
