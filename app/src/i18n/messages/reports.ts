@@ -1,1 +1,4 @@
-export const reports = {};
+export const reports = {
+  print: { en: 'Print', es: 'Imprimir' },
+  printMatrix: { en: 'Print progress matrix', es: 'Imprimir la matriz de progreso' },
+};

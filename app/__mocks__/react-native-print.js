@@ -1,0 +1,1 @@
+export default { print: jest.fn(async ({ jobName }) => jobName) };

@@ -1,0 +1,86 @@
+import * as z from 'zod';
+import type { LocalizedText } from '../language';
+import { allowBlank, attachMessage, calendarDateSchema, languageSchema } from '../validation';
+import { csvSeparatorSchema, paperSizeSchema } from './regions';
+
+/** The sections that a patient may read, in print order. A report has them all by default. */
+export const SHARED_SECTIONS = [
+  'evaluation',
+  'measurements',
+  'matrix',
+  'goals',
+  'diary',
+  'plan',
+  'recommendations',
+  'appointments',
+] as const;
+
+export const REPORT_SECTIONS = [...SHARED_SECTIONS, 'visitNotes'] as const;
+
+export type ReportSection = (typeof REPORT_SECTIONS)[number];
+
+export const SECTION_NAMES: Record<ReportSection, LocalizedText> = {
+  evaluation: { en: 'Evaluation', es: 'Evaluación' },
+  measurements: { en: 'Measurements', es: 'Mediciones' },
+  matrix: { en: 'Progress matrix', es: 'Matriz de progreso' },
+  goals: { en: 'Goals', es: 'Metas' },
+  diary: { en: 'Food diary', es: 'Diario de comidas' },
+  plan: { en: 'Meal plan', es: 'Plan de comidas' },
+  recommendations: { en: 'Recommendations', es: 'Recomendaciones' },
+  appointments: { en: 'Appointments', es: 'Citas' },
+  visitNotes: { en: 'Private visit notes', es: 'Notas privadas de las citas' },
+};
+
+const END_BEFORE_START = attachMessage(
+  { en: 'The end cannot be before the start.', es: 'El final no puede ser anterior al inicio.' },
+  ['to'],
+);
+
+const NO_SECTION = attachMessage({ en: 'Choose at least one section.', es: 'Elige al menos una sección.' });
+
+const sectionListSchema = z.array(z.enum(REPORT_SECTIONS)).refine((sections) => sections.length > 0, NO_SECTION);
+
+/** The query fields of every route that responds with a PDF. `language` defaults to the caller's. */
+export const pdfOptionsSchema = z.object({ language: languageSchema.optional(), paper: paperSizeSchema.default('a4') });
+
+/** The query fields of every route that responds with CSV. `language` defaults to the caller's. */
+export const csvOptionsSchema = z.object({
+  language: languageSchema.optional(),
+  separator: csvSeparatorSchema.default('comma'),
+});
+
+/** Both ends are included. A missing end leaves the range open on that side. */
+export interface ReportRange {
+  from?: string | null;
+  to?: string | null;
+}
+
+function isOrderedRange({ from, to }: ReportRange): boolean {
+  return !from || !to || from <= to;
+}
+
+const reportFieldsSchema = z.object({
+  ...pdfOptionsSchema.shape,
+  ...csvOptionsSchema.shape,
+  format: z.enum(['pdf', 'csv']).default('pdf'),
+  from: allowBlank(calendarDateSchema),
+  to: allowBlank(calendarDateSchema),
+});
+
+export const reportFormSchema = reportFieldsSchema
+  .extend({ sections: sectionListSchema })
+  .refine(isOrderedRange, END_BEFORE_START);
+
+export const reportQuerySchema = reportFieldsSchema
+  .extend({
+    sections: z
+      .string()
+      .max(200)
+      .transform((text) => text.split(',').map((name) => name.trim()))
+      .pipe(sectionListSchema)
+      .default([...SHARED_SECTIONS])
+      .describe(`A comma-separated list of: ${REPORT_SECTIONS.join(', ')}`),
+  })
+  .refine(isOrderedRange, END_BEFORE_START);
+
+export type ReportOptions = z.output<typeof reportFormSchema>;
