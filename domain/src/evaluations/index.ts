@@ -1,1 +1,6 @@
+export * from './allergies';
+export * from './answerNames';
+export * from './describeAnswers';
+export * from './mergeAnswers';
+export * from './routes';
 export * from './schemas';

@@ -41,14 +41,30 @@ export const clinicalHistorySchema = z.object({
   notes: answerTextSchema,
 });
 
+export const evaluationInputSchema = z.object({
+  date: calendarDateSchema,
+  habits: habitsSchema,
+  clinicalHistory: clinicalHistorySchema,
+});
+
+/** A transfer joins two answers, so a stored text may be longer than the input limit. */
+const storedTextSchema = z.string().nullish();
+
 export const evaluationSchema = z.object({
   id: idSchema,
   patientId: idSchema,
   authorId: idSchema.nullable(),
   authorName: z.string(),
   date: calendarDateSchema,
-  habits: habitsSchema,
-  clinicalHistory: clinicalHistorySchema,
+  habits: habitsSchema.extend({ notes: storedTextSchema }),
+  clinicalHistory: clinicalHistorySchema.extend({
+    conditions: storedTextSchema,
+    medications: storedTextSchema,
+    allergies: storedTextSchema,
+    notes: storedTextSchema,
+  }),
+  /** True for the version in which a transfer joined the evaluations of two practices. */
+  isTransferMerge: z.boolean(),
   createdAt: instantSchema,
 });
 
@@ -57,5 +73,9 @@ export type ActivityLevel = (typeof ACTIVITY_LEVELS)[number];
 export type Habits = z.output<typeof habitsSchema>;
 
 export type ClinicalHistory = z.output<typeof clinicalHistorySchema>;
+
+export type EvaluationInput = z.output<typeof evaluationInputSchema>;
+
+export type EvaluationAnswers = Omit<EvaluationInput, 'date'>;
 
 export type Evaluation = z.output<typeof evaluationSchema>;

@@ -1,1 +1,3 @@
+export * from './progress';
+export * from './routes';
 export * from './schemas';

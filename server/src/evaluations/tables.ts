@@ -13,6 +13,7 @@ export interface EvaluationTables {
     date: CalendarDate;
     habits: JSONColumnType<Habits>;
     clinicalHistory: JSONColumnType<ClinicalHistory>;
+    isTransferMerge: Generated<boolean>;
     createdAt: Timestamp;
   };
 }

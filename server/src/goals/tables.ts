@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@mesura/domain/dates';
+import type { CalendarDate, Instant } from '@mesura/domain/dates';
 import type { Goal } from '@mesura/domain/goals';
 import type { Generated } from 'kysely';
 import type { Timestamp } from '../db/columns';
@@ -6,6 +6,7 @@ import type { Timestamp } from '../db/columns';
 export interface GoalTables {
   goals: {
     id: Generated<string>;
+    entryOrder: Generated<number>;
     patientId: string;
     metric: Goal['metric'];
     startValue: number;
@@ -13,6 +14,7 @@ export interface GoalTables {
     startDate: CalendarDate;
     deadline: CalendarDate | null;
     droppedAt: Timestamp | null;
+    recordedAt: Generated<Instant>;
     createdAt: Timestamp;
   };
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@mesura/domain/dates';
+import type { CalendarDate, Instant } from '@mesura/domain/dates';
 import type { Measurement } from '@mesura/domain/measurements';
 import type { Generated } from 'kysely';
 
@@ -15,5 +15,6 @@ export interface MeasurementTables {
     bodyFatPct: number | null;
     bmi: number;
     source: Generated<Measurement['source']>;
+    recordedAt: Generated<Instant>;
   };
 }

@@ -9,12 +9,15 @@ create table measurements (
   hip_cm numeric,
   body_fat_pct numeric,
   bmi numeric not null,
-  source text not null default 'visit' check (source in ('visit', 'scale'))
+  source text not null default 'visit' check (source in ('visit', 'scale')),
+  -- The transaction's time: the rows of one import share it. It is compared only with goals.recorded_at and itself.
+  recorded_at timestamptz not null default now()
 );
 create index on measurements (patient_id, date, entry_order);
 
 create table goals (
   id uuid primary key default gen_random_uuid(),
+  entry_order bigint generated always as identity,
   patient_id uuid not null references patients on delete cascade,
   metric text not null check (metric in ('weightKg', 'waistCm', 'bodyFatPct', 'bmi')),
   start_value numeric not null,
@@ -22,6 +25,8 @@ create table goals (
   start_date date not null,
   deadline date,
   dropped_at timestamptz,
+  -- When the current target was set.
+  recorded_at timestamptz not null default now(),
   created_at timestamptz not null
 );
 create index on goals (patient_id);
@@ -35,6 +40,7 @@ create table evaluations (
   date date not null,
   habits jsonb not null,
   clinical_history jsonb not null,
+  is_transfer_merge boolean not null default false,
   created_at timestamptz not null
 );
 create index on evaluations (patient_id, date, entry_order);

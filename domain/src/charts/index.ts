@@ -1,0 +1,2 @@
+export type { ChartTick } from './axes';
+export * from './lineChart';
