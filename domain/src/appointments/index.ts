@@ -1,1 +1,5 @@
+export * from './availability';
+export * from './formatVisitTime';
+export * from './routes';
+export * from './rules';
 export * from './schemas';

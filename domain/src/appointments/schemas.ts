@@ -1,11 +1,29 @@
 import * as z from 'zod';
 import { ROLES } from '../contract';
-import { idSchema, instantSchema } from '../validation';
+import { allowBlank, createNumberSchema, createTextSchema, idSchema, instantSchema } from '../validation';
 
 export const APPOINTMENT_STATUSES = ['scheduled', 'rescheduled', 'cancelled', 'done', 'noShow'] as const;
 
+export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
+
 /** The statuses of a visit that is still expected to take place. */
 export const LIVE_STATUSES = ['scheduled', 'rescheduled'] as const;
+
+export const DURATION_RANGE = { min: 15, max: 120, unit: 'min' };
+
+export const DEFAULT_DURATION_MIN = 30;
+
+export const durationSchema = createNumberSchema(DURATION_RANGE).int();
+
+export const appointmentDetailsSchema = z.object({
+  startsAt: instantSchema,
+  durationMin: durationSchema,
+  note: allowBlank(createTextSchema(2000)),
+});
+
+export const bookingSchema = appointmentDetailsSchema.extend({ id: idSchema.optional(), patientId: idSchema });
+
+export const statusChangeSchema = z.object({ status: z.enum(APPOINTMENT_STATUSES).exclude(['cancelled']) });
 
 export const appointmentSchema = z.object({
   id: idSchema,
@@ -19,4 +37,12 @@ export const appointmentSchema = z.object({
   changedBy: z.enum(ROLES).nullable(),
 });
 
+export type AppointmentDetails = z.output<typeof appointmentDetailsSchema>;
+
+export type Booking = z.output<typeof bookingSchema>;
+
+export type StatusChange = z.output<typeof statusChangeSchema>;
+
 export type Appointment = z.output<typeof appointmentSchema>;
+
+export type VisitTime = Pick<Appointment, 'startsAt' | 'durationMin'>;

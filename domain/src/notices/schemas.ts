@@ -1,12 +1,22 @@
 import * as z from 'zod';
-import { calendarDateSchema, instantSchema } from '../validation';
+import { calendarDateSchema, idSchema, instantSchema } from '../validation';
+
+const APPOINTMENT_NOTICE_KINDS = [
+  'appointmentBooked',
+  'appointmentMoved',
+  'appointmentUpdated',
+  'appointmentCancelled',
+  'appointmentReminder',
+] as const;
+
+export type AppointmentNoticeKind = (typeof APPOINTMENT_NOTICE_KINDS)[number];
 
 /** `personName` is the other party: the patient for a nutritionist, the nutritionist for a patient. */
 const personSchema = z.object({ personName: z.string() });
 
 export const noticeContentSchema = z.discriminatedUnion('kind', [
   personSchema.extend({
-    kind: z.enum(['appointmentBooked', 'appointmentMoved', 'appointmentCancelled', 'appointmentReminder']),
+    kind: z.enum(APPOINTMENT_NOTICE_KINDS),
     startsAt: instantSchema,
     timeZone: z.string(),
   }),
@@ -24,4 +34,24 @@ export const noticeContentSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
+export const noticeSchema = z.object({
+  id: idSchema,
+  patientId: idSchema.nullable(),
+  content: noticeContentSchema,
+  dueAt: instantSchema,
+  readAt: instantSchema.nullable(),
+});
+
+export const inboxSchema = z.object({
+  /** The latest notices that are due, newest first. */
+  items: z.array(noticeSchema),
+  unreadCount: z.number(),
+  /** The next reminders that are not due yet, soonest first, for the device to schedule. */
+  reminders: z.array(noticeSchema),
+});
+
 export type NoticeContent = z.output<typeof noticeContentSchema>;
+
+export type Notice = z.output<typeof noticeSchema>;
+
+export type Inbox = z.output<typeof inboxSchema>;

@@ -13,6 +13,13 @@ export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as con
 
 export type Weekday = (typeof WEEKDAYS)[number];
 
+/** A wall-clock time as `HH:mm`, from `00:00` to `24:00`. String order equals chronological order. */
+export type ClockTime = string;
+
+export type TimeRange = [start: ClockTime, end: ClockTime];
+
+export const MAX_BREAK_COUNT = 6;
+
 export const SLOT_MINUTES_RANGE = { min: 5, max: 120, unit: 'min' };
 
 const END_AFTER_START = { en: 'The end must be after the start.', es: 'El final debe ser posterior al inicio.' };
@@ -36,7 +43,7 @@ export const practiceSettingsSchema = z.object({
   /** A weekday without an entry is closed. */
   workHours: z.partialRecord(z.enum(WEEKDAYS), timeRangeSchema),
   /** Breaks apply to every open day. */
-  breaks: z.array(timeRangeSchema).max(6),
+  breaks: z.array(timeRangeSchema).max(MAX_BREAK_COUNT),
   /** Both ends of a range are included. */
   timeOff: z.array(timeOffSchema).max(200),
 });

@@ -1,5 +1,6 @@
 import { LIVE_STATUSES } from '@mesura/domain/appointments';
 import type { Database, DatabaseTransaction } from '../db/database';
+import { recordCancellation } from './changeAppointment';
 
 interface Cancellation {
   patientId: string;
@@ -18,13 +19,13 @@ export function listFutureAppointments(db: Database, patientId: string, now: Dat
     .execute();
 }
 
-/** Cancels the visits that have not started. The transaction must hold the patient's row lock. */
+/** Cancels the visits that have not started, and notifies. The transaction must hold the patient's row lock. */
 export async function cancelFutureAppointments(
   db: DatabaseTransaction,
   { patientId, reason, now }: Cancellation,
 ): Promise<void> {
   const changedBy = reason === 'practiceClosed' ? 'nutritionist' : 'patient';
   for (const { id } of await listFutureAppointments(db, patientId, now)) {
-    await db.updateTable('appointments').set({ status: 'cancelled', changedBy }).where('id', '=', id).execute();
+    await recordCancellation(db, id, { changedBy, now });
   }
 }

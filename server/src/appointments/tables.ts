@@ -14,5 +14,7 @@ export interface AppointmentTables {
     status: Appointment['status'];
     changedBy: Appointment['changedBy'];
     revision: Generated<number>;
+    isInNutritionistCalendar: Generated<boolean>;
+    reminderMailDueAt: Timestamp | null;
   };
 }

@@ -8,6 +8,7 @@ export interface NewNotice {
   appointmentId?: string;
   content: NoticeContent;
   dueAt: Date;
+  expiresAt?: Date;
 }
 
 export async function createNotice(db: Database, notice: NewNotice): Promise<void> {

@@ -1,3 +1,17 @@
+import { enqueueDueRemindersJob, sendChangeMailJob, sendReminderMailJob } from '../appointments/mailJobs';
 import type { Job } from '../jobs/job';
 
-export const noticeJobs: Job[] = [];
+export const deleteExpiredNoticesJob: Job = {
+  name: 'deleteExpiredNotices',
+  schedule: '27 3 * * *',
+  async run(_payload, { db, clock }) {
+    await db.deleteFrom('notices').where('expiresAt', '<', clock.now().toISOString()).execute();
+  },
+};
+
+export const noticeJobs: Job[] = [
+  sendChangeMailJob,
+  sendReminderMailJob,
+  enqueueDueRemindersJob,
+  deleteExpiredNoticesJob,
+];

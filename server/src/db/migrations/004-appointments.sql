@@ -13,9 +13,14 @@ create table appointments (
   changed_by text check (changed_by in ('nutritionist', 'patient')),
   -- The SEQUENCE of the calendar event.
   revision integer not null default 0,
+  -- True once the nutritionist has been emailed the calendar event, which every later change must then update.
+  is_in_nutritionist_calendar boolean not null default false,
+  -- Null once the day-before email is queued, and for a visit that gets none.
+  reminder_mail_due_at timestamptz,
   check (ends_at - starts_at = make_interval(mins => duration_min)),
   constraint appointments_no_overlap
     exclude using gist (nutritionist_id with =, tstzrange(starts_at, ends_at) with &&) where (status <> 'cancelled')
 );
 create index on appointments (nutritionist_id, starts_at);
 create index on appointments (patient_id, starts_at);
+create index on appointments (reminder_mail_due_at) where reminder_mail_due_at is not null;
