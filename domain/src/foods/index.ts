@@ -1,1 +1,2 @@
 export * from './food';
+export * from './loadFoodCatalog';
