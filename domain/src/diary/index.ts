@@ -1,1 +1,7 @@
+export * from './days';
+export * from './entries';
 export * from './meals';
+export * from './routes';
+export * from './schemas';
+export * from './servings';
+export * from './targets';

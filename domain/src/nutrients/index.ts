@@ -1,1 +1,4 @@
+export * from './arithmetic';
+export * from './formatNutrient';
 export * from './nutrients';
+export * from './schemas';

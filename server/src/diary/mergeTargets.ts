@@ -1,4 +1,36 @@
+import { findTargetOnDate } from '@mesura/domain/diary';
+import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../db/database';
 import type { RecordMerge } from '../transfers/recordMerge';
+import { listTargets } from './targets';
 
-export async function mergeTargets(_db: DatabaseTransaction, _merge: RecordMerge): Promise<void> {}
+/** When both records have targets, the new nutritionist's apply from `today`, and earlier days keep their target. */
+export async function mergeTargets(
+  db: DatabaseTransaction,
+  { ownRecordId, invitedRecordId, today }: RecordMerge,
+): Promise<void> {
+  const ownTargets = await listTargets(db, ownRecordId);
+  const invitedTargets = await listTargets(db, invitedRecordId);
+  if (ownTargets.length === 0 || invitedTargets.length === 0) {
+    return;
+  }
+  // A target that the old practice scheduled would later replace the new nutritionist's.
+  await db.deleteFrom('planTargets').where('patientId', '=', ownRecordId).where('startDate', '>', today).execute();
+
+  const currentTarget = findTargetOnDate(invitedTargets, today);
+  if (!currentTarget) {
+    return;
+  }
+  await db
+    .updateTable('planTargets')
+    .set({ startDate: today })
+    .where('patientId', '=', invitedRecordId)
+    .where('startDate', '<', today)
+    .execute();
+  // Among the targets that start on one date, the highest `entryOrder` applies.
+  await db
+    .updateTable('planTargets')
+    .set({ entryOrder: sql`default` })
+    .where('id', '=', currentTarget.id)
+    .execute();
+}

@@ -1,3 +1,28 @@
-import type { Endpoint } from '../http/endpoint';
+import { diaryRoutes, targetRoutes } from '@mesura/domain/diary';
+import { implementRoute } from '../http/endpoint';
+import { getPracticeDate } from '../practices/queries';
+import { listDiaryEntries, listRecentEntries } from './queries';
+import { syncDiary } from './syncDiary';
+import { cancelTarget, insertTarget, listTargets } from './targets';
 
-export const diaryEndpoints: Endpoint[] = [];
+export const diaryEndpoints = [
+  implementRoute(diaryRoutes.list, async ({ db, params, query }) => ({
+    items: await listDiaryEntries(db, params.id, query),
+  })),
+
+  implementRoute(diaryRoutes.listRecent, async ({ db, params }) => ({ items: await listRecentEntries(db, params.id) })),
+
+  implementRoute(diaryRoutes.sync, async ({ db, caller, body }) => ({
+    results: await syncDiary(db, caller, body.entries),
+  })),
+
+  implementRoute(targetRoutes.list, async ({ db, params }) => ({ items: await listTargets(db, params.id) })),
+
+  implementRoute(targetRoutes.create, ({ db, caller, patient, body }) =>
+    insertTarget(db, patient.id, { ...body, setBy: caller.userId }),
+  ),
+
+  implementRoute(targetRoutes.cancel, async ({ db, caller, patient, params, now }) =>
+    cancelTarget(db, patient.id, params.targetId, await getPracticeDate(db, caller.userId, now)),
+  ),
+];

@@ -1,6 +1,8 @@
 import type { CalendarDate } from '@mesura/domain/dates';
 import type { Meal } from '@mesura/domain/diary';
-import type { Generated } from 'kysely';
+import type { Portion } from '@mesura/domain/foods';
+import type { Nutrients } from '@mesura/domain/nutrients';
+import type { Generated, JSONColumnType } from 'kysely';
 import type { Timestamp } from '../db/columns';
 
 export interface DiaryTables {
@@ -18,7 +20,13 @@ export interface DiaryTables {
     proteinG: number | null;
     carbsG: number | null;
     fatG: number | null;
+    per100g: JSONColumnType<Nutrients | null, string | null | undefined, string | null>;
+    portion: JSONColumnType<Portion | null, string | null | undefined, string | null>;
     editedAt: Timestamp;
+  };
+  diaryTombstones: {
+    userId: string;
+    entryId: string;
   };
   planTargets: {
     id: Generated<string>;

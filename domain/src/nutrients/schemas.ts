@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { createNumberSchema } from '../validation';
+import type { Nutrients } from './nutrients';
+
+const gramsSchema = createNumberSchema({ min: 0, max: 100, unit: 'g' }).nullable().default(null);
+
+const milligramsSchema = createNumberSchema({ min: 0, max: 100_000, unit: 'mg' }).nullable().default(null);
+
+/** The nutrients in 100 g of a food. An omitted nutrient is unknown. */
+export const per100gSchema = z.object({
+  kcal: createNumberSchema({ min: 0, max: 1000, unit: 'kcal' }),
+  proteinG: gramsSchema,
+  carbsG: gramsSchema,
+  fatG: gramsSchema,
+  fibreG: gramsSchema,
+  sugarsG: gramsSchema,
+  saturatedFatG: gramsSchema,
+  sodiumMg: milligramsSchema,
+  potassiumMg: milligramsSchema,
+  calciumMg: milligramsSchema,
+  ironMg: milligramsSchema,
+}) satisfies z.ZodType<Nutrients>;

@@ -1,0 +1,63 @@
+import { type DiaryEntry, type DiaryRange, WATER_SOURCE_ID } from '@mesura/domain/diary';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+
+const RECENT_SCAN_LIMIT = 500;
+
+const RECENT_RESULT_LIMIT = 120;
+
+const COLUMNS = [
+  'id',
+  'patientId',
+  'date',
+  'meal',
+  'foodName',
+  'sourceId',
+  'grams',
+  'kcal',
+  'proteinG',
+  'carbsG',
+  'fatG',
+  'per100g',
+  'portion',
+  'editedAt',
+] as const;
+
+type StoredDiaryEntry = DiaryEntry & { patientId: string };
+
+function selectEntries(db: Database, patientId: string) {
+  return db.selectFrom('diaryEntries').select(COLUMNS).where('patientId', '=', patientId);
+}
+
+/** The app generates time-ordered ids, so the entries of a date are in the order in which they were logged. */
+export function listDiaryEntries(
+  db: Database,
+  patientId: string,
+  { from = '-infinity', to = 'infinity' }: DiaryRange = {},
+): Promise<StoredDiaryEntry[]> {
+  return selectEntries(db, patientId)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .orderBy('date')
+    .orderBy('id')
+    .execute();
+}
+
+export function listRecentEntries(db: Database, patientId: string): Promise<StoredDiaryEntry[]> {
+  const latestEntries = selectEntries(db, patientId)
+    .where('sourceId', 'is distinct from', WATER_SOURCE_ID)
+    .orderBy('date', 'desc')
+    .limit(RECENT_SCAN_LIMIT);
+  const recencyRank = sql<number>`
+    row_number() over (partition by meal, coalesce(source_id, food_name) order by date desc, id desc)
+  `;
+  const rankedEntries = db.selectFrom(latestEntries.as('latest')).selectAll().select(recencyRank.as('recencyRank'));
+  return db
+    .selectFrom(rankedEntries.as('ranked'))
+    .select(COLUMNS)
+    .where('recencyRank', '=', 1)
+    .orderBy('date', 'desc')
+    .orderBy('id', 'desc')
+    .limit(RECENT_RESULT_LIMIT)
+    .execute();
+}
