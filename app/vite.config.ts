@@ -1,7 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
 import { createIconSubsetPlugin } from './web/plugins/iconSubsetPlugin.ts';
+import { createServiceWorkerPlugin } from './web/plugins/serviceWorkerPlugin.ts';
 
 // React Native libraries ship their browser builds as `.web.js` files, some of them with untranspiled JSX.
 const EXTENSIONS = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -16,7 +18,12 @@ export default defineConfig(({ command }) => {
   return {
     root: resolvePath('web'),
     publicDir: resolvePath('web/public'),
-    plugins: [react(), createIconSubsetPlugin(resolvePath('src'))],
+    plugins: [
+      react(),
+      createIconSubsetPlugin(resolvePath('src')),
+      createServiceWorkerPlugin(),
+      compression({ logLevel: 'silent' }),
+    ],
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
     optimizeDeps: {

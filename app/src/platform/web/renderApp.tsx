@@ -1,9 +1,13 @@
 import './configureZod';
 import './global.css';
 import { createRoot } from 'react-dom/client';
+import { registerSW as registerServiceWorker } from 'virtual:pwa-register';
 import { App } from '../../../App';
 import { i18n } from '../../i18n';
 import type { Services } from '../services';
+
+/** The service worker downloads every screen and the food table, which must not compete with the first screen. */
+const SERVICE_WORKER_DELAY_MS = 2000;
 
 export function renderApp(services: Services): void {
   const container = document.getElementById('root');
@@ -15,4 +19,5 @@ export function renderApp(services: Services): void {
     document.documentElement.lang = language;
   });
   createRoot(container).render(<App services={services} />);
+  setTimeout(() => registerServiceWorker(), SERVICE_WORKER_DELAY_MS);
 }
