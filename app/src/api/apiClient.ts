@@ -32,15 +32,10 @@ export interface ApiClient {
     readResponse: (response: Response) => Promise<Result>,
     timeoutMs?: number,
   ): Promise<Result>;
-  /** Returns what a native downloader needs to make the request itself. */
-  describeRequest<R extends Route>(
-    route: R,
-    input: NoInfer<RouteInput<R>>,
-  ): { url: string; headers: Record<string, string> };
 }
 
 export function createApiClient({ serverUrl, token, onReachabilityChange, onRefusal }: ApiClientOptions): ApiClient {
-  function describeRequest(route: Route, input: RequestInput) {
+  function buildHeaders(route: Route, input: RequestInput): Record<string, string> {
     const headers: Record<string, string> = { 'accept-language': i18n.language };
     if (token) {
       headers.authorization = `Bearer ${token}`;
@@ -48,11 +43,12 @@ export function createApiClient({ serverUrl, token, onReachabilityChange, onRefu
     if (input.body !== undefined) {
       headers['content-type'] = route.upload ? 'application/octet-stream' : 'application/json';
     }
-    return { url: serverUrl + buildRouteUrl(route, input), headers };
+    return headers;
   }
 
   async function fetchResponse(route: Route, input: RequestInput, signal: AbortSignal): Promise<Response> {
-    const { url, headers } = describeRequest(route, input);
+    const url = serverUrl + buildRouteUrl(route, input);
+    const headers = buildHeaders(route, input);
     const body = route.upload ? (input.body as BodyInit) : JSON.stringify(input.body);
     const response = await fetch(url, { method: route.method, headers, body, signal });
     if (GATEWAY_STATUSES.includes(response.status)) {
@@ -92,5 +88,5 @@ export function createApiClient({ serverUrl, token, onReachabilityChange, onRefu
     return send(route, input, async (response) => (route.response ? response.json() : undefined));
   }
 
-  return { call, send, describeRequest };
+  return { call, send };
 }

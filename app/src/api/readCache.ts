@@ -3,7 +3,7 @@ import {
   experimental_createQueryPersister as createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { storageKeys } from '../constants/storageKeys';
 import type { KeyValueStorage } from '../platform/storage';
 
@@ -20,6 +20,8 @@ type CachedQuery = Pick<Query, 'queryKey' | 'state'>;
 
 export interface ReadCache {
   queryClient: QueryClient;
+  /** Replaces the data of a query in memory and in storage, and discards its request in flight. */
+  store(queryKey: QueryKey, data: unknown): Promise<void>;
   /** Removes the matching queries from storage and memory. Those on screen are fetched again. */
   purge(isMatch: (query: CachedQuery) => boolean): Promise<void>;
   /** Removes the queries that are too old for `role`, and the oldest ones beyond `MAX_ENTRY_COUNT`. */
@@ -46,7 +48,7 @@ export function createReadCache({ storage, userId, role, isWritable }: ReadCache
     return storage.setItem(key, value).catch(() => storage.removeItem(key));
   }
 
-  const { persisterFn } = createQueryPersister({
+  const { persisterFn, persistQueryByKey } = createQueryPersister({
     prefix,
     maxAge: MAX_AGE_MS[role],
     storage: {
@@ -82,6 +84,11 @@ export function createReadCache({ storage, userId, role, isWritable }: ReadCache
 
   return {
     queryClient,
+    async store(queryKey, data) {
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, data);
+      await persistQueryByKey(queryKey, queryClient);
+    },
     async purge(isMatch) {
       await removeEntries(
         (await listEntries()).filter(({ query }) => isMatch(query)),

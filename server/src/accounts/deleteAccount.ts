@@ -65,8 +65,8 @@ async function closePractice(db: DatabaseTransaction, caller: Caller, now: Date)
     .forUpdate()
     .execute();
   for (const { id: patientId, userId } of patients) {
+    await cancelFutureAppointments(db, { patientId, reason: 'practiceClosed', now });
     if (userId) {
-      await cancelFutureAppointments(db, { patientId, reason: 'practiceClosed', now });
       await deletePracticeOnlyRows(db, patientId);
       await createNotice(db, {
         userId,
