@@ -1,13 +1,9 @@
-import type { Language } from '@mesura/domain/language';
+import { type Language, LANGUAGE_NAMES, LANGUAGES } from '@mesura/domain/language';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../components';
 import { useLanguage } from './useLanguage';
 
-// Each name is in its own language, so that a user who cannot read the current one finds theirs.
-const OPTIONS = [
-  { value: 'en', label: 'English' },
-  { value: 'es', label: 'Español' },
-] as const;
+const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function LanguagePicker(props: { onChange(language: Language): void; disabled?: boolean }) {
   const { t } = useTranslation();

@@ -30,7 +30,9 @@ export const languageSchema = z.enum(LANGUAGES);
 
 export const calendarDateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear, SUPPORTED_YEARS);
 
-export const instantSchema = z.iso.datetime({ offset: true, abort: true }).refine(hasSupportedYear, SUPPORTED_YEARS);
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine((text) => hasSupportedYear(new Date(text).toISOString()), SUPPORTED_YEARS);
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
