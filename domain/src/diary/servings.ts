@@ -82,3 +82,10 @@ export function formatServingSize(size: ServingSize, language: Language): string
   const weight = `${formatShortNumber(size.grams, language)} g`;
   return quantity ? `${quantity} · ${weight}` : weight;
 }
+
+/** Returns the weight of the next (1) or previous (-1) multiple of `portion.step`, and of one step at least. */
+export function stepPortionGrams(portion: Portion, grams: number, direction: 1 | -1): number {
+  const stepCount = roundHalfUp(grams / (portion.grams * portion.step), 1);
+  const nextStepCount = direction === 1 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
+  return calculatePortionGrams(portion, Math.max(1, nextStepCount) * portion.step);
+}

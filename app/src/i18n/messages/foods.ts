@@ -1,1 +1,22 @@
-export const foods = {};
+export const foods = {
+  search: { en: 'Search foods', es: 'Buscar alimentos' },
+  searchUnavailable: {
+    en: 'Food search unavailable, enter manually',
+    es: 'Búsqueda de alimentos no disponible, anótalo a mano',
+  },
+  noMatchTitle: { en: 'No food found', es: 'Sin resultados' },
+  noMatchMessage: { en: 'Try another name or fewer words.', es: 'Prueba con otro nombre o con menos palabras.' },
+  enterManually: { en: 'Enter manually', es: 'Anotar a mano' },
+  enterQueryManually: { en: 'Enter “{{query}}” manually', es: 'Anotar «{{query}}» a mano' },
+  lists: { en: 'Food lists', es: 'Listas de alimentos' },
+  showMore: { en: 'Show more', es: 'Mostrar más' },
+  add: { en: 'Add', es: 'Añadir' },
+  addFood: { en: 'Add {{name}}', es: 'Añadir {{name}}' },
+  addedFood: { en: 'Added {{name}}', es: 'Añadido: {{name}}' },
+  addToMeal: { en: 'Add to {{meal}}', es: 'Añadir a {{meal}}' },
+  portion: { en: 'Portion', es: 'Porción' },
+  amount: { en: 'Amount', es: 'Cantidad' },
+  less: { en: 'Less', es: 'Menos' },
+  more: { en: 'More', es: 'Más' },
+  ofTarget: { en: 'of {{target}}', es: 'de {{target}}' },
+};

@@ -1,0 +1,156 @@
+import { createUsualServing, type Serving } from '@mesura/domain/diary';
+import type { Food } from '@mesura/domain/foods';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type TextInput, View } from 'react-native';
+import {
+  AppText,
+  Banner,
+  Button,
+  ChipGroup,
+  DividedList,
+  EmptyState,
+  type IconName,
+  SearchField,
+  Sheet,
+  type SheetProps,
+  Spinner,
+} from '..';
+import { layoutStyles } from '../../constants/layoutStyles';
+import { FoodResultRow } from './FoodResultRow';
+import { PortionSheet } from './PortionSheet';
+import { styles } from './styles';
+import { useFoodSearch } from './useFoodSearch';
+
+/** Rendering few rows keeps each keystroke fast. */
+const PAGE_SIZE = 10;
+
+/** Servings that are offered while the search field is empty. */
+export interface ServingList {
+  label: string;
+  servings: Serving[];
+  emptyState: { icon: IconName; title: string; message: string };
+}
+
+interface FoodSearchSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
+  /** These rank first in a search. The array must be memoized. */
+  ownFoods: Food[];
+  lists: ServingList[];
+  /** A line above the buttons, such as the meal's running total. */
+  summary?: string;
+  /** The sheet stays open, so that several foods can be added. */
+  onAdd(serving: Serving): unknown;
+  onEnterManually?(query: string): void;
+  renderAccessory?(serving: Serving): ReactNode;
+}
+
+export function FoodSearchSheet({
+  ownFoods,
+  lists,
+  summary,
+  onAdd,
+  onEnterManually,
+  renderAccessory,
+  children,
+  ...sheetProps
+}: FoodSearchSheetProps) {
+  const { t } = useTranslation();
+  const searchFieldRef = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const [listIndex, setListIndex] = useState(0);
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [addedFoodIds, setAddedFoodIds] = useState<string[]>([]);
+  const [openServing, setOpenServing] = useState<Serving | null>(null);
+  const query = text.trim();
+  const { status, foods } = useFoodSearch(query, ownFoods);
+  const list = query === '' ? lists[listIndex] : undefined;
+  const listedServings = lists.flatMap(({ servings }) => servings);
+  const results =
+    list?.servings ??
+    foods.map((food) => listedServings.find((serving) => serving.food.id === food.id) ?? createUsualServing(food));
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    setRowCount(PAGE_SIZE);
+    // The clear button takes the focus in a browser.
+    searchFieldRef.current?.focus();
+  }
+
+  async function addServing(serving: Serving) {
+    await onAdd(serving);
+    setAddedFoodIds((ids) => [...ids, serving.food.id]);
+  }
+
+  const footer = (
+    <>
+      {summary !== undefined && (
+        <AppText role="status" aria-live="polite" variant="label" align="center">
+          {summary}
+        </AppText>
+      )}
+      <View style={layoutStyles.row}>
+        {onEnterManually && (
+          <Button
+            variant="secondary"
+            icon="pencil-outline"
+            label={t('foods.enterManually')}
+            onPress={() => onEnterManually(query)}
+            style={layoutStyles.shrink}
+          />
+        )}
+        <Button label={t('common.done')} onPress={sheetProps.onClose} style={styles.doneButton} />
+      </View>
+    </>
+  );
+  return (
+    <Sheet {...sheetProps} isFullHeight footer={footer}>
+      <View style={layoutStyles.tightColumn}>
+        <SearchField ref={searchFieldRef} label={t('foods.search')} value={text} onChange={changeText} autoFocus />
+        {status === 'failed' && <Banner tone="warning" message={t('foods.searchUnavailable')} />}
+        {list && (
+          <ChipGroup
+            label={t('foods.lists')}
+            options={lists.map(({ label }, value) => ({ label, value }))}
+            value={listIndex}
+            onChange={setListIndex}
+          />
+        )}
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.results}>
+        <DividedList>
+          {results.slice(0, rowCount).map((serving) => (
+            <FoodResultRow
+              key={serving.food.id}
+              serving={serving}
+              isAdded={addedFoodIds.includes(serving.food.id)}
+              accessory={renderAccessory?.(serving)}
+              onOpen={() => setOpenServing(serving)}
+              onAdd={() => addServing(serving)}
+            />
+          ))}
+        </DividedList>
+        {results.length > rowCount && (
+          <Button variant="text" label={t('foods.showMore')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+        )}
+        {list && results.length === 0 && <EmptyState {...list.emptyState} />}
+        {query !== '' && status === 'loading' && <Spinner />}
+        {query !== '' && status === 'ready' && results.length === 0 && (
+          <EmptyState icon="magnify" title={t('foods.noMatchTitle')} message={t('foods.noMatchMessage')}>
+            {onEnterManually && (
+              <Button label={t('foods.enterQueryManually', { query })} onPress={() => onEnterManually(query)} />
+            )}
+          </EmptyState>
+        )}
+      </ScrollView>
+      {openServing && (
+        <PortionSheet
+          serving={openServing}
+          submitLabel={t('foods.add')}
+          onSubmit={addServing}
+          onClose={() => setOpenServing(null)}
+        />
+      )}
+      {children}
+    </Sheet>
+  );
+}
