@@ -112,7 +112,7 @@ export function FoodSearchSheet({
             label={t('foods.lists')}
             options={lists.map(({ label }, value) => ({ label, value }))}
             value={listIndex}
-            onChange={setListIndex}
+            onChange={(index) => setListIndex(index)}
           />
         )}
       </View>
