@@ -5,7 +5,7 @@ import { useApi } from './ApiProvider';
 
 type ApiQueryOptions<Output, Data> = Pick<
   UseQueryOptions<Output, Error, Data>,
-  'enabled' | 'select' | 'refetchInterval' | 'refetchOnMount' | 'staleTime'
+  'enabled' | 'select' | 'refetchInterval' | 'refetchIntervalInBackground' | 'refetchOnMount' | 'staleTime'
 >;
 
 /** Reads `route`, cached under the key `[url]`. It refetches whenever its screen gains focus. */

@@ -4,6 +4,7 @@ export const storageKeys = {
   credentials: 'mesura.credentials',
   installMarker: 'installMarker',
   language: 'language',
+  notificationPermissionRequested: 'notificationPermissionRequested',
   getCachePrefix: (userId: string) => `cache:${userId}`,
   getPendingEntryPrefix: (userId: string) => `pendingEntry:${userId}:`,
   getFavouriteFoodsKey: (userId: string) => `favouriteFoods:${userId}`,

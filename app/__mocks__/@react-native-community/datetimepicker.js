@@ -1,0 +1,5 @@
+export default function DateTimePicker() {
+  return null;
+}
+
+export const DateTimePickerAndroid = { open: jest.fn() };
