@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { getISODay } from 'date-fns';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { daysInYear, millisecondsInMinute } from 'date-fns/constants';
 import {
   addCalendarDays,
   type CalendarDate,
@@ -76,6 +76,17 @@ function isCovered(visit: Period, sortedPeriods: Period[]): boolean {
 export function isWithinWorkHours(schedule: Schedule, visit: VisitTime): boolean {
   const from = getCalendarDate(visit.startsAt, schedule.timeZone);
   return isCovered(getVisitPeriod(visit), listOpenPeriods(schedule, { from, to: addCalendarDays(from, 1) }));
+}
+
+/** Returns the first day from `from` on whose work hours are not over, or `from` when there is none in a year. */
+export function findOpenDate(schedule: Schedule, from: CalendarDate, now: Date): CalendarDate {
+  for (let dayOffset = 0; dayOffset < daysInYear; dayOffset++) {
+    const date = addCalendarDays(from, dayOffset);
+    if (listOpenPeriods(schedule, { from: date, to: date }).some(({ end }) => end > now.getTime())) {
+      return date;
+    }
+  }
+  return from;
 }
 
 interface SlotSearch extends DateRange {

@@ -1,5 +1,5 @@
-import { subHours } from 'date-fns';
-import { addCalendarDays, type CalendarDate, getCalendarDate } from '../dates';
+import { getISODay, subHours } from 'date-fns';
+import { addCalendarDays, type CalendarDate, getCalendarDate, parseCalendarDate } from '../dates';
 import { type Appointment, LIVE_STATUSES } from './schemas';
 
 /** The days after today that the agenda lists. */
@@ -21,6 +21,11 @@ type VisitStart = Pick<Appointment, 'startsAt'>;
 export function getSlotRange(now: Date, timeZone: string): DateRange {
   const today = getCalendarDate(now, timeZone);
   return { from: today, to: addCalendarDays(today, SLOT_DAY_COUNT) };
+}
+
+export function getWeekRange(date: CalendarDate): DateRange {
+  const monday = addCalendarDays(date, 1 - getISODay(parseCalendarDate(date)));
+  return { from: monday, to: addCalendarDays(monday, 6) };
 }
 
 export function isLive({ status }: Pick<Appointment, 'status'>): boolean {

@@ -1,10 +1,19 @@
 import * as z from 'zod';
 import { ROLES } from '../contract';
+import type { LocalizedText } from '../language';
 import { allowBlank, createNumberSchema, createTextSchema, idSchema, instantSchema } from '../validation';
 
 export const APPOINTMENT_STATUSES = ['scheduled', 'rescheduled', 'cancelled', 'done', 'noShow'] as const;
 
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
+
+export const APPOINTMENT_STATUS_NAMES: Record<AppointmentStatus, LocalizedText> = {
+  scheduled: { en: 'Scheduled', es: 'Programada' },
+  rescheduled: { en: 'Rescheduled', es: 'Reprogramada' },
+  cancelled: { en: 'Cancelled', es: 'Cancelada' },
+  done: { en: 'Done', es: 'Realizada' },
+  noShow: { en: 'No-show', es: 'No asistió' },
+};
 
 /** The statuses of a visit that is still expected to take place. */
 export const LIVE_STATUSES = ['scheduled', 'rescheduled'] as const;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { LocalizedText } from '../language';
 import { calendarDateSchema, idSchema, instantSchema } from '../validation';
 
 const APPOINTMENT_NOTICE_KINDS = [
@@ -10,6 +11,14 @@ const APPOINTMENT_NOTICE_KINDS = [
 ] as const;
 
 export type AppointmentNoticeKind = (typeof APPOINTMENT_NOTICE_KINDS)[number];
+
+export const APPOINTMENT_NOTICE_TITLES: Record<AppointmentNoticeKind, LocalizedText> = {
+  appointmentBooked: { en: 'Visit booked', es: 'Cita reservada' },
+  appointmentMoved: { en: 'Visit rescheduled', es: 'Cita reprogramada' },
+  appointmentUpdated: { en: 'Visit updated', es: 'Cita actualizada' },
+  appointmentCancelled: { en: 'Visit cancelled', es: 'Cita cancelada' },
+  appointmentReminder: { en: 'Visit reminder', es: 'Recordatorio de cita' },
+};
 
 /** `personName` is the other party: the patient for a nutritionist, the nutritionist for a patient. */
 const personSchema = z.object({ personName: z.string() });

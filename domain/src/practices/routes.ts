@@ -1,4 +1,6 @@
+import * as z from 'zod';
 import { ACCESS, defineRoute } from '../contract';
+import { createListSchema } from '../validation';
 import { practiceSchema, practiceSettingsSchema } from './schemas';
 
 export const practiceRoutes = {
@@ -9,5 +11,12 @@ export const practiceRoutes = {
     access: ACCESS.nutritionist,
     body: practiceSettingsSchema.partial(),
     response: practiceSchema,
+  }),
+  listTimeZones: defineRoute({
+    method: 'GET',
+    path: '/time-zones',
+    summary: 'List the IANA time zones that a practice can use',
+    access: ACCESS.nutritionist,
+    response: createListSchema(z.string()),
   }),
 };

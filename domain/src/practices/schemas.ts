@@ -24,13 +24,13 @@ export const SLOT_MINUTES_RANGE = { min: 5, max: 120, unit: 'min' };
 
 const END_AFTER_START = { en: 'The end must be after the start.', es: 'El final debe ser posterior al inicio.' };
 
-const clockTimeSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+export const clockTimeSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
 
-const timeRangeSchema = z
+export const timeRangeSchema = z
   .tuple([clockTimeSchema, clockTimeSchema])
   .refine(([start, end]) => start < end, attachMessage(END_AFTER_START));
 
-const timeOffSchema = z
+export const timeOffSchema = z
   .object({ from: calendarDateSchema, to: calendarDateSchema })
   .refine(({ from, to }) => from <= to, attachMessage(END_AFTER_START, ['to']));
 

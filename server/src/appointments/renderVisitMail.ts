@@ -1,7 +1,6 @@
 import { formatVisitTime, getVisitPeriod } from '@mesura/domain/appointments';
 import { getCalendarDate } from '@mesura/domain/dates';
-import type { LocalizedText } from '@mesura/domain/language';
-import type { AppointmentNoticeKind } from '@mesura/domain/notices';
+import { APPOINTMENT_NOTICE_TITLES, type AppointmentNoticeKind } from '@mesura/domain/notices';
 import createCalendar, { ICalAttendeeStatus, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import type { Services } from '../http/services';
 import type { MailMessage } from '../mail/mailer';
@@ -15,14 +14,6 @@ export interface VisitMail {
   recipient: Participant;
   visit: Pick<VisitParticipants['visit'], 'id' | 'revision' | 'startsAt' | 'durationMin' | 'practiceName' | 'timeZone'>;
 }
-
-const HEADLINES: Record<AppointmentNoticeKind, LocalizedText> = {
-  appointmentBooked: { en: 'Visit booked', es: 'Cita reservada' },
-  appointmentMoved: { en: 'Visit rescheduled', es: 'Cita reprogramada' },
-  appointmentUpdated: { en: 'Visit updated', es: 'Cita actualizada' },
-  appointmentCancelled: { en: 'Visit cancelled', es: 'Cita cancelada' },
-  appointmentReminder: { en: 'Visit reminder', es: 'Recordatorio de cita' },
-};
 
 const LABELS = {
   en: { visitWith: 'Visit with', timeZone: 'time zone', link: 'Open in Mesura' },
@@ -60,7 +51,7 @@ export function renderVisitMail(mail: VisitMail, { publicUrl, supportEmail }: Se
   const { startsAt, durationMin, practiceName, timeZone } = mail.visit;
   const { role, language, counterpartName, userId } = mail.recipient;
   const labels = LABELS[language];
-  const headline = HEADLINES[mail.kind][language];
+  const headline = APPOINTMENT_NOTICE_TITLES[mail.kind][language];
   const summary = `${labels.visitWith} ${counterpartName}`;
   const path = role === 'patient' ? '/visits' : `/agenda?date=${getCalendarDate(startsAt, timeZone)}`;
   const message = renderMail(mail.to, {

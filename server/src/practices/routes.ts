@@ -7,4 +7,7 @@ export const practiceEndpoints = [
     await updatePractice(db, caller.userId, body);
     return getPractice(db, caller.userId, now);
   }),
+
+  // Hermes has no `Intl.supportedValuesOf`, so a phone cannot list the time zones itself.
+  implementRoute(practiceRoutes.listTimeZones, async () => ({ items: [...Intl.supportedValuesOf('timeZone'), 'UTC'] })),
 ];

@@ -1,1 +1,26 @@
-export const agenda = {};
+export const agenda = {
+  tomorrow: { en: 'Tomorrow', es: 'Mañana' },
+  goToDate: { en: 'Go to date', es: 'Ir a una fecha' },
+  show: { en: 'Show', es: 'Mostrar' },
+  view: { en: 'View', es: 'Vista' },
+  views: { list: { en: 'List', es: 'Lista' }, week: { en: 'Week', es: 'Semana' } },
+  visitCount_one: { en: '{{count}} visit', es: '{{count}} cita' },
+  visitCount_other: { en: '{{count}} visits', es: '{{count}} citas' },
+  emptyRangeTitle: { en: 'No appointments on these days', es: 'No hay citas en estos días' },
+  emptyMessage: {
+    en: 'Nothing is booked from {{from}} to {{to}}. Use “+” to book a visit.',
+    es: 'No hay nada del {{from}} al {{to}}. Usa «+» para reservar una cita.',
+  },
+  unmarkedCount_one: { en: '{{count}} past visit to mark', es: '{{count}} cita pasada por marcar' },
+  unmarkedCount_other: { en: '{{count}} past visits to mark', es: '{{count}} citas pasadas por marcar' },
+  unmarkedTitle: { en: 'Past visits to mark', es: 'Citas pasadas por marcar' },
+  actionsFor: { en: 'Actions for {{name}}, {{time}}', es: 'Acciones para {{name}}, {{time}}' },
+  finishVisit: { en: 'Finish visit', es: 'Finalizar cita' },
+  mark: {
+    done: { en: 'Mark as done', es: 'Marcar como realizada' },
+    noShow: { en: 'Mark as no-show', es: 'Marcar que no asistió' },
+    scheduled: { en: 'Mark as scheduled', es: 'Marcar como programada' },
+  },
+  marked: { en: '{{name}}: {{status}}', es: '{{name}}: {{status}}' },
+  bookAt: { en: 'Book {{date}} at {{time}}', es: 'Reservar el {{date}} a las {{time}}' },
+};

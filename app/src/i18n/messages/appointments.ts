@@ -1,4 +1,73 @@
+import { APPOINTMENT_STATUS_NAMES } from '@mesura/domain/appointments';
+
 export const appointments = {
   title: { en: 'Visits', es: 'Citas' },
+  status: APPOINTMENT_STATUS_NAMES,
+  minutes: { en: '{{minutes}} min', es: '{{minutes}} min' },
+  minutesWith: { en: '{{minutes}} min with {{name}}', es: '{{minutes}} min con {{name}}' },
+
+  book: { en: 'Book visit', es: 'Reservar cita' },
+  edit: { en: 'Edit visit', es: 'Editar cita' },
+  patient: { en: 'Patient', es: 'Paciente' },
+  noPatients: {
+    en: 'Add your first patient in Patients, then book their visit here.',
+    es: 'Añade a tu primer paciente en Pacientes y después reserva aquí su cita.',
+  },
+  note: { en: 'Note', es: 'Nota' },
+  length: { en: 'Length', es: 'Duración' },
+  commonLengths: { en: 'Common lengths', es: 'Duraciones habituales' },
+  startTime: { en: 'Start time', es: 'Hora de inicio' },
+  followUpIn: { en: 'Follow-up in', es: 'Seguimiento en' },
+  weekOffset_one: { en: '+{{count}} week', es: '+{{count}} sem.' },
+  weekOffset_other: { en: '+{{count}} weeks', es: '+{{count}} sem.' },
+  freeTimes: { en: 'Free times', es: 'Horas libres' },
+  freeTimeCount_one: { en: '{{count}} free time', es: '{{count}} hora libre' },
+  freeTimeCount_other: { en: '{{count}} free times', es: '{{count}} horas libres' },
+  noFreeTimes: {
+    en: 'No free times on this day. Choose a day with a dot.',
+    es: 'Este día no tiene horas libres. Elige un día con un punto.',
+  },
+
+  cancelTitle: { en: 'Cancel this visit?', es: '¿Cancelar esta cita?' },
+  cancelMessage: { en: '{{time}}, with {{name}}.', es: '{{time}}, con {{name}}.' },
+  cancelVisit: { en: 'Cancel visit', es: 'Cancelar cita' },
+  keepVisit: { en: 'Keep visit', es: 'Mantener cita' },
+
+  next: { en: 'Next appointment', es: 'Próxima cita' },
+  noUpcoming: { en: 'No upcoming appointments', es: 'No hay próximas citas' },
+  askToBook: {
+    en: 'Ask your nutritionist to book your next visit.',
+    es: 'Pide a tu nutricionista que reserve tu próxima cita.',
+  },
+  allVisits: { en: 'All visits', es: 'Ver citas' },
+  history: { en: 'Past and cancelled', es: 'Pasadas y canceladas' },
+  noVisits: { en: 'No visits have been booked yet.', es: 'Aún no se ha reservado ninguna cita.' },
+  showMore: { en: 'Show more', es: 'Mostrar más' },
+  changeDeadline: { en: 'You can change it until {{time}}.', es: 'Puedes cambiarla hasta el {{time}}.' },
+  changesClosed: {
+    en: 'You can cancel or reschedule only until {{hours}} hours before the visit. Contact your nutritionist.',
+    es: 'Solo puedes cancelar o reprogramar hasta {{hours}} horas antes de la cita. Contacta con tu nutricionista.',
+  },
+  practiceInactive: {
+    en: 'This practice is not taking new times in Mesura. To reschedule, contact your nutritionist.',
+    es: 'Esta consulta no acepta nuevas horas en Mesura. Para reprogramar, contacta con tu nutricionista.',
+  },
+
   reschedule: { en: 'Reschedule', es: 'Reprogramar' },
+  currentTime: { en: 'Currently {{time}}', es: 'Ahora: {{time}}' },
+  chooseDay: { en: 'Choose a day', es: 'Elige un día' },
+  chooseTime: { en: 'Choose a time', es: 'Elige una hora' },
+  moveTitle: { en: 'Move your visit?', es: '¿Cambiar tu cita?' },
+  moveMessage: { en: 'The new time is {{time}}.', es: 'La nueva hora es el {{time}}.' },
+  moveVisit: { en: 'Move visit', es: 'Cambiar cita' },
+  noSlotsTitle: { en: 'No free times', es: 'No hay horas libres' },
+  noSlotsMessage: {
+    en: 'The next {{days}} days are full. Contact your nutritionist.',
+    es: 'Los próximos {{days}} días están completos. Contacta con tu nutricionista.',
+  },
+  cannotMoveTitle: { en: 'This visit cannot be moved', es: 'Esta cita no se puede cambiar' },
+  notUpcoming: {
+    en: 'It is no longer among your upcoming visits.',
+    es: 'Ya no está entre tus próximas citas.',
+  },
 };

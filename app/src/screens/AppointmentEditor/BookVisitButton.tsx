@@ -1,3 +1,22 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '../../components';
+import { useIsWide } from '../../hooks/useIsWide';
+import { usePatientId } from '../../hooks/usePatientId';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { AppointmentEditor } from './AppointmentEditor';
+
 export function BookVisitButton() {
-  return null;
+  const { t } = useTranslation();
+  const patientId = usePatientId();
+  const isWide = useIsWide();
+  const guardWrite = useWriteGuard();
+  const [isBooking, setIsBooking] = useState(false);
+  const buttonProps = { label: t('appointments.book'), ...guardWrite(() => setIsBooking(true)) };
+  return (
+    <>
+      {isWide ? <Button variant="secondary" {...buttonProps} /> : <IconButton icon="calendar-plus" {...buttonProps} />}
+      {isBooking && <AppointmentEditor patientId={patientId} onClose={() => setIsBooking(false)} />}
+    </>
+  );
 }

@@ -1,0 +1,67 @@
+import { DEFAULT_DURATION_MIN, DURATION_RANGE, durationSchema } from '@mesura/domain/appointments';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChipGroup, FormSheet, NumberField, TextField } from '../../components';
+import { useField } from '../../components/form/useField';
+import { PatientField } from './PatientField';
+import { StartPicker } from './StartPicker';
+import { styles } from './styles';
+import { type AppointmentEditorProps, type AppointmentFormControl, useAppointmentForm } from './useAppointmentForm';
+
+const COMMON_DURATIONS_MIN = [30, 45, 60];
+
+function LengthField({ control }: { control: AppointmentFormControl }) {
+  const { t } = useTranslation();
+  const { field } = useField(control, 'durationMin');
+  const options = COMMON_DURATIONS_MIN.map((value) => ({
+    value,
+    label: t('appointments.minutes', { minutes: value }),
+  }));
+  return (
+    <View style={styles.lengthRow}>
+      <View style={styles.lengthField}>
+        <NumberField control={control} name="durationMin" label={t('appointments.length')} range={DURATION_RANGE} />
+      </View>
+      <ChipGroup
+        label={t('appointments.commonLengths')}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </View>
+  );
+}
+
+function StartField({ control, movedVisitId }: { control: AppointmentFormControl; movedVisitId?: string }) {
+  const date = useField(control, 'date');
+  const time = useField(control, 'time');
+  const [dateValue, timeValue, durationMin] = useWatch({ control, name: ['date', 'time', 'durationMin'] });
+  return (
+    <StartPicker
+      value={{ date: dateValue, time: timeValue || null }}
+      errors={{ date: date.error, time: time.error }}
+      durationMin={durationSchema.safeParse(durationMin).data ?? DEFAULT_DURATION_MIN}
+      movedVisitId={movedVisitId}
+      onChange={(start) => {
+        date.field.onChange(start.date);
+        time.field.onChange(start.time ?? '');
+      }}
+    />
+  );
+}
+
+export function AppointmentEditor(props: AppointmentEditorProps) {
+  const { appointment, patientId, onClose } = props;
+  const { t } = useTranslation();
+  const form = useAppointmentForm(props);
+  const { control } = form;
+  return (
+    <FormSheet form={form} title={t(appointment ? 'appointments.edit' : 'appointments.book')} onClose={onClose}>
+      <PatientField control={control} isFixed={Boolean(appointment ?? patientId)} />
+      <LengthField control={control} />
+      <StartField control={control} movedVisitId={appointment?.id} />
+      <TextField control={control} name="note" label={t('appointments.note')} hint={t('common.visibleToPatient')} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LabelledValue, QueryView } from '../../components';
+import { SearchChoiceField } from '../../components/form/SearchChoiceField';
+import { usePatients } from '../../hooks/usePatients';
+import type { AppointmentFormControl } from './useAppointmentForm';
+
+export function PatientField({ control, isFixed }: { control: AppointmentFormControl; isFixed: boolean }) {
+  const { t } = useTranslation();
+  const patientsQuery = usePatients();
+  const patientId = useWatch({ control, name: 'patientId' });
+  const label = t('appointments.patient');
+  const options = (patientsQuery.data ?? [])
+    .filter(({ status }) => status !== 'transferred')
+    .map(({ id, name }) => ({ value: id, label: name }));
+
+  if (isFixed) {
+    const selection = options.find(({ value }) => value === patientId);
+    return selection && <LabelledValue label={label} value={selection.label} />;
+  }
+  return (
+    <QueryView query={patientsQuery}>
+      {() => (
+        <SearchChoiceField
+          control={control}
+          name="patientId"
+          label={label}
+          options={options}
+          searchLabel={t('patients.search')}
+          noMatchMessage={t(options.length === 0 ? 'appointments.noPatients' : 'patients.noMatchTitle')}
+        />
+      )}
+    </QueryView>
+  );
+}
