@@ -1,10 +1,11 @@
 import { Piscina } from 'piscina';
-import type * as tasks from './worker';
+import type { Tasks } from './worker';
 
 const MAX_THREAD_COUNT = 2;
 const IDLE_TIMEOUT_MS = 30_000;
 
-type Tasks = typeof tasks;
+/** Bounds the memory of a thread, so that a task that exceeds it fails alone. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 256 };
 
 /** Runs CPU-bound work on worker threads, so that it does not block other requests. */
 export interface TaskPool {
@@ -21,6 +22,7 @@ export function createTaskPool(workerUrl: URL): TaskPool {
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: RESOURCE_LIMITS,
   });
-  return { run: (name, input) => pool.run(input, { name }), close: () => pool.destroy() };
+  return { run: (name, input) => pool.run({ name, input }), close: () => pool.destroy() };
 }

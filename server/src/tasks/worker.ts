@@ -1,4 +1,13 @@
-// The entry point of a worker thread. Each export is a task: a function of one structured-cloneable argument.
-export * from '../imports/tasks';
-export * from '../plans/tasks';
-export * from '../reports/tasks';
+// The entry point of a worker thread. A task is a function of one structured-cloneable argument.
+import * as importTasks from '../imports/tasks';
+import * as planTasks from '../plans/tasks';
+import * as reportTasks from '../reports/tasks';
+
+const tasks = { ...importTasks, ...planTasks, ...reportTasks };
+
+export type Tasks = typeof tasks;
+
+export default function runTask({ name, input }: { name: keyof Tasks; input: never }): unknown {
+  const task: (taskInput: never) => unknown = tasks[name];
+  return task(input);
+}
