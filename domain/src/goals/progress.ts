@@ -23,6 +23,11 @@ export function isGoalOverdue({ status, deadline }: Pick<Goal, 'status' | 'deadl
   return status === 'active' && deadline !== null && deadline < today;
 }
 
+/** Keeps the active goals and, for a metric that has none, its newest achieved goal. `goals` is oldest first. */
+export function listCurrentGoals(goals: readonly Goal[]): Goal[] {
+  return goals.filter((goal) => goal.status === 'active' || goal === findChartGoal(goals, goal.metric));
+}
+
 /** Returns the goal whose line the chart of `metric` draws: the newest active one, or else the newest achieved one. */
 export function findChartGoal(goals: readonly Goal[], metric: Metric): Goal | undefined {
   const findNewest = (status: Goal['status']) =>

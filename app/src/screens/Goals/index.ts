@@ -1,1 +1,2 @@
+export { GoalProgress } from './GoalProgress';
 export { Goals } from './Goals';

@@ -1,1 +1,5 @@
+export { AddMeasurementButton } from './AddMeasurementButton';
+export { MatrixCard } from './MatrixCard';
+export { MeasurementFields } from './MeasurementFields';
 export { Measurements } from './Measurements';
+export { useJumpConfirmation } from './useJumpConfirmation';

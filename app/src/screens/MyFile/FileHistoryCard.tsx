@@ -1,3 +1,48 @@
+import { formatDate, getCalendarDate } from '@mesura/domain/dates';
+import type { FileEvent } from '@mesura/domain/patients';
+import { useTranslation } from 'react-i18next';
+import { AppText, Card, type IconName, ListRow, QueryView } from '../../components';
+import { PagedList } from '../../components/PagedList';
+import { usePatientId } from '../../hooks/usePatientId';
+import { useFileHistory } from '../../hooks/usePatients';
+import { useLanguage } from '../../i18n/useLanguage';
+
+const EVENT_ICONS: Record<FileEvent['action'], IconName> = {
+  linked: 'link-variant',
+  unlinked: 'link-variant-off',
+  transferred: 'swap-horizontal',
+  exported: 'tray-arrow-down',
+};
+
 export function FileHistoryCard() {
-  return null;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const historyQuery = useFileHistory(usePatientId());
+
+  function renderEvent({ id, action, actorName, practiceName, at }: FileEvent) {
+    return (
+      <ListRow
+        key={id}
+        icon={EVENT_ICONS[action]}
+        title={t(`myFile.events.${action}`, { name: actorName, practice: practiceName })}
+        subtitle={formatDate(getCalendarDate(at), language)}
+      />
+    );
+  }
+
+  return (
+    <Card title={t('myFile.history')}>
+      <QueryView query={historyQuery}>
+        {(events) =>
+          events.length > 0 ? (
+            <PagedList items={events} initialCount={5} renderItem={renderEvent} />
+          ) : (
+            <AppText variant="small" color="secondary">
+              {t('myFile.historyEmpty')}
+            </AppText>
+          )
+        }
+      </QueryView>
+    </Card>
+  );
 }

@@ -1,3 +1,6 @@
+import { listCurrentGoals } from '@mesura/domain/goals';
+import { GoalListCard } from '../Goals/GoalListCard';
+
 export function GoalSummaryCard() {
-  return null;
+  return <GoalListCard selectGoals={listCurrentGoals} />;
 }

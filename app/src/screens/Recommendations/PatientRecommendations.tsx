@@ -1,3 +1,40 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
+import { PagedList } from '../../components/PagedList';
+import { sizes } from '../../constants/theme';
+import { usePatientId } from '../../hooks/usePatientId';
+import { useRecommendations } from '../../hooks/useRecommendations';
+import { RecommendationCard } from './RecommendationCard';
+
 export function PatientRecommendations() {
-  return null;
+  const { t } = useTranslation();
+  const recommendationsQuery = useRecommendations(usePatientId());
+  return (
+    <Screen
+      maxWidth={sizes.columnWidth}
+      header={<ScreenHeader hasBackButton title={t('tabs.Recommendations.title')} />}
+    >
+      <ScrollContent>
+        <QueryView query={recommendationsQuery}>
+          {(recommendations) =>
+            recommendations.length === 0 ? (
+              <EmptyState
+                icon="lightbulb-on"
+                title={t('recommendations.emptyTitle')}
+                message={t('recommendations.patientEmpty')}
+              />
+            ) : (
+              <PagedList
+                items={recommendations}
+                initialCount={10}
+                Container={Fragment}
+                renderItem={(item) => <RecommendationCard key={item.id} recommendation={item} />}
+              />
+            )
+          }
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
 }

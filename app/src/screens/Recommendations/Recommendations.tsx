@@ -1,3 +1,77 @@
+import type { Recommendation } from '@mesura/domain/recommendations';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, QueryView, ScrollContent, useOverlay } from '../../components';
+import { PagedList } from '../../components/PagedList';
+import { TabToolbar } from '../../components/TabToolbar';
+import { usePatientId } from '../../hooks/usePatientId';
+import { useRecommendations, useWithdrawRecommendation } from '../../hooks/useRecommendations';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { RecommendationCard } from './RecommendationCard';
+import { RecommendationSheet } from './RecommendationSheet';
+
 export function Recommendations() {
-  return null;
+  const { t } = useTranslation();
+  const patientId = usePatientId();
+  const guardWrite = useWriteGuard();
+  const { askConfirmation } = useOverlay();
+  const recommendationsQuery = useRecommendations(patientId);
+  const { mutateAsync: withdrawRecommendation } = useWithdrawRecommendation(patientId);
+  const [editor, setEditor] = useState<{ recommendation?: Recommendation }>();
+  const writeButton = <Button icon="plus" label={t('recommendations.write')} {...guardWrite(() => setEditor({}))} />;
+
+  async function requestWithdrawal({ id, title }: Recommendation) {
+    const isConfirmed = await askConfirmation({
+      title: t('recommendations.withdrawTitle'),
+      message: t('recommendations.withdrawMessage', { title }),
+      confirmLabel: t('recommendations.withdraw'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await withdrawRecommendation(id);
+    }
+  }
+
+  function renderCard(recommendation: Recommendation) {
+    return (
+      <RecommendationCard key={recommendation.id} recommendation={recommendation}>
+        <Button
+          variant="text"
+          icon="pencil-outline"
+          label={t('recommendations.correct')}
+          {...guardWrite(() => setEditor({ recommendation }))}
+        />
+        <Button
+          variant="text"
+          icon="close-circle-outline"
+          label={t('recommendations.withdraw')}
+          {...guardWrite(() => requestWithdrawal(recommendation))}
+        />
+      </RecommendationCard>
+    );
+  }
+
+  return (
+    <ScrollContent>
+      <QueryView query={recommendationsQuery}>
+        {(recommendations) =>
+          recommendations.length === 0 ? (
+            <EmptyState
+              icon="lightbulb-on"
+              title={t('recommendations.emptyTitle')}
+              message={t('recommendations.emptyMessage')}
+            >
+              {writeButton}
+            </EmptyState>
+          ) : (
+            <>
+              <TabToolbar action={writeButton} />
+              <PagedList items={recommendations} initialCount={10} Container={Fragment} renderItem={renderCard} />
+            </>
+          )
+        }
+      </QueryView>
+      {editor && <RecommendationSheet recommendation={editor.recommendation} onClose={() => setEditor(undefined)} />}
+    </ScrollContent>
+  );
 }

@@ -1,0 +1,28 @@
+import { type ComponentType, type PropsWithChildren, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { DividedList } from './ListRow';
+
+const PAGE_SIZE = 20;
+
+interface PagedListProps<Item> {
+  items: readonly Item[];
+  initialCount: number;
+  /** Must return an element with a `key`. */
+  renderItem(item: Item, index: number): ReactElement;
+  Container?: ComponentType<PropsWithChildren>;
+}
+
+/** A list inside scrolling content. It renders its first rows, and more on request. */
+export function PagedList<Item>({ items, initialCount, renderItem, Container = DividedList }: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(initialCount);
+  return (
+    <Container>
+      {items.slice(0, visibleCount).map(renderItem)}
+      {items.length > visibleCount && (
+        <Button variant="text" label={t('myFile.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+      )}
+    </Container>
+  );
+}

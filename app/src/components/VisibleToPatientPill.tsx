@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Pill } from './Pill';
+
+export function VisibleToPatientPill() {
+  const { t } = useTranslation();
+  return <Pill tone="info" icon="eye-outline" label={t('common.visibleToPatient')} />;
+}

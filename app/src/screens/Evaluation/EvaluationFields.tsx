@@ -1,0 +1,123 @@
+import { type Allergen, ALLERGEN_NAMES, ALLERGENS } from '@mesura/domain/allergens';
+import {
+  ACTIVITY_LEVEL_NAMES,
+  ALCOHOL_FREQUENCY_NAMES,
+  type EvaluationAnswers,
+  type EvaluationInput,
+  HABIT_RANGES,
+  SMOKING_STATUS_NAMES,
+} from '@mesura/domain/evaluations';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Chip, ChoiceField, Columns, FieldFrame, NumberField, TextField } from '../../components';
+import { VisibleToPatientPill } from '../../components/VisibleToPatientPill';
+import { layoutStyles } from '../../constants/layoutStyles';
+import { useLanguage } from '../../i18n/useLanguage';
+import { styles } from './styles';
+
+interface FieldsProps {
+  control: Control<EvaluationInput, unknown, EvaluationInput>;
+}
+
+const QUANTITY_HABITS = ['mealsPerDay', 'waterLitres', 'sleepHours'] as const;
+
+const CHOICE_HABITS = [
+  { habit: 'activityLevel', optionNames: ACTIVITY_LEVEL_NAMES },
+  { habit: 'alcohol', optionNames: ALCOHOL_FREQUENCY_NAMES },
+  { habit: 'smoking', optionNames: SMOKING_STATUS_NAMES },
+] as const;
+
+function SectionHeading({ section }: { section: keyof EvaluationAnswers }) {
+  const { t } = useTranslation();
+  return (
+    <View style={layoutStyles.wrappingRow}>
+      <AppText role="heading" variant="heading">
+        {t(`evaluations.sections.${section}`)}
+      </AppText>
+      <VisibleToPatientPill />
+    </View>
+  );
+}
+
+function AllergenChecklist({ control }: FieldsProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { field } = useController({ control, name: 'clinicalHistory.allergens' });
+  const selected = field.value ?? [];
+  const label = t('evaluations.clinicalHistory.allergens');
+
+  function toggleAllergen(allergen: Allergen) {
+    field.onChange(
+      selected.includes(allergen) ? selected.filter((other) => other !== allergen) : [...selected, allergen],
+    );
+  }
+
+  return (
+    <FieldFrame label={label}>
+      <View role="group" aria-label={label} style={styles.allergens}>
+        {ALLERGENS.map((allergen) => (
+          <Chip
+            key={allergen}
+            role="checkbox"
+            label={ALLERGEN_NAMES[allergen][language]}
+            isSelected={selected.includes(allergen)}
+            onPress={() => toggleAllergen(allergen)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export function HabitFields({ control }: FieldsProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <>
+      <SectionHeading section="habits" />
+      <Columns minWidth={110}>
+        {QUANTITY_HABITS.map((habit) => (
+          <NumberField
+            key={habit}
+            control={control}
+            name={`habits.${habit}`}
+            label={t(`evaluations.habits.${habit}`)}
+            range={HABIT_RANGES[habit]}
+          />
+        ))}
+      </Columns>
+      {CHOICE_HABITS.map(({ habit, optionNames }) => (
+        <ChoiceField
+          key={habit}
+          control={control}
+          name={`habits.${habit}`}
+          label={t(`evaluations.habits.${habit}`)}
+          options={Object.entries(optionNames).map(([value, name]) => ({ value, label: name[language] }))}
+          isClearable
+        />
+      ))}
+      <TextField control={control} name="habits.notes" label={t('evaluations.habits.notes')} multiline />
+    </>
+  );
+}
+
+export function ClinicalHistoryFields({ control }: FieldsProps) {
+  const { t } = useTranslation();
+
+  function renderTextField(answer: 'conditions' | 'medications' | 'allergies' | 'notes', hint?: string) {
+    const label = t(`evaluations.clinicalHistory.${answer}`);
+    return <TextField control={control} name={`clinicalHistory.${answer}`} label={label} hint={hint} multiline />;
+  }
+
+  return (
+    <>
+      <SectionHeading section="clinicalHistory" />
+      {renderTextField('conditions')}
+      {renderTextField('medications')}
+      <AllergenChecklist control={control} />
+      {renderTextField('allergies', t('evaluations.allergiesHint'))}
+      {renderTextField('notes')}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { listMetricValues, type Measurement, type Metric, METRICS } from '@mesura/domain/measurements';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, ChipGroup, EmptyState } from '../../components';
+import { MetricChart } from './MetricChart';
+
+export function ChartCard({ measurements }: { measurements: Measurement[] }) {
+  const { t } = useTranslation();
+  const [metric, setMetric] = useState<Metric>('weightKg');
+  const values = useMemo(() => listMetricValues(measurements, metric), [measurements, metric]);
+  const latest = values.at(-1);
+  return (
+    <Card>
+      <ChipGroup<Metric>
+        label={t('measurements.metric')}
+        options={METRICS.map((value) => ({ value, label: t(`measurements.metrics.${value}`) }))}
+        value={metric}
+        onChange={setMetric}
+      />
+      {latest ? (
+        <MetricChart metric={metric} values={values} latest={latest} />
+      ) : (
+        <EmptyState icon="chart-line" title={t('goals.noData')} message={t('measurements.chart.emptyMessage')} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Card, QueryView } from '../../components';
+import { useMeasurements } from '../../hooks/useMeasurements';
+import { usePatientId } from '../../hooks/usePatientId';
+import { MatrixTable } from './MatrixTable';
+
+/** The progress matrix of the patient on screen. `action` is shown once there is a measurement. */
+export function MatrixCard({ action }: { action?: ReactNode }) {
+  const { t } = useTranslation();
+  const measurementsQuery = useMeasurements(usePatientId());
+  return (
+    <Card title={t('measurements.matrix')} action={measurementsQuery.data?.length ? action : undefined}>
+      <QueryView query={measurementsQuery}>
+        {(measurements) =>
+          measurements.length > 0 ? (
+            <MatrixTable measurements={measurements} />
+          ) : (
+            <AppText variant="small" color="secondary">
+              {t('measurements.matrixEmpty')}
+            </AppText>
+          )
+        }
+      </QueryView>
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './adultIndicators';
+export * from './skinfolds';
