@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@mesura/domain/dates';
 import type { InviteRedemption } from '@mesura/domain/invites';
+import { schedulePatientReminders } from '../appointments/reminders';
 import { type Actor, recordAuditEntry } from '../audit/auditEntries';
 import type { DatabaseTransaction } from '../db/database';
 import { ApiError } from '../http/errors';
@@ -79,8 +80,10 @@ export async function redeemInvite(
   await verifyIdentity(db, invite, { email: user.email, birthDate });
   if (ownRecord) {
     await transferFile(db, { ...invite, ownRecord }, user, now);
-    return ownRecord.id;
+  } else {
+    await linkAccount(db, invite, user, now);
   }
-  await linkAccount(db, invite, user, now);
-  return invite.invitedRecord.id;
+  const { id: patientId } = ownRecord ?? invite.invitedRecord;
+  await schedulePatientReminders(db, patientId, now);
+  return patientId;
 }

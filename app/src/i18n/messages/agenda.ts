@@ -21,6 +21,5 @@ export const agenda = {
     noShow: { en: 'Mark as no-show', es: 'Marcar que no asistió' },
     scheduled: { en: 'Mark as scheduled', es: 'Marcar como programada' },
   },
-  marked: { en: '{{name}}: {{status}}', es: '{{name}}: {{status}}' },
   bookAt: { en: 'Book {{date}} at {{time}}', es: 'Reservar el {{date}} a las {{time}}' },
 };

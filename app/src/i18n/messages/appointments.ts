@@ -58,7 +58,8 @@ export const appointments = {
   chooseDay: { en: 'Choose a day', es: 'Elige un día' },
   chooseTime: { en: 'Choose a time', es: 'Elige una hora' },
   moveTitle: { en: 'Move your visit?', es: '¿Cambiar tu cita?' },
-  moveMessage: { en: 'The new time is {{time}}.', es: 'La nueva hora es el {{time}}.' },
+  oldTime: { en: 'Current time', es: 'Hora actual' },
+  newTime: { en: 'New time', es: 'Nueva hora' },
   moveVisit: { en: 'Move visit', es: 'Cambiar cita' },
   noSlotsTitle: { en: 'No free times', es: 'No hay horas libres' },
   noSlotsMessage: {

@@ -4,6 +4,7 @@ export const notices = {
   unread: { en: 'Unread', es: 'Sin leer' },
   buttonWithCount: { en: 'Notices, {{unreadCount}} unread', es: 'Avisos, {{unreadCount}} sin leer' },
   unreadCount: { en: '{{unreadCount}} unread', es: '{{unreadCount}} sin leer' },
+  receivedAt: { en: 'Received {{time}}', es: 'Recibido el {{time}}' },
   markAllRead: { en: 'Mark all as read', es: 'Marcar todo como leído' },
   emptyTitle: { en: 'No notices yet', es: 'Aún no hay avisos' },
   emptyMessage: {

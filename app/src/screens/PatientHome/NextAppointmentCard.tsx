@@ -1,3 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Button, Card, Pill, QueryView } from '../../components';
+import { layoutStyles } from '../../constants/layoutStyles';
+import { useNextAppointment, usePatientAppointments } from '../../hooks/useAppointments';
+import { usePatientId } from '../../hooks/usePatientId';
+import { PermissionPrompt } from '../../notifications/PermissionPrompt';
+import { styles } from '../PatientVisits/styles';
+import { UpcomingVisitCard } from '../PatientVisits/UpcomingVisitCard';
+
 export function NextAppointmentCard() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const patientId = usePatientId();
+  const appointmentsQuery = usePatientAppointments(patientId);
+  const appointment = useNextAppointment(patientId);
+  const header = (
+    <View style={[layoutStyles.spacedRow, styles.cardHeader]}>
+      <Pill tone={appointment ? 'accent' : 'neutral'} icon="calendar-check" label={t('appointments.next')} />
+      <Button variant="text" label={t('appointments.allVisits')} onPress={() => navigation.navigate('PatientVisits')} />
+    </View>
+  );
+
+  if (appointment) {
+    return (
+      <>
+        <UpcomingVisitCard appointment={appointment} header={header} />
+        <PermissionPrompt />
+      </>
+    );
+  }
+  return (
+    <Card>
+      {header}
+      <QueryView query={appointmentsQuery}>
+        {() => (
+          <View>
+            <AppText variant="heading">{t('appointments.noUpcoming')}</AppText>
+            <AppText variant="small" color="secondary">
+              {t('appointments.askToBook')}
+            </AppText>
+          </View>
+        )}
+      </QueryView>
+    </Card>
+  );
 }

@@ -1,3 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, QueryView } from '../../components';
+import { usePatientAppointments } from '../../hooks/useAppointments';
+import { usePatientId } from '../../hooks/usePatientId';
+import { type VisitSheet, VisitSheets } from '../Agenda/VisitSheets';
+import { BookVisitButton } from '../AppointmentEditor';
+import { VisitList } from './VisitList';
+
+/** The nutritionist's view of a patient's visits. */
 export function VisitListCard() {
-  return null;
+  const { t } = useTranslation();
+  const appointmentsQuery = usePatientAppointments(usePatientId());
+  const [sheet, setSheet] = useState<VisitSheet>();
+  return (
+    <Card title={t('appointments.title')} action={<BookVisitButton />}>
+      <QueryView query={appointmentsQuery}>
+        {(appointments) => (
+          <VisitList
+            appointments={appointments}
+            onOpenActions={(appointment) => setSheet({ kind: 'actions', appointment })}
+          />
+        )}
+      </QueryView>
+      <VisitSheets sheet={sheet} onChange={setSheet} />
+    </Card>
+  );
 }

@@ -1,3 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, Columns, Screen, ScreenHeader, ScrollContent } from '../../components';
+import { BreaksCard } from './BreaksCard';
+import { GeneralCard } from './GeneralCard';
+import { TimeOffCard } from './TimeOffCard';
+import { WorkHoursCard } from './WorkHoursCard';
+
 export function PracticeSettings() {
-  return null;
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader hasBackButton title={t('practice.title')} />}>
+      <ScrollContent>
+        <Columns minWidth={320}>
+          <>
+            <GeneralCard />
+            <WorkHoursCard />
+          </>
+          <>
+            <BreaksCard />
+            <TimeOffCard />
+            <Banner tone="neutral" message={t('practice.bookingsStay')} />
+          </>
+        </Columns>
+      </ScrollContent>
+    </Screen>
+  );
 }

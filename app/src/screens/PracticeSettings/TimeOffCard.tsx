@@ -1,0 +1,60 @@
+import type { DateRange } from '@mesura/domain/appointments';
+import { formatDate } from '@mesura/domain/dates';
+import type { Language } from '@mesura/domain/language';
+import { timeOffSchema } from '@mesura/domain/practices';
+import { useTranslation } from 'react-i18next';
+import { usePractice } from '../../auth/useAccount';
+import { AppText, DateTimeField, DividedList, FormSheet, useSchemaForm } from '../../components';
+import { usePracticeToday } from '../../hooks/useClock';
+import { useUpdatePractice } from '../../hooks/usePracticeSettings';
+import { useLanguage } from '../../i18n/useLanguage';
+import { RemovableRow } from './RemovableRow';
+import { type EditorProps, SettingsCard } from './SettingsCard';
+
+function formatDateRange({ from, to }: DateRange, language: Language): string {
+  return from === to ? formatDate(from, language) : `${formatDate(from, language)} – ${formatDate(to, language)}`;
+}
+
+function TimeOffEditor({ title, onClose }: EditorProps) {
+  const { t } = useTranslation();
+  const { timeOff } = usePractice();
+  const today = usePracticeToday();
+  const { mutateAsync: updatePractice } = useUpdatePractice();
+  const form = useSchemaForm({
+    schema: timeOffSchema,
+    defaultValues: { from: today, to: today },
+    onSubmit(range) {
+      const latestFirst = [...timeOff, range].sort((first, second) => second.from.localeCompare(first.from));
+      return updatePractice({ timeOff: latestFirst }).then(onClose);
+    },
+  });
+  return (
+    <FormSheet form={form} title={title} onClose={onClose}>
+      <DateTimeField control={form.control} name="from" label={t('practice.firstDay')} />
+      <DateTimeField control={form.control} name="to" label={t('practice.lastDay')} />
+    </FormSheet>
+  );
+}
+
+export function TimeOffCard() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { timeOff } = usePractice();
+  return (
+    <SettingsCard
+      title={t('practice.timeOff')}
+      action={{ icon: 'plus', label: t('practice.addTimeOff') }}
+      Editor={TimeOffEditor}
+    >
+      {timeOff.length === 0 ? (
+        <AppText color="secondary">{t('practice.noTimeOff')}</AppText>
+      ) : (
+        <DividedList>
+          {timeOff.map((range, index) => (
+            <RemovableRow key={index} setting="timeOff" index={index} label={formatDateRange(range, language)} />
+          ))}
+        </DividedList>
+      )}
+    </SettingsCard>
+  );
+}
