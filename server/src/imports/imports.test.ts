@@ -1,0 +1,258 @@
+import { importRoutes } from '@mesura/domain/imports';
+import { measurementRoutes } from '@mesura/domain/measurements';
+import { patientRoutes } from '@mesura/domain/patients';
+import { sql } from 'kysely';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { createNutritionist, generateEmail, setUpTestServer, signUpUser, transferPatient } from '../../../dev/testing';
+import { importFile, listMeasurements, listPatients, previewFile, sendImport } from './testing/importFile';
+
+const HEADER = 'Name,Email,Birth date,Date,Weight (kg),Height (cm)';
+
+const VISITS = [
+  HEADER,
+  'Ana Ruiz,ana@mesura.test,1990-05-14,2024-03-01,70,175',
+  'Tom Becker,,,2024-03-02,80,160',
+  'Ana Ruiz,ana@mesura.test,1990-05-14,2024-04-01,69,175',
+];
+
+const server = setUpTestServer({ environment: { LOG_LEVEL: 'fatal' } });
+let nutritionist;
+
+beforeEach(async () => {
+  nutritionist = await createNutritionist(server.url);
+});
+
+function addPatient(details) {
+  return nutritionist.call(patientRoutes.create, { body: { name: 'Ana Ruiz', ...details } });
+}
+
+async function importFirstPatient(lines) {
+  await importFile(nutritionist, lines);
+  return (await listPatients(nutritionist))[0];
+}
+
+describe('saving', () => {
+  test('a preview saves nothing', async () => {
+    await previewFile(nutritionist, VISITS);
+    expect(await listPatients(nutritionist)).toEqual([]);
+  });
+
+  test('an import adds what its preview shows', async () => {
+    const preview = await previewFile(nutritionist, VISITS);
+    expect(await importFile(nutritionist, VISITS)).toEqual(preview);
+  });
+
+  test('the rows of one person become one record with their measurements', async () => {
+    const { id } = await importFirstPatient(VISITS);
+    expect(await listMeasurements(nutritionist, id)).toMatchObject([
+      { date: '2024-03-01', weightKg: 70, bmi: 22.9, source: 'visit' },
+      { date: '2024-04-01', weightKg: 69, bmi: 22.5, source: 'visit' },
+    ]);
+  });
+
+  test('nobody is invited', async () => {
+    expect(await importFirstPatient(VISITS)).toMatchObject({ status: 'unlinked', inviteCode: null });
+  });
+
+  test('a failure on a measurement leaves no patient behind', async () => {
+    await sql`alter table measurements add constraint refuse_weight check (weight_kg <> 123.4)`.execute(server.db);
+    await sendImport(nutritionist, [...VISITS, 'Iker Sanz,,,2024-03-02,123.4,190']);
+    expect(await listPatients(nutritionist)).toEqual([]);
+  });
+
+  test('progress is visible before the transaction commits, and ends with it', async () => {
+    const readProgress = async () => (await nutritionist.call(importRoutes.getProgress)).progress;
+    const blocker = await server.db.startTransaction().execute();
+    onTestFinished(() => blocker.isCommitted || blocker.rollback().execute());
+    await sql`lock table measurements in share mode`.execute(blocker);
+
+    const pendingImport = importFile(nutritionist, VISITS);
+    await expect.poll(readProgress).toBe(0.4);
+    await blocker.commit().execute();
+    await pendingImport;
+
+    expect(await readProgress()).toBeNull();
+  });
+});
+
+describe('importing a file again', () => {
+  test('adds nothing', async () => {
+    await importFile(nutritionist, VISITS);
+    expect(await importFile(nutritionist, VISITS)).toMatchObject({
+      patients: [],
+      problems: [],
+      existingPatientCount: 2,
+      existingMeasurementCount: 3,
+    });
+  });
+
+  test('at the same time adds it once', async () => {
+    await Promise.all([1, 2, 3].map(() => importFile(nutritionist, VISITS)));
+    const patients = await listPatients(nutritionist);
+    expect(patients).toHaveLength(2);
+    expect(await listMeasurements(nutritionist, patients[0].id)).toHaveLength(2);
+  });
+
+  test('with more rows adds only those', async () => {
+    await importFile(nutritionist, VISITS);
+    const { patients } = await importFile(nutritionist, [...VISITS, 'Tom Becker,,,2024-05-02,78,160']);
+    expect(patients).toMatchObject([{ name: 'Tom Becker', isNew: false, measurements: [{ weightKg: 78 }] }]);
+  });
+
+  test('adds nothing after a patient is renamed', async () => {
+    const { id } = await importFirstPatient(VISITS);
+    await nutritionist.call(patientRoutes.update, { params: { id }, body: { name: 'Ana Ruiz Soler' } });
+    expect((await importFile(nutritionist, VISITS)).patients).toEqual([]);
+  });
+
+  test.each(['update', 'delete'])('does not undo the %s of a measurement', async (action) => {
+    const { id } = await importFirstPatient(VISITS);
+    const [{ id: measurementId }] = await listMeasurements(nutritionist, id);
+    await nutritionist.call(measurementRoutes[action], { params: { id, measurementId }, body: { weightKg: 71 } });
+    expect(await importFile(nutritionist, VISITS)).toMatchObject({
+      patients: [],
+      problems: [{ row: 2, message: expect.stringContaining('corrected or removed') }],
+    });
+  });
+
+  test('adds nothing for a patient who has transferred out', async () => {
+    const email = generateEmail();
+    const lines = ['Name,Email', `Ana Ruiz,${email}`];
+    const { id } = await importFirstPatient(lines);
+    const { inviteCode } = await nutritionist.call(patientRoutes.invite, { params: { id } });
+    await transferPatient(await signUpUser(server.url, { email, inviteCode }), await createNutritionist(server.url));
+
+    expect(await importFile(nutritionist, lines)).toMatchObject({
+      patients: [],
+      problems: [{ row: 2, message: expect.stringContaining('left your practice') }],
+    });
+  });
+
+  test('in another practice creates records of its own', async () => {
+    await importFile(nutritionist, VISITS);
+    const { patients } = await importFile(await createNutritionist(server.url), VISITS);
+    expect(patients).toMatchObject([{ isNew: true }, { isNew: true }]);
+  });
+});
+
+describe('people in one file', () => {
+  test.each([
+    ['emails', 'Name,Email', 'Ana Ruiz,a@mesura.test', 'Ana Ruiz,b@mesura.test'],
+    ['birth dates', 'Name,Email,DOB', 'Ana Ruiz,a@mesura.test,1960-01-20', 'Ana Ruiz,a@mesura.test,1990-01-20'],
+    ['sexes', 'Name,Sex', 'Alex Ruiz,F', 'Alex Ruiz,M'],
+    ['phones and nothing in common', 'Name,Phone', 'Ana Ruiz,600 000 001', 'Ana Ruiz,600 000 002'],
+    ['ids', 'Patient ID,Name', '1,Ana Ruiz', '2,Ana Ruiz'],
+    ['names and one email', 'Name,Email', 'Ana Ruiz,home@mesura.test', 'Eva Ruiz,home@mesura.test'],
+  ])('with different %s stay apart', async (_difference, ...lines) => {
+    expect((await importFile(nutritionist, lines)).patients).toHaveLength(2);
+  });
+
+  test('are one person when only the first row has the details and the height', async () => {
+    const preview = await previewFile(nutritionist, [HEADER, VISITS[1], 'ANA  RUÍZ,,,2024-04-01,69,']);
+    expect(preview).toMatchObject({
+      patients: [{ name: 'Ana Ruiz', email: 'ana@mesura.test', measurements: [{ weightKg: 70 }, { heightCm: 175 }] }],
+      inferredHeightCount: 1,
+    });
+  });
+
+  test('get no row that could belong to either of two', async () => {
+    const { patients, problems } = await previewFile(nutritionist, [
+      HEADER,
+      'Ana Ruiz,,,2024-03-01,70,175',
+      'Ana Ruiz,a@mesura.test,,,,',
+      'Ana Ruiz,b@mesura.test,,,,',
+    ]);
+    expect(patients).toMatchObject([{ measurements: [] }, { measurements: [] }]);
+    expect(problems[0]).toEqual({ row: 2, message: expect.stringContaining('Several people have this name') });
+  });
+
+  test('listed twice are added once, with a problem', async () => {
+    expect(await previewFile(nutritionist, ['Name', 'Ana Ruiz', 'Ana Ruiz'])).toMatchObject({
+      patients: [{ name: 'Ana Ruiz' }],
+      problems: [{ row: 3, message: expect.stringContaining('added once') }],
+    });
+  });
+});
+
+describe('a person with the name of an existing patient', () => {
+  const ANA_VISIT = VISITS.slice(0, 2);
+
+  test('is that patient when they share a detail', async () => {
+    await addPatient({ birthDate: '1990-05-14' });
+    expect((await previewFile(nutritionist, ANA_VISIT)).patients).toMatchObject([{ isNew: false }]);
+  });
+
+  test('does not change the details on file, and says so', async () => {
+    const { id } = await addPatient({ birthDate: '1990-05-14' });
+    const { problems } = await importFile(nutritionist, ANA_VISIT);
+    expect(problems).toEqual([{ row: 2, message: expect.stringContaining('Email: An import does not change') }]);
+    expect(await nutritionist.call(patientRoutes.get, { params: { id } })).toMatchObject({ email: null });
+  });
+
+  test('is someone else when a detail differs, whatever the answer about namesakes', async () => {
+    await addPatient({ birthDate: '1960-01-01' });
+    const { patients } = await previewFile(nutritionist, ANA_VISIT, { namesakes: 'same' });
+    expect(patients).toMatchObject([{ isNew: true }]);
+  });
+
+  test.each([
+    [undefined, true],
+    ['different', true],
+    ['same', false],
+  ])('and nothing to compare follows the answer %s', async (namesakes, isNew) => {
+    await addPatient({});
+    expect(await previewFile(nutritionist, ANA_VISIT, { namesakes })).toMatchObject({
+      namesakes: ['Ana Ruiz'],
+      patients: [{ isNew }],
+    });
+  });
+
+  test('is skipped when two records match', async () => {
+    await addPatient({ birthDate: '1990-05-14' });
+    await addPatient({ birthDate: '1990-05-14' });
+    expect(await previewFile(nutritionist, ANA_VISIT)).toMatchObject({ patients: [], problems: [{ row: 2 }] });
+  });
+
+  test('is skipped when another person of the file matches the same record', async () => {
+    await addPatient({ email: 'ana@mesura.test' });
+    const lines = [...ANA_VISIT, 'Ana Ruiz,ana@mesura.test,1960-01-20,2024-03-01,80,160'];
+    expect((await previewFile(nutritionist, lines)).patients).toEqual([]);
+  });
+});
+
+describe('dates that read both ways', () => {
+  const AMBIGUOUS_VISITS = [HEADER, 'Ana Ruiz,,,03/04/2024,70,175'];
+
+  test('are asked about, and none is guessed', async () => {
+    expect(await previewFile(nutritionist, AMBIGUOUS_VISITS)).toMatchObject({
+      ambiguousDate: { text: '03/04/2024', dayFirst: '2024-04-03', monthFirst: '2024-03-04' },
+      patients: [{ measurements: [] }],
+      problems: [{ row: 2, message: expect.stringContaining('day or the month') }],
+    });
+  });
+
+  test('cannot be saved without an answer', async () => {
+    expect(await sendImport(nutritionist, AMBIGUOUS_VISITS)).toMatchObject({
+      status: 422,
+      body: { fields: { dateOrder: expect.any(String) } },
+    });
+  });
+
+  test.each([
+    ['dayFirst', '2024-04-03'],
+    ['monthFirst', '2024-03-04'],
+  ])('follow the answer %s', async (dateOrder, date) => {
+    const { patients } = await importFile(nutritionist, AMBIGUOUS_VISITS, { dateOrder });
+    expect(patients[0].measurements).toMatchObject([{ date }]);
+  });
+
+  test('follow the order that another date proves', async () => {
+    const { patients } = await importFile(nutritionist, [...AMBIGUOUS_VISITS, 'Ana Ruiz,,,03/25/2024,69,175']);
+    expect(patients[0].measurements).toMatchObject([{ date: '2024-03-04' }, { date: '2024-03-25' }]);
+  });
+
+  test('are asked about when other dates prove both orders', async () => {
+    const lines = [...AMBIGUOUS_VISITS, 'Ana Ruiz,,,03/25/2024,69,175', 'Ana Ruiz,,,26/03/2024,69,175'];
+    expect((await previewFile(nutritionist, lines)).ambiguousDate).not.toBeNull();
+  });
+});

@@ -1,0 +1,108 @@
+import type { ImportOptions } from '@mesura/domain/imports';
+import { normalizeSearchText } from '@mesura/domain/text';
+import { groupBy } from './collections';
+import { compareNamesakes, PATIENT_DETAILS } from './identity';
+import type { Person, ReadingSeries } from './parsedFile';
+import { CAUSES, describeAttribute, describeCell, logProblem, OUTCOMES, type ProblemLog } from './problems';
+import type { PatientRecord, PracticeRecords } from './queries';
+
+/** A record, existing or to be created, and the readings that the file has for it. */
+export interface ImportTarget {
+  record: PatientRecord;
+  isNew: boolean;
+  series: ReadingSeries;
+}
+
+export interface MatchResult {
+  targets: ImportTarget[];
+  /** The names of the people whose only link to a record is the name. */
+  namesakes: string[];
+}
+
+interface Candidates {
+  person: Person;
+  records: PatientRecord[];
+  isNameOnly: boolean;
+}
+
+/** Finds each person's possible records: by id, or else by name and a shared detail, or else by name alone. */
+function findCandidates(people: Person[], records: PatientRecord[]): Candidates[] {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const findById = ({ recordId, identity }: Person) =>
+    recordsById.get(identity.externalId ?? '') ?? recordsById.get(recordId);
+  const claimedRecords = new Set(people.map(findById));
+  const unclaimedByName = groupBy(
+    records.filter((record) => !claimedRecords.has(record)),
+    ({ name }) => normalizeSearchText(name),
+  );
+
+  return people.map((person) => {
+    const ownRecord = findById(person);
+    if (ownRecord) {
+      return { person, records: [ownRecord], isNameOnly: false };
+    }
+    const namesakes = groupBy(unclaimedByName.get(person.nameKey) ?? [], (record) =>
+      compareNamesakes(record, person.identity),
+    );
+    const confirmedRecords = namesakes.get('same');
+    const possibleRecords = namesakes.get('unknown');
+    return {
+      person,
+      records: confirmedRecords ?? possibleRecords ?? [],
+      isNameOnly: !confirmedRecords && Boolean(possibleRecords),
+    };
+  });
+}
+
+function logUnchangedDetails({ identity, rowNumber }: Person, record: PatientRecord, log: ProblemLog): void {
+  for (const key of PATIENT_DETAILS) {
+    const value = identity[key];
+    if (value && value !== record[key]) {
+      logProblem(log, rowNumber, describeAttribute(key), CAUSES.existingDetail, OUTCOMES.valueSkipped);
+    }
+  }
+}
+
+export function matchPatients(
+  people: Person[],
+  { records, formerIds }: PracticeRecords,
+  namesakePolicy: ImportOptions['namesakes'],
+  log: ProblemLog,
+): MatchResult {
+  const candidates = findCandidates(people, records).map((candidate) =>
+    candidate.isNameOnly && namesakePolicy !== 'same' ? { ...candidate, records: [] } : candidate,
+  );
+  const claimsByRecord = groupBy(
+    candidates.flatMap((candidate) => candidate.records),
+    ({ id }) => id,
+  );
+
+  const targets: ImportTarget[] = [];
+  for (const {
+    person,
+    records: [record, ...otherRecords],
+    isNameOnly,
+  } of candidates) {
+    const {
+      recordId,
+      rowNumber,
+      identity: { externalId, ...details },
+    } = person;
+    const nameCell = describeCell('name', details.name);
+    if (otherRecords.length > 0 || (record && claimsByRecord.get(record.id)?.length !== 1)) {
+      logProblem(log, rowNumber, nameCell, CAUSES.ambiguousPerson, OUTCOMES.patientSkipped);
+    } else if (record) {
+      logUnchangedDetails(person, record, log);
+      targets.push({ record, isNew: false, series: person });
+    } else if (formerIds.has(recordId) || formerIds.has(externalId ?? '')) {
+      logProblem(log, rowNumber, nameCell, CAUSES.transferred, OUTCOMES.patientSkipped);
+    } else {
+      if (isNameOnly && !namesakePolicy) {
+        logProblem(log, rowNumber, nameCell, CAUSES.namesake, OUTCOMES.addedSeparately);
+      }
+      targets.push({ record: { id: recordId, ...details }, isNew: true, series: person });
+    }
+  }
+  const namesakes = candidates.filter(({ isNameOnly }) => isNameOnly).map(({ person }) => person.identity.name);
+  return { targets, namesakes };
+}

@@ -1,0 +1,62 @@
+import { patientDetailsSchema } from '@mesura/domain/patients';
+import { validateInput } from '@mesura/domain/validation';
+import type { Identity } from '../parsedFile';
+import { CAUSES, describeCell, logProblem, OUTCOMES } from '../problems';
+import type { SheetRow } from '../reading/sheet';
+import type { RowContext } from './rowContext';
+import { getCell, getFullName, type Table } from './table';
+
+const SUMMARY_LABEL = /^((grand |sub)?total(s|es| general)?|sum|suma|average|mean|promedio|media):?$/i;
+
+function isRepeatedHeader(table: Table, row: SheetRow): boolean {
+  return table.columns.every(({ header, field }, index) => !field || row.cells[index] === header);
+}
+
+/** Returns the person that `row` describes, or logs why the row is skipped. */
+export function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowContext): Identity | null {
+  const name = getFullName(table, row);
+  if (!name) {
+    logProblem(log, row.number, CAUSES.noName, OUTCOMES.rowSkipped);
+    return null;
+  }
+  if (SUMMARY_LABEL.test(name) || isRepeatedHeader(table, row)) {
+    logProblem(log, row.number, describeCell('name', name), CAUSES.notAPerson, OUTCOMES.rowSkipped);
+    return null;
+  }
+
+  const texts = {
+    name,
+    email: getCell(table, row, 'email'),
+    phone: getCell(table, row, 'phone'),
+    birthDate: getCell(table, row, 'birthDate'),
+  };
+  const birth = dates.birthDate.get(texts.birthDate);
+  const result = validateInput(patientDetailsSchema, { ...texts, birthDate: birth?.date }, log.language);
+  if (!result.success || birth?.error) {
+    const errors: Record<string, string | undefined> = {
+      ...(!result.success && result.fields),
+      birthDate: birth?.error,
+    };
+    for (const key of ['name', 'email', 'phone', 'birthDate'] as const) {
+      if (errors[key]) {
+        logProblem(log, row.number, describeCell(key, texts[key]), errors[key], OUTCOMES.rowSkipped);
+      }
+    }
+    return null;
+  }
+
+  const sexText = getCell(table, row, 'sex');
+  const sex = sexes.get(sexText) ?? null;
+  if (sexText && !sex) {
+    logProblem(log, row.number, describeCell('sex', sexText), CAUSES.unknownSex, OUTCOMES.valueSkipped);
+  }
+  const { email = null, phone = null, birthDate = null } = result.data;
+  return {
+    name: result.data.name,
+    email,
+    phone,
+    birthDate,
+    sex,
+    externalId: getCell(table, row, 'externalId') || null,
+  };
+}

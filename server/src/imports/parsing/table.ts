@@ -1,0 +1,113 @@
+import {
+  areFieldsExclusive,
+  type ColumnMapping,
+  FIELD_DEFINITIONS,
+  type ImportAttribute,
+  type ImportColumn,
+  type ImportOptions,
+  type ImportUnit,
+  MAX_IMPORT_ROW_COUNT,
+} from '@mesura/domain/imports';
+import { ApiError } from '../../http/errors';
+import { EMPTY_FILE, TOO_MANY_ROWS, UNKNOWN_SHEET } from '../errors';
+import { truncateText } from '../problems';
+import type { Sheet, SheetRow } from '../reading/sheet';
+import { countKnownHeaders, findHeaderIndex, recognizeHeader } from './headers';
+import { normalizeKeyword, UNITS_BY_WORD } from './keywords';
+
+/** What scales and people write in place of a value. */
+const MISSING_VALUE = /^([-–—]+|n\/?[ad]|s\/d|null|none|no|no tiene|sin (datos?|correo))$/i;
+
+export interface MappedColumn extends ImportColumn {
+  index: number;
+  unit?: ImportUnit;
+}
+
+export interface Table {
+  sheetName: string;
+  headerRowNumber: number;
+  columns: ImportColumn[];
+  columnsByAttribute: Partial<Record<ImportAttribute, MappedColumn>>;
+  rows: SheetRow[];
+}
+
+function isUnitsRow({ cells }: SheetRow): boolean {
+  // "M" is not enough, because it is also a sex.
+  const hasUnit = cells.some((cell) => cell.length > 1 && UNITS_BY_WORD.has(normalizeKeyword(cell)));
+  return hasUnit && !cells.some((cell) => /\d/.test(cell));
+}
+
+function splitSheet({ name, rows }: Sheet) {
+  const headerIndex = findHeaderIndex(rows.map(({ cells }) => cells));
+  const [headerRow, nextRow] = rows.slice(headerIndex, headerIndex + 2);
+  const units = nextRow && isUnitsRow(nextRow) ? nextRow.cells : null;
+  return {
+    sheetName: name,
+    headerRowNumber: headerRow?.number ?? 1,
+    headers: headerRow?.cells.map((header, index) => `${header} ${units?.[index] ?? ''}`.trim()) ?? [],
+    rows: rows.slice(headerIndex + (units ? 2 : 1)),
+  };
+}
+
+function describeColumns(headers: string[], rows: SheetRow[], mapping: ColumnMapping | undefined): ImportColumn[] {
+  const matches = headers.map(recognizeHeader);
+  const fields = matches.map((match, index) => (mapping ? mapping[index] : match?.field) ?? null);
+  return headers.map((header, index) => {
+    const requestedField = fields[index] ?? null;
+    const isTaken = fields.slice(0, index).some((earlierField) => areFieldsExclusive(earlierField, requestedField));
+    const field = isTaken ? null : requestedField;
+    const match = matches[index];
+    return {
+      header: truncateText(header),
+      example: truncateText(rows.find(({ cells }) => cells[index])?.cells[index] ?? ''),
+      field,
+      isUnitAssumed: match?.field === field && match.isUnitAssumed,
+    };
+  });
+}
+
+/** Builds the table of the sheet named in `options`, or else of the sheet with the most known headers. */
+export function buildTable(sheets: Sheet[], options: Pick<ImportOptions, 'sheet' | 'mapping'>): Table {
+  const candidates = sheets.filter(({ name }) => !options.sheet || name === options.sheet);
+  if (options.sheet && candidates.length === 0) {
+    throw new ApiError(UNKNOWN_SHEET);
+  }
+  const [bestSheet] = candidates
+    .map(splitSheet)
+    .filter(({ rows }) => rows.length > 0)
+    .sort((first, second) => countKnownHeaders(second.headers) - countKnownHeaders(first.headers));
+  if (!bestSheet) {
+    throw new ApiError(EMPTY_FILE);
+  }
+  const { headers, ...table } = bestSheet;
+  if (table.rows.length > MAX_IMPORT_ROW_COUNT) {
+    throw new ApiError(TOO_MANY_ROWS);
+  }
+
+  const columns = describeColumns(headers, table.rows, options.mapping);
+  const columnsByAttribute: Table['columnsByAttribute'] = {};
+  for (const [index, column] of columns.entries()) {
+    if (column.field) {
+      const { attribute, unit } = FIELD_DEFINITIONS[column.field];
+      columnsByAttribute[attribute] = { ...column, index, unit };
+    }
+  }
+  return { ...table, columns, columnsByAttribute };
+}
+
+/** Returns the text of a cell; empty when the column is not mapped or the cell marks a missing value. */
+export function getCell(table: Table, row: SheetRow, attribute: ImportAttribute): string {
+  const column = table.columnsByAttribute[attribute];
+  const text = (column && row.cells[column.index]) ?? '';
+  return MISSING_VALUE.test(text) ? '' : text;
+}
+
+export function getFullName({ columns }: Table, { cells }: SheetRow): string {
+  const listCells = (field: 'name' | 'lastName') =>
+    cells.filter((cell, index) => cell && columns[index]?.field === field);
+  return [...listCells('name'), ...listCells('lastName')].join(' ');
+}
+
+export function listDistinctCells(table: Table, attribute: ImportAttribute): string[] {
+  return [...new Set(table.rows.map((row) => getCell(table, row, attribute)))].filter(Boolean);
+}

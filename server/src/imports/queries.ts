@@ -1,0 +1,68 @@
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import type { Caller } from '../http/caller';
+import { assertPatientAccess } from '../patients/patientAccess';
+import { groupBy } from './collections';
+import type { PersonDetails } from './parsedFile';
+import type { KnownMeasurement, MeasurementHistory } from './planMeasurements';
+
+const RECORD_COLUMNS = ['id', 'name', 'email', 'phone', 'birthDate', 'sex'] as const;
+
+export interface PatientRecord extends PersonDetails {
+  id: string;
+}
+
+export interface PracticeRecords {
+  records: PatientRecord[];
+  /** The ids of the records that were transferred out. */
+  formerIds: Set<string>;
+}
+
+export async function getPatientRecord(db: Database, caller: Caller, patientId: string): Promise<PatientRecord> {
+  const patient = await db
+    .selectFrom('patients')
+    .select([...RECORD_COLUMNS, 'nutritionistId', 'userId'])
+    .where('id', '=', patientId)
+    .executeTakeFirst();
+  assertPatientAccess(caller, patient);
+  return patient;
+}
+
+export async function listPracticeRecords(db: Database, nutritionistId: string): Promise<PracticeRecords> {
+  const records = await db
+    .selectFrom('patients')
+    .select(RECORD_COLUMNS)
+    .where('nutritionistId', '=', nutritionistId)
+    .execute();
+  const formerRows = await db
+    .selectFrom('formerPatients')
+    .select('patientId')
+    .where('nutritionistId', '=', nutritionistId)
+    .execute();
+  return { records, formerIds: new Set(formerRows.map(({ patientId }) => patientId)) };
+}
+
+/** Loads the measurement histories of `patientIds`, and returns a function that looks one up. */
+export async function loadMeasurementHistories(
+  db: Database,
+  patientIds: string[],
+): Promise<(patientId: string) => MeasurementHistory> {
+  const measurements = await db
+    .selectFrom('measurements')
+    .select(['patientId', 'date', 'weightKg', 'heightCm', 'waistCm', 'hipCm', 'bodyFatPct'])
+    .where('patientId', 'in', patientIds)
+    .orderBy('entryOrder')
+    .execute();
+  const revisions = await db
+    .selectFrom('auditEntries')
+    .select(['patientId', sql<KnownMeasurement>`details -> 'previous'`.as('previous')])
+    .where('patientId', 'in', patientIds)
+    .where('action', 'in', ['measurementCorrected', 'measurementRemoved'])
+    .execute();
+  const measurementsByPatient = groupBy(measurements, ({ patientId }) => patientId);
+  const revisionsByPatient = groupBy(revisions, ({ patientId }) => patientId);
+  return (patientId) => ({
+    current: measurementsByPatient.get(patientId) ?? [],
+    revised: revisionsByPatient.get(patientId)?.map(({ previous }) => previous) ?? [],
+  });
+}

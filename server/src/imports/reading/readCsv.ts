@@ -1,0 +1,82 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { ApiError } from '../../http/errors';
+import {
+  defineQuoteError,
+  MAX_CELL_COUNT,
+  MAX_COLUMN_COUNT,
+  TOO_MANY_CELLS,
+  TOO_MANY_COLUMNS,
+  TOO_MANY_ROWS,
+  UNREADABLE_FILE,
+} from '../errors';
+import { findHeaderIndex } from '../parsing/headers';
+import { MAX_SHEET_ROW_COUNT, type SheetRow } from './sheet';
+
+const SAMPLE_LENGTH = 16 * 1024;
+
+/** chardet gives UTF-8 this confidence when the sample has no complete multi-byte sequence. */
+const BASELINE_CONFIDENCE = 10;
+
+/** A PDF, or a control character other than a tab in the first line. */
+const BINARY_CONTENT = /^%PDF|^.{0,200}[^\P{Cc}\t\n]/u;
+
+/** The apostrophe with which an export keeps a spreadsheet from evaluating a cell. */
+const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
+
+function decodeText(bytes: Uint8Array): string {
+  // chardet takes seconds on a whole file, and the encodings differ only from the first non-ASCII byte.
+  const sampleStart = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 0x7f),
+  );
+  // It tells single-byte encodings apart by prose statistics, which a table of names lacks: "ñ" would become "ń".
+  const unicodeMatch = chardet
+    .analyse(bytes.subarray(sampleStart, sampleStart + SAMPLE_LENGTH))
+    .find(({ name, confidence }) => name.startsWith('UTF') && confidence > BASELINE_CONFIDENCE);
+  return iconv.decode(Buffer.from(bytes), unicodeMatch?.name ?? 'windows-1252');
+}
+
+/** Papa Parse is shown the header line alone: on the whole text, a title and decimal commas make it choose the comma. */
+function detectDelimiter(text: string): string {
+  const lines = text.slice(0, SAMPLE_LENGTH).split('\n').filter(Boolean);
+  const headerLine = lines[findHeaderIndex(lines.map((line) => line.split(/[,;|\t]/)))] ?? '';
+  return Papa.parse(headerLine).meta.delimiter;
+}
+
+export function readCsv(bytes: Uint8Array): SheetRow[] {
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  if (BINARY_CONTENT.test(text)) {
+    throw new ApiError(UNREADABLE_FILE);
+  }
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
+  let cellCount = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: detectDelimiter(text),
+    // The fast mode splits the whole text into lines before `step` can refuse it.
+    fastMode: false,
+    step({ data, errors }) {
+      rowNumber += 1;
+      cellCount += data.length;
+      if (errors.length > 0) {
+        throw new ApiError(defineQuoteError(rowNumber));
+      }
+      if (data.length > MAX_COLUMN_COUNT) {
+        throw new ApiError(TOO_MANY_COLUMNS);
+      }
+      if (rows.length > MAX_SHEET_ROW_COUNT) {
+        throw new ApiError(TOO_MANY_ROWS);
+      }
+      if (cellCount > MAX_CELL_COUNT) {
+        throw new ApiError(TOO_MANY_CELLS);
+      }
+      const cells = data.map((cell) => cell.trim().replace(FORMULA_ESCAPE, ''));
+      if (cells.some(Boolean)) {
+        rows.push({ number: rowNumber, cells });
+      }
+    },
+  });
+  return rows;
+}
