@@ -13,7 +13,7 @@ export function ImportScaleButton() {
     <Button
       variant="secondary"
       icon="scale-bathroom"
-      label={t('imports.scaleTitle')}
+      label={t('imports.scale.title')}
       {...guardWrite(() => navigation.navigate('Import', { patientId }))}
     />
   );

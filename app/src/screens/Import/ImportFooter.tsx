@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { describeError } from '../../api/errors';
+import { Banner, Button, useBottomPadding, useColumnStyle } from '../../components';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { styles } from './styles';
+
+interface ImportFooterProps {
+  error: Error | null;
+  canSave: boolean;
+  onSave(): void;
+}
+
+export function ImportFooter({ error, canSave, onSave }: ImportFooterProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const columnStyle = useColumnStyle();
+  const bottomPadding = useBottomPadding();
+  const guardWrite = useWriteGuard();
+  const { disabled, onPress } = guardWrite(onSave);
+  return (
+    <View style={[styles.footer, columnStyle, bottomPadding]}>
+      {error && <Banner tone="danger" message={describeError(error)} />}
+      <Button
+        label={t('imports.title')}
+        disabled={disabled || !canSave}
+        onPress={onPress}
+        style={isWide && styles.wideSaveButton}
+      />
+    </View>
+  );
+}

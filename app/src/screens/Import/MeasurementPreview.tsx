@@ -1,0 +1,35 @@
+import { formatDate } from '@mesura/domain/dates';
+import type { ImportedMeasurement } from '@mesura/domain/imports';
+import type { Language } from '@mesura/domain/language';
+import { formatShortMetricValue, METRIC_NAMES, METRICS } from '@mesura/domain/measurements';
+import { AppText, ListRow } from '../../components';
+import { useLanguage } from '../../i18n/useLanguage';
+import { PagedList } from './PagedList';
+
+const SECONDARY_METRICS = METRICS.filter((metric) => metric !== 'weightKg');
+
+function describeMetrics(measurement: ImportedMeasurement, language: Language): string {
+  return SECONDARY_METRICS.flatMap((metric) => {
+    const value = measurement[metric];
+    return value === null ? [] : `${METRIC_NAMES[metric][language]} ${formatShortMetricValue(metric, value, language)}`;
+  }).join(' · ');
+}
+
+export function MeasurementPreview({ measurements }: { measurements: ImportedMeasurement[] }) {
+  const language = useLanguage();
+  return (
+    <PagedList
+      items={measurements}
+      renderItem={(measurement, index) => (
+        <ListRow
+          key={index}
+          title={formatDate(measurement.date, language)}
+          subtitle={describeMetrics(measurement, language)}
+          trailing={
+            <AppText variant="strong">{formatShortMetricValue('weightKg', measurement.weightKg, language)}</AppText>
+          }
+        />
+      )}
+    />
+  );
+}
