@@ -15,7 +15,7 @@ const VISITS = [
   'Ana Ruiz,ana@mesura.test,1990-05-14,2024-04-01,69,175',
 ];
 
-const server = setUpTestServer({ environment: { LOG_LEVEL: 'fatal' } });
+const server = setUpTestServer({ environment: { LOG_LEVEL: 'silent' } });
 let nutritionist;
 
 beforeEach(async () => {

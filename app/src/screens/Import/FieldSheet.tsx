@@ -30,7 +30,7 @@ export function FieldSheet({ title, value, isScaleImport, onChange, onClose }: F
       </View>
       {(isScaleImport ? SCALE_GROUPS : PRACTICE_GROUPS).map(({ labelKey, fields }) => (
         <FieldFrame key={labelKey} label={t(labelKey)}>
-          <ChipGroup
+          <ChipGroup<ImportField>
             label={t(labelKey)}
             options={fields.map((field) => ({ value: field, label: formatFieldName(field, language) }))}
             value={value}
