@@ -1,3 +1,4 @@
+export * from './ranges';
 export * from './regions';
 export * from './routes';
 export * from './schemas';

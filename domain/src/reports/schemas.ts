@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { LocalizedText } from '../language';
 import { allowBlank, attachMessage, calendarDateSchema, languageSchema } from '../validation';
+import { isOrderedRange } from './ranges';
 import { csvSeparatorSchema, paperSizeSchema } from './regions';
 
 /** The sections that a patient may read, in print order. A report has them all by default. */
@@ -10,7 +11,6 @@ export const SHARED_SECTIONS = [
   'matrix',
   'goals',
   'diary',
-  'plan',
   'recommendations',
   'appointments',
 ] as const;
@@ -25,7 +25,6 @@ export const SECTION_NAMES: Record<ReportSection, LocalizedText> = {
   matrix: { en: 'Progress matrix', es: 'Matriz de progreso' },
   goals: { en: 'Goals', es: 'Metas' },
   diary: { en: 'Food diary', es: 'Diario de comidas' },
-  plan: { en: 'Meal plan', es: 'Plan de comidas' },
   recommendations: { en: 'Recommendations', es: 'Recomendaciones' },
   appointments: { en: 'Appointments', es: 'Citas' },
   visitNotes: { en: 'Private visit notes', es: 'Notas privadas de las citas' },
@@ -49,38 +48,30 @@ export const csvOptionsSchema = z.object({
   separator: csvSeparatorSchema.default('comma'),
 });
 
-/** Both ends are included. A missing end leaves the range open on that side. */
-export interface ReportRange {
-  from?: string | null;
-  to?: string | null;
-}
-
-function isOrderedRange({ from, to }: ReportRange): boolean {
-  return !from || !to || from <= to;
-}
-
 const reportFieldsSchema = z.object({
   ...pdfOptionsSchema.shape,
   ...csvOptionsSchema.shape,
-  format: z.enum(['pdf', 'csv']).default('pdf'),
   from: allowBlank(calendarDateSchema),
   to: allowBlank(calendarDateSchema),
 });
 
 export const reportFormSchema = reportFieldsSchema
-  .extend({ sections: sectionListSchema })
+  .extend({ sections: sectionListSchema, output: z.enum(['print', 'pdf', 'csv']) })
   .refine(isOrderedRange, END_BEFORE_START);
 
 export const reportQuerySchema = reportFieldsSchema
   .extend({
+    format: z.enum(['pdf', 'csv']).default('pdf'),
     sections: z
       .string()
       .max(200)
-      .transform((text) => text.split(',').map((name) => name.trim()))
+      .optional()
+      .transform((text) => (text ? text.split(',').map((name) => name.trim()) : [...SHARED_SECTIONS]))
       .pipe(sectionListSchema)
-      .default([...SHARED_SECTIONS])
       .describe(`A comma-separated list of: ${REPORT_SECTIONS.join(', ')}`),
   })
   .refine(isOrderedRange, END_BEFORE_START);
 
-export type ReportOptions = z.output<typeof reportFormSchema>;
+export type ReportFormValues = z.output<typeof reportFormSchema>;
+
+export type ReportQuery = z.output<typeof reportQuerySchema>;

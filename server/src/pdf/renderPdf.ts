@@ -54,10 +54,10 @@ function drawLetterhead(pdf: Pdf, { practiceName, nutritionistName, date }: Lett
   const dateBox = { x: left + width - CORNER_WIDTH, y: top + 4, width: CORNER_WIDTH };
   const nameBox = { x: left + LOGO.width, width: width - LOGO.width - CORNER_WIDTH };
   drawLogo(pdf, top);
-  drawText(pdf, formatDate(date, pdf.language), { ...dateBox, align: 'right', style: 'muted' });
   drawText(pdf, practiceName ?? PRODUCT_NAME, { ...nameBox, y: top, style: 'figure' });
   drawText(pdf, nutritionistName ?? '', { ...nameBox, y: document.y, style: 'muted' });
   const bottom = Math.max(document.y + 8, top + LOGO.width);
+  drawText(pdf, formatDate(date, pdf.language), { ...dateBox, align: 'right', style: 'muted' });
   document.rect(left, bottom, width, 2).fill(PDF_COLORS.accent);
   document.y = bottom + 18;
 }

@@ -18,9 +18,12 @@ export interface TableColumn {
 /** `caption` is a second, smaller line. */
 export type TableCell = string | { text: string; style?: TextStyle; caption?: string };
 
+/** A group header is shaded. It and the rows up to the next group header stay on one page. */
+export type TableRow = TableCell[] | { groupHeader: TableCell[] };
+
 export interface Table {
   columns: TableColumn[];
-  rows: TableCell[][];
+  rows: TableRow[];
 }
 
 function layOutColumns(pdf: Pdf, columns: TableColumn[]) {
@@ -34,19 +37,45 @@ function layOutColumns(pdf: Pdf, columns: TableColumn[]) {
   });
 }
 
-function layOutRow(pdf: Pdf, boxes: ReturnType<typeof layOutColumns>, row: TableCell[]) {
+function layOutRow(pdf: Pdf, boxes: ReturnType<typeof layOutColumns>, row: TableRow) {
+  const isGroupHeader = !Array.isArray(row);
   const cells = boxes.map((box, columnIndex) => {
-    const cell = row[columnIndex] ?? '';
+    const cell = (isGroupHeader ? row.groupHeader : row)[columnIndex] ?? '';
     const { text, style, caption } = typeof cell === 'string' ? { text: cell } : cell;
     const captionHeight = caption ? measureTextHeight(pdf, caption, box.width, 'caption') : 0;
-    return { box, text, style, caption, height: measureTextHeight(pdf, text, box.width, style) + captionHeight };
+    const height = measureTextHeight(pdf, text, box.width, style) + captionHeight;
+    return { box, text, style, caption, height };
   });
-  return { cells, height: PADDING.top + Math.max(...cells.map(({ height }) => height)) + PADDING.bottom };
+  const height = PADDING.top + Math.max(...cells.map((cell) => cell.height)) + PADDING.bottom;
+  return { cells, height, isGroupHeader };
 }
 
-function drawRow(pdf: Pdf, { cells, height }: ReturnType<typeof layOutRow>): void {
+type RowLayout = ReturnType<typeof layOutRow>;
+
+/** Returns the group that starts at `index`, or that row alone when it is not a group header. */
+function listUnbrokenRows(rows: RowLayout[], index: number): RowLayout[] {
+  if (!rows[index]?.isGroupHeader) {
+    return rows.slice(index, index + 1);
+  }
+  const nextGroupIndex = rows.findIndex((row, rowIndex) => rowIndex > index && row.isGroupHeader);
+  return rows.slice(index, nextGroupIndex === -1 ? undefined : nextGroupIndex);
+}
+
+/** Starts a new page unless `rows` fit on the current one. */
+function keepTogether(pdf: Pdf, rows: RowLayout[]): void {
+  ensureSpace(pdf, Math.min(rows.length, 3) * MIN_ROW_HEIGHT);
+  ensureSpace(
+    pdf,
+    rows.reduce((sum, { height }) => sum + height, 0),
+  );
+}
+
+function drawRow(pdf: Pdf, { cells, height }: RowLayout, fillColor?: string): void {
   const { document } = pdf;
   const { page, y: top } = document;
+  if (fillColor) {
+    document.rect(pdf.left, top, pdf.width, height).fill(fillColor);
+  }
   const exceedsPage = top + height > page.maxY();
   // The tallest cell goes last when it continues on the next page, so that the other cells stay on this one.
   const orderedCells = exceedsPage ? cells.toSorted((first, second) => first.height - second.height) : cells;
@@ -66,23 +95,20 @@ export function drawTable(pdf: Pdf, { columns, rows }: Table): void {
   const boxes = layOutColumns(pdf, columns);
   const headerCells = columns.map(({ header = '' }) => ({ text: header, style: 'label' as const }));
   const headerRow = layOutRow(pdf, boxes, headerCells);
+  const bodyRows = rows.map((row) => layOutRow(pdf, boxes, row));
 
   function drawHeader() {
     if (columns.some(({ header }) => header)) {
-      document.rect(pdf.left, document.y, pdf.width, headerRow.height).fill(PDF_COLORS.accentFill);
-      drawRow(pdf, headerRow);
+      drawRow(pdf, headerRow, PDF_COLORS.accentFill);
     }
   }
 
-  ensureSpace(pdf, headerRow.height + MIN_ROW_HEIGHT);
-  ensureSpace(pdf, headerRow.height + layOutRow(pdf, boxes, rows[0] ?? []).height);
+  keepTogether(pdf, [headerRow, ...listUnbrokenRows(bodyRows, 0)]);
   drawHeader();
   drawAcrossPages(pdf, drawHeader, () => {
-    for (const cells of rows) {
-      const row = layOutRow(pdf, boxes, cells);
-      ensureSpace(pdf, MIN_ROW_HEIGHT);
-      ensureSpace(pdf, row.height);
-      drawRow(pdf, row);
+    for (const [index, row] of bodyRows.entries()) {
+      keepTogether(pdf, listUnbrokenRows(bodyRows, index));
+      drawRow(pdf, row, row.isGroupHeader ? PDF_COLORS.neutralFill : undefined);
     }
   });
   document.y += 6;

@@ -6,7 +6,8 @@ export const PDF_COLORS = {
   accent: '#22C55E',
   /** The accent, dark enough for text on white. */
   accentText: '#15803D',
-  accentFill: '#F0FDF4',
+  accentFill: '#E9FAEF',
+  neutralFill: '#F3F4F6',
   warningText: '#B45309',
 } as const;
 

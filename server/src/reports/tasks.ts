@@ -1,1 +1,1 @@
-export {};
+export { renderReportPdf } from './pdf/renderReportPdf';

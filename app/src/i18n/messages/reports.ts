@@ -1,4 +1,45 @@
 export const reports = {
+  patientTitle: { en: 'Export my file', es: 'Exportar mi expediente' },
+  period: { en: 'Period', es: 'Periodo' },
+  presets: {
+    all: { en: 'All dates', es: 'Todo' },
+    last30Days: { en: '30 days', es: '30 días' },
+    last3Months: { en: '3 months', es: '3 meses' },
+    last12Months: { en: '1 year', es: '1 año' },
+  },
+  from: { en: 'From', es: 'Desde' },
+  to: { en: 'To', es: 'Hasta' },
+  periodHint: {
+    en: 'Both dates are included. The evaluation in force appears even if it is older.',
+    es: 'Se incluyen ambas fechas. La evaluación vigente aparece aunque sea anterior.',
+  },
+  sections: { en: 'Sections', es: 'Secciones' },
+  privateNotesWarning: {
+    en: 'This report includes your private notes. Leave them out of a copy for the patient.',
+    es: 'Este informe incluye tus notas privadas. Quítalas si es una copia para el paciente.',
+  },
+  format: { en: 'Language and format', es: 'Idioma y formato' },
+  language: { en: 'Language of the report', es: 'Idioma del informe' },
+  paper: { en: 'Paper', es: 'Papel' },
+  papers: { a4: { en: 'A4', es: 'A4' }, letter: { en: 'Letter', es: 'Carta' } },
+  separator: { en: 'CSV for Excel', es: 'CSV para Excel' },
+  separatorHint: {
+    en: 'Choose the one that writes numbers as your Excel does.',
+    es: 'Elige la opción que escriba los números como tu Excel.',
+  },
+  separators: {
+    comma: { en: 'Commas (70.5)', es: 'Comas (70.5)' },
+    semicolon: { en: 'Semicolons (70,5)', es: 'Punto y coma (70,5)' },
+  },
   print: { en: 'Print', es: 'Imprimir' },
   printMatrix: { en: 'Print progress matrix', es: 'Imprimir la matriz de progreso' },
+  exportPdf: { en: 'Export PDF', es: 'Exportar PDF' },
+  exportCsv: { en: 'Export CSV', es: 'Exportar CSV' },
+  offline: {
+    en: 'You can print and export when you reconnect.',
+    es: 'Podrás imprimir y exportar al recuperar la conexión.',
+  },
+  exportPractice: { en: 'Export the practice', es: 'Exportar la consulta' },
+  exportPracticeHint: { en: 'All your data, as a zip of CSV files', es: 'Todos tus datos, en un zip de archivos CSV' },
+  exportingPractice: { en: 'Preparing the export…', es: 'Preparando la exportación…' },
 };

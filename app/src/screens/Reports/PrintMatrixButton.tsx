@@ -1,17 +1,13 @@
-import { reportRoutes } from '@mesura/domain/reports';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { Button } from '../../components';
-import { useExportDefaults } from '../../hooks/useExportDefaults';
-import { useFileActions } from '../../hooks/useFileActions';
 import { usePatientId } from '../../hooks/usePatientId';
+import { useReportActions } from '../../hooks/useReports';
 
 export function PrintMatrixButton() {
   const { t } = useTranslation();
-  const params = { id: usePatientId() };
   const isOffline = useIsOffline();
-  const { printFile } = useFileActions();
-  const { getPdfOptions } = useExportDefaults();
+  const { printMatrix } = useReportActions(usePatientId());
   return (
     <Button
       variant="text"
@@ -19,7 +15,7 @@ export function PrintMatrixButton() {
       label={t('reports.print')}
       aria-label={t('reports.printMatrix')}
       disabled={isOffline}
-      onPress={() => printFile(reportRoutes.get, { params, query: { ...getPdfOptions(), sections: 'matrix' } })}
+      onPress={printMatrix}
     />
   );
 }

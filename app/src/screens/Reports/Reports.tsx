@@ -1,3 +1,13 @@
+import { ScrollContent } from '../../components';
+import { MatrixCard } from '../Measurements';
+import { PrintMatrixButton } from './PrintMatrixButton';
+import { ReportForm } from './ReportForm';
+
 export function Reports() {
-  return null;
+  return (
+    <ScrollContent>
+      <ReportForm />
+      <MatrixCard action={<PrintMatrixButton />} />
+    </ScrollContent>
+  );
 }

@@ -1,3 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useIsOffline } from '../../api/ConnectionProvider';
+import { Icon, ListRow } from '../../components';
+import { usePressHandler } from '../../components/usePressHandler';
+import { colors } from '../../constants/theme';
+import { useExportPractice } from '../../hooks/useReports';
+
 export function PracticeExportRow() {
-  return null;
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { isPending, handlePress } = usePressHandler(useExportPractice());
+  return (
+    <ListRow
+      icon="folder-zip-outline"
+      title={t('reports.exportPractice')}
+      subtitle={t(isPending ? 'reports.exportingPractice' : 'reports.exportPracticeHint')}
+      trailing={
+        isPending ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          <Icon name="download" color={colors.muted} />
+        )
+      }
+      disabled={isOffline}
+      onPress={handlePress}
+    />
+  );
 }
