@@ -1,0 +1,54 @@
+import { formatHouseholdQuantity, type Serving } from '../diary';
+import { FOOD_GROUPS, type FoodGroup } from '../foods';
+import type { Language } from '../language';
+import { formatShortNumber, roundHalfUp } from '../numbers';
+import type { PlanContent, PlanServing } from './schemas';
+
+export interface ShoppingSection {
+  group: FoodGroup;
+  items: { foodId: string; name: string; amount: string }[];
+}
+
+/** Lists the ingredients in a serving of a recipe. Any other food is its own only ingredient. */
+export function listIngredients(serving: PlanServing): Serving[] {
+  const { recipe } = serving.food;
+  return recipe
+    ? recipe.ingredients.map((ingredient) => ({
+        ...ingredient,
+        grams: (ingredient.grams * serving.grams) / recipe.totalGrams,
+      }))
+    : [serving];
+}
+
+/** Formats "7 medium · 1.27 kg". The household quantity is rounded up to whole units. */
+function formatShoppingAmount({ grams, portion }: Serving, language: Language): string {
+  const weight =
+    grams >= 1000 ? `${formatShortNumber(grams / 1000, language, 2)} kg` : `${Math.max(1, roundHalfUp(grams))} g`;
+  if (!portion) {
+    return weight;
+  }
+  const unitCount = Math.max(1, Math.ceil(roundHalfUp(grams / portion.grams, 1)));
+  return `${formatHouseholdQuantity({ grams: unitCount * portion.grams, portion }, language)} · ${weight}`;
+}
+
+/** Totals one week of the plan by food, with recipes broken into their ingredients. Swaps are not counted. */
+export function buildShoppingList({ menus }: PlanContent, language: Language): ShoppingSection[] {
+  const weekServings = menus.flatMap(({ weekdays, items }) => weekdays.flatMap(() => items.flatMap(listIngredients)));
+  const totalsByFoodId = new Map<string, Serving>();
+  for (const serving of weekServings) {
+    const total = totalsByFoodId.get(serving.food.id);
+    totalsByFoodId.set(serving.food.id, total ? { ...total, grams: total.grams + serving.grams } : serving);
+  }
+  const totals = [...totalsByFoodId.values()];
+  return FOOD_GROUPS.map((group) => ({
+    group,
+    items: totals
+      .filter(({ food }) => food.group === group)
+      .map((total) => ({
+        foodId: total.food.id,
+        name: total.food.name[language],
+        amount: formatShoppingAmount(total, language),
+      }))
+      .sort((first, second) => first.name.localeCompare(second.name, language)),
+  })).filter(({ items }) => items.length > 0);
+}
