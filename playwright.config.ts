@@ -16,9 +16,14 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
   },
   projects: [
-    { name: 'phone', testIgnore: 'screens/**', use: { viewport: { width: 390, height: 844 } } },
-    { name: 'desktop', testIgnore: 'screens/**', use: { viewport: { width: 1440, height: 900 } } },
+    {
+      name: 'phone',
+      testIgnore: '{screens,release}/**',
+      use: { viewport: { width: 390, height: 844 }, hasTouch: true },
+    },
+    { name: 'desktop', testIgnore: '{screens,release}/**', use: { viewport: { width: 1440, height: 900 } } },
     { name: 'screens-en', testDir: 'e2e/screens' },
     { name: 'screens-es', testDir: 'e2e/screens', use: { locale: 'es-ES' } },
+    { name: 'release', testDir: 'e2e/release' },
   ],
 });

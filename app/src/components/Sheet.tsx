@@ -8,7 +8,7 @@ import { useIsWide } from '../hooks/useIsWide';
 import { useIsScreenFocused } from '../navigation/useIsScreenFocused';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { OverlayHost } from './overlay/OverlayProvider';
+import { useOverlayHost } from './overlay/OverlayProvider';
 
 const ENTRY_OFFSET = 48;
 const ENTRY_DURATION_MS = 140;
@@ -28,6 +28,7 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isScreenFocused = useIsScreenFocused();
+  const { overlays, isCovered } = useOverlayHost();
   const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
 
   // The modal itself is not animated: iOS cannot present one sheet while another is being dismissed.
@@ -46,6 +47,8 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // A phone hides a covered modal from screen readers by itself.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
       <View
@@ -82,7 +85,7 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-      <OverlayHost />
+      {overlays}
     </Modal>
   );
 }

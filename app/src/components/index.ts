@@ -26,6 +26,7 @@ export * from './Logo';
 export * from './LongList';
 export * from './OptionCard';
 export * from './overlay/useOverlay';
+export * from './PagedList';
 export * from './Pill';
 export * from './ProgressBar';
 export * from './ProgressRing';

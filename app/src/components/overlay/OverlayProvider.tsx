@@ -15,18 +15,20 @@ import { type Confirmation, type OverlayActions, OverlayActionsContext, type Toa
 
 interface OverlayState {
   overlays: ReactNode;
-  topHostId: string | undefined;
+  hasDialog: boolean;
+  hostIds: string[];
   registerHost(hostId: string): () => void;
 }
 
 const OverlayStateContext = createContext<OverlayState | null>(null);
 
-/** Renders the dialog and the toast inside the topmost modal, because iOS presents a modal only from that one. */
-export function OverlayHost() {
+/** Gives the dialog and the toast to the topmost modal to render, because iOS presents a modal only from that one. */
+export function useOverlayHost(): { overlays: ReactNode; isCovered: boolean } {
   const hostId = useId();
-  const { overlays, topHostId, registerHost } = useRequiredContext(OverlayStateContext, 'OverlayProvider');
+  const { overlays, hasDialog, hostIds, registerHost } = useRequiredContext(OverlayStateContext, 'OverlayProvider');
   useEffect(() => registerHost(hostId), [hostId, registerHost]);
-  return hostId === topHostId ? overlays : null;
+  const isTopHost = hostIds.at(-1) === hostId;
+  return { overlays: isTopHost ? overlays : null, isCovered: hasDialog || (hostIds.includes(hostId) && !isTopHost) };
 }
 
 export function OverlayProvider({ children }: PropsWithChildren) {
@@ -59,7 +61,7 @@ export function OverlayProvider({ children }: PropsWithChildren) {
   );
   return (
     <OverlayActionsContext value={actions}>
-      <OverlayStateContext value={{ overlays, topHostId: hostIds.at(-1), registerHost }}>
+      <OverlayStateContext value={{ overlays, hasDialog: dialog !== null, hostIds, registerHost }}>
         {children}
       </OverlayStateContext>
       {hostIds.length === 0 && overlays}

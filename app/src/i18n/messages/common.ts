@@ -9,6 +9,7 @@ export const common = {
   delete: { en: 'Delete', es: 'Eliminar' },
   undo: { en: 'Undo', es: 'Deshacer' },
   retry: { en: 'Try again', es: 'Reintentar' },
+  showMore: { en: 'Show more', es: 'Mostrar más' },
   notNow: { en: 'Not now', es: 'Ahora no' },
   choose: { en: 'Choose', es: 'Elegir' },
   today: { en: 'Today', es: 'Hoy' },

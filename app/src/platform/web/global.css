@@ -1,19 +1,14 @@
-html,
-body,
-#root {
-  height: 100%;
-  margin: 0;
-}
 html {
   background: #121212;
   color-scheme: dark;
   scrollbar-color: #4a4a4a transparent;
 }
-body {
-  overflow: hidden;
-}
+/* With a full-height body, React Navigation injects an inline style that the Content-Security-Policy forbids. */
 #root {
+  position: fixed;
+  inset: 0;
   display: flex;
+  overflow: hidden;
 }
 /* The id-level specificity overrides the outline reset of react-native-web. */
 :is(#root, body) :focus-visible {
