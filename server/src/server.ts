@@ -10,6 +10,8 @@ import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 import { createTaskPool } from './tasks/taskPool';
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 export interface ServerOptions {
   settings: Settings;
   logger: Logger;
@@ -48,7 +50,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
 
   async function stop() {
+    // A keep-alive connection that becomes idle after `close` starts would hold the server open.
+    const idleTimer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await app.close();
+    clearInterval(idleTimer);
     await jobRunner.stop();
     await services.taskPool.close();
     await db.destroy();

@@ -1,4 +1,5 @@
-import { Logger as WorkerLogger, parseCronItems, run, type Runner } from 'graphile-worker';
+import { Logger as WorkerLogger, parseCronItems, run } from 'graphile-worker';
+import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import { deleteExpiredRowsJob } from '../accounts/deleteExpiredRows';
 import { sendMailJob } from '../mail/queue';
@@ -7,16 +8,40 @@ import type { Job, JobContext } from './job';
 
 const JOB_CONCURRENCY = 2;
 
+/** Longer than any job runs. */
+const LOCK_TIMEOUT_SECONDS = 60;
+
+const UNLOCK_INTERVAL_MS = 10_000;
+
 const JOBS: Job[] = [sendMailJob, deleteExpiredRowsJob, ...noticeJobs];
 
-export function startJobRunner(pool: Pool, context: JobContext): Promise<Runner> {
+export interface JobRunner {
+  stop(): Promise<void>;
+}
+
+/** Releases the jobs of a server that died, which graphile-worker would leave locked for 4 hours. */
+async function unlockAbandonedJobs({ db, logger }: JobContext): Promise<void> {
+  try {
+    await sql`
+      select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+      from graphile_worker.jobs
+      where locked_at < now() - make_interval(secs => ${LOCK_TIMEOUT_SECONDS})
+    `.execute(db);
+  } catch (error) {
+    logger.warn({ err: error }, 'Failed to unlock abandoned jobs');
+  }
+}
+
+export async function startJobRunner(pool: Pool, context: JobContext): Promise<JobRunner> {
   const cronItems = JOBS.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
-  return run({
+  const runner = await run({
     pgPool: pool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     taskList: Object.fromEntries(JOBS.map((job) => [job.name, (payload: unknown) => job.run(payload, context)])),
     parsedCronItems: parseCronItems(cronItems),
+    // graphile-worker retries the recording of a job's result after a dropped connection only when it is batched.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     // graphile-worker's own message quotes the error, which may contain an email address.
     logger: new WorkerLogger((scope) => (level, _message, metadata) => {
       if (level === 'error') {
@@ -24,4 +49,12 @@ export function startJobRunner(pool: Pool, context: JobContext): Promise<Runner>
       }
     }),
   });
+  const unlockTimer = setInterval(() => unlockAbandonedJobs(context), UNLOCK_INTERVAL_MS);
+
+  return {
+    async stop() {
+      clearInterval(unlockTimer);
+      await runner.stop();
+    },
+  };
 }
