@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { getISODay } from 'date-fns';
+import { tzOffset } from '@date-fns/tz';
+import { addHours, addMinutes, getISODay, subHours, subMinutes } from 'date-fns';
 import { daysInYear, millisecondsInMinute } from 'date-fns/constants';
 import {
   addCalendarDays,
@@ -21,11 +21,22 @@ export interface Period {
   end: number;
 }
 
-/** Returns the instant at which the clocks of `timeZone` show `time` on `date`. `24:00` is the end of that day. */
+export function getMinuteOfDay(time: ClockTime): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/**
+ * Returns the instant at which the clocks of `timeZone` show `time` on `date`; `24:00` is the end of that day. A time
+ * that a clock change repeats or skips takes the earlier offset. TZDate would choose by the device's own time zone.
+ */
 export function resolveClockTime(date: CalendarDate, time: ClockTime, timeZone: string): Date {
-  const day = parseCalendarDate(date);
-  const [hours, minutes] = [Number(time.slice(0, 2)), Number(time.slice(3))];
-  return new Date(new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes, timeZone).getTime());
+  const wallClock = addMinutes(new Date(date), getMinuteOfDay(time));
+  const earlierOffset = tzOffset(timeZone, subHours(wallClock, 24));
+  const laterOffset = tzOffset(timeZone, addHours(wallClock, 24));
+  const validOffset = [earlierOffset, laterOffset].find(
+    (offset) => tzOffset(timeZone, subMinutes(wallClock, offset)) === offset,
+  );
+  return subMinutes(wallClock, validOffset ?? earlierOffset);
 }
 
 export function getVisitPeriod({ startsAt, durationMin }: VisitTime): Period {

@@ -1,4 +1,4 @@
-import type { Appointment, WithClockTime } from '@mesura/domain/appointments';
+import { type Appointment, getMinuteOfDay, type WithClockTime } from '@mesura/domain/appointments';
 import type { ClockTime, TimeRange } from '@mesura/domain/practices';
 import { HOUR_HEIGHT } from './styles';
 
@@ -7,7 +7,7 @@ const MINIMUM_RANGE: TimeRange = ['09:00', '18:00'];
 
 /** Returns the hours since midnight, with a fraction. */
 function toHours(time: ClockTime): number {
-  return Number(time.slice(0, 2)) + Number(time.slice(3)) / 60;
+  return getMinuteOfDay(time) / 60;
 }
 
 /** Returns the whole hours that cover every open range and every visit. */
