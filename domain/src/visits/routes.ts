@@ -1,6 +1,32 @@
+import { appointmentSchema } from '../appointments';
 import { ACCESS, defineRoute } from '../contract';
 import { createListSchema, idSchema } from '../validation';
-import { diaryCommentInputSchema, diaryCommentSchema, visitNoteInputSchema, visitNoteSchema } from './schemas';
+import { briefSchema } from './briefSchemas';
+import {
+  diaryCommentInputSchema,
+  diaryCommentSchema,
+  visitNoteInputSchema,
+  visitNoteSchema,
+  visitOutcomeSchema,
+} from './schemas';
+
+export const visitRoutes = {
+  getBrief: defineRoute({
+    method: 'GET',
+    path: '/patients/:id/brief',
+    summary: 'Summarize the measurements, goals and diary since the last visit',
+    access: ACCESS.nutritionist,
+    response: briefSchema,
+  }),
+  finish: defineRoute({
+    method: 'POST',
+    path: '/patients/:id/appointments/:appointmentId/finish',
+    summary: 'Mark a visit done and save its measurement, note, recommendation and next booking, all or nothing',
+    access: ACCESS.subscribedNutritionist,
+    body: visitOutcomeSchema,
+    response: appointmentSchema,
+  }),
+};
 
 export const visitNoteRoutes = {
   list: defineRoute({

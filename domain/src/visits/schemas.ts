@@ -1,9 +1,12 @@
 import * as z from 'zod';
-import { calendarDateSchema, createRequiredTextSchema, idSchema, instantSchema } from '../validation';
+import { appointmentDetailsSchema } from '../appointments';
+import { measurementInputSchema } from '../measurements';
+import { recommendationInputSchema } from '../recommendations';
+import { allowBlank, calendarDateSchema, createRequiredTextSchema, idSchema, instantSchema } from '../validation';
 
-export const VISIT_NOTE_MAX_LENGTH = 10_000;
+const VISIT_NOTE_MAX_LENGTH = 10_000;
 
-export const DIARY_COMMENT_MAX_LENGTH = 500;
+const DIARY_COMMENT_MAX_LENGTH = 500;
 
 const authoredTextSchema = z.object({
   id: idSchema,
@@ -27,6 +30,18 @@ export const diaryCommentInputSchema = z.object({
 });
 
 export const diaryCommentSchema = authoredTextSchema;
+
+/** The measurement and the note take the date of the visit. */
+export const visitOutcomeSchema = z.object({
+  /** The client id of every record that the request creates, so that a retry stores each once. */
+  id: idSchema.optional(),
+  measurement: measurementInputSchema.omit({ date: true }).nullish(),
+  note: allowBlank(visitNoteInputSchema.shape.body),
+  recommendation: recommendationInputSchema.nullish(),
+  nextVisit: appointmentDetailsSchema.nullish(),
+});
+
+export type VisitOutcome = z.output<typeof visitOutcomeSchema>;
 
 export type VisitNoteInput = z.output<typeof visitNoteInputSchema>;
 

@@ -1,12 +1,20 @@
-import { diaryCommentRoutes, visitNoteRoutes } from '@mesura/domain/visits';
+import { diaryCommentRoutes, visitNoteRoutes, visitRoutes } from '@mesura/domain/visits';
 import { recordAuditEntry } from '../audit/auditEntries';
 import { implementRoute } from '../http/endpoint';
 import { assertNoFutureDate } from '../practices/queries';
 import { assertAuthor } from './authorship';
 import { addDiaryComment, deleteDiaryComment, getDiaryComment, listDiaryComments } from './diaryComments';
+import { finishVisit } from './finishVisit';
+import { getBrief } from './getBrief';
 import { deleteVisitNote, getVisitNote, insertVisitNote, listVisitNotes, updateVisitNote } from './visitNotes';
 
 export const visitEndpoints = [
+  implementRoute(visitRoutes.getBrief, ({ db, caller, params, now }) => getBrief(db, caller.userId, params.id, now)),
+
+  implementRoute(visitRoutes.finish, ({ db, caller, patient, params, body, now }) =>
+    finishVisit(db, patient, { ...body, appointmentId: params.appointmentId }, { author: caller, now }),
+  ),
+
   implementRoute(visitNoteRoutes.list, async ({ db, params }) => ({ items: await listVisitNotes(db, params.id) })),
 
   implementRoute(visitNoteRoutes.create, async ({ db, caller, patient, body, now }) => {

@@ -1,4 +1,5 @@
 import { diaryCommentRoutes, visitNoteRoutes } from '@mesura/domain/visits';
+import { getSlotInHours } from '../../../../dev/api/appointments';
 
 export const VALID_NOTE = { date: '2024-03-01', body: 'Works night shifts.' };
 
@@ -16,4 +17,14 @@ export function addComment(nutritionist, patientId, overrides = {}) {
     params: { id: patientId },
     body: { ...VALID_COMMENT, ...overrides },
   });
+}
+
+export function buildOutcome(overrides = {}) {
+  return {
+    measurement: { weightKg: 74.5, heightCm: 165 },
+    note: 'Sleeps better.',
+    recommendation: { title: 'Protein at breakfast', body: 'Add an egg.' },
+    nextVisit: { startsAt: getSlotInHours(14 * 24), durationMin: 30 },
+    ...overrides,
+  };
 }

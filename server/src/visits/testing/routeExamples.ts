@@ -1,6 +1,7 @@
-import { diaryCommentRoutes, visitNoteRoutes } from '@mesura/domain/visits';
+import { diaryCommentRoutes, visitNoteRoutes, visitRoutes } from '@mesura/domain/visits';
+import { bookVisitInHours } from '../../../../dev/api/appointments';
 import { RECORD_PRACTICE, RECORD_READERS, RECORD_WRITERS } from '../../http/testing/callers';
-import { addComment, addVisitNote, VALID_COMMENT, VALID_NOTE } from './fixtures';
+import { addComment, addVisitNote, buildOutcome, VALID_COMMENT, VALID_NOTE } from './fixtures';
 
 async function createNoteParams({ nutritionist, params }) {
   const note = await addVisitNote(nutritionist, params.id);
@@ -12,7 +13,14 @@ async function createCommentParams({ nutritionist, params }) {
   return { ...params, commentId: comment.id };
 }
 
+async function createFinishInput({ nutritionist, params }) {
+  const appointment = await bookVisitInHours(nutritionist, params.id, -1);
+  return { params: { ...params, appointmentId: appointment.id }, body: buildOutcome() };
+}
+
 export const routeExamples = [
+  { route: visitRoutes.getBrief, allowed: RECORD_PRACTICE },
+  { route: visitRoutes.finish, allowed: RECORD_WRITERS, createInput: createFinishInput },
   { route: visitNoteRoutes.list, allowed: RECORD_PRACTICE },
   { route: visitNoteRoutes.create, allowed: RECORD_WRITERS, createInput: () => ({ body: VALID_NOTE }) },
   {

@@ -1,0 +1,4 @@
+export * from './reasons';
+export * from './routes';
+export * from './schemas';
+export * from './thresholds';

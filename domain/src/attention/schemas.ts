@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { GOAL_METRICS } from '../goals';
+import { calendarDateSchema, idSchema } from '../validation';
+
+export const REASON_KINDS = [
+  'rapidWeightChange',
+  'missedVisit',
+  'diaryQuiet',
+  'goalReversing',
+  'goalOverdue',
+  'noNextVisit',
+  'inviteExpiring',
+  'goalReached',
+] as const;
+
+export type ReasonKind = (typeof REASON_KINDS)[number];
+
+const metric = z.enum(GOAL_METRICS);
+
+export const attentionReasonSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('rapidWeightChange'), changeKg: z.number(), dayCount: z.number() }),
+  z.object({ kind: z.literal('missedVisit'), date: calendarDateSchema }),
+  z.object({ kind: z.literal('diaryQuiet'), dayCount: z.number() }),
+  z.object({ kind: z.literal('goalReversing'), metric, change: z.number(), since: calendarDateSchema }),
+  z.object({ kind: z.literal('goalOverdue'), metric, deadline: calendarDateSchema }),
+  z.object({ kind: z.literal('noNextVisit'), lastVisit: calendarDateSchema }),
+  z.object({ kind: z.literal('inviteExpiring'), expiryDate: calendarDateSchema, isExpired: z.boolean() }),
+  z.object({ kind: z.literal('goalReached'), metric, date: calendarDateSchema }),
+]);
+
+export const snoozeInputSchema = z.object({ kind: z.enum(REASON_KINDS) });
+
+export const patientAttentionSchema = z.object({
+  patientId: idSchema,
+  /** An archived patient has no reasons. */
+  isArchived: z.boolean(),
+  /** Highest priority first. */
+  reasons: z.array(attentionReasonSchema),
+  snoozedReasons: z.array(z.object({ reason: attentionReasonSchema, snoozedUntil: calendarDateSchema })),
+});
+
+export type AttentionReason = z.output<typeof attentionReasonSchema>;
+
+export type PatientAttention = z.output<typeof patientAttentionSchema>;

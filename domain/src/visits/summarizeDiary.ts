@@ -1,0 +1,81 @@
+import type { DateRange } from '../appointments';
+import { countDaysBetween } from '../dates';
+import {
+  averageLoggedDays,
+  type DiaryDay,
+  type DiaryEntry,
+  findTargetOnDate,
+  getEntryFoodId,
+  listLoggedDays,
+  type Meal,
+  type PlanTarget,
+} from '../diary';
+import type { DiarySummary } from './briefSchemas';
+
+/** A day is complete when it has a food in each of these. */
+const MAIN_MEALS = ['breakfast', 'lunch', 'dinner'] as const;
+
+const TOP_FOOD_COUNT = 5;
+
+function sumValues(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+function hasMeal({ foodEntries }: DiaryDay, meal: Meal): boolean {
+  return foodEntries.some((entry) => entry.meal === meal);
+}
+
+function compareWithTargets(completeDays: DiaryDay[], targets: readonly PlanTarget[]): DiarySummary['target'] {
+  const days = completeDays.flatMap(({ date, totals }) => {
+    const target = findTargetOnDate(targets, date);
+    return target ? [{ intakeKcal: totals.kcal, targetKcal: target.dailyKcal }] : [];
+  });
+  if (days.length === 0) {
+    return null;
+  }
+  return {
+    dayCount: days.length,
+    averageKcal: sumValues(days.map(({ targetKcal }) => targetKcal)) / days.length,
+    differenceKcal: sumValues(days.map(({ intakeKcal, targetKcal }) => intakeKcal - targetKcal)) / days.length,
+  };
+}
+
+function countMissedMeals(loggedDays: DiaryDay[]): DiarySummary['missedMeals'] {
+  return MAIN_MEALS.map((meal) => ({ meal, dayCount: loggedDays.filter((day) => !hasMeal(day, meal)).length }))
+    .filter(({ dayCount }) => dayCount > 0)
+    .sort((first, second) => second.dayCount - first.dayCount);
+}
+
+function listTopFoods(loggedDays: DiaryDay[]): DiarySummary['topFoods'] {
+  const entries = loggedDays.flatMap(({ foodEntries }) => foodEntries).filter(({ kcal }) => kcal > 0);
+  const totalKcal = sumValues(entries.map(({ kcal }) => kcal));
+  const totalsByFoodId = new Map<string, { foodName: string; entryCount: number; kcal: number }>();
+  for (const entry of entries) {
+    const foodId = getEntryFoodId(entry);
+    const { entryCount, kcal } = totalsByFoodId.get(foodId) ?? { entryCount: 0, kcal: 0 };
+    totalsByFoodId.set(foodId, { foodName: entry.foodName, entryCount: entryCount + 1, kcal: kcal + entry.kcal });
+  }
+  return [...totalsByFoodId]
+    .map(([foodId, totals]) => ({ foodId, ...totals, sharePct: (totals.kcal * 100) / totalKcal }))
+    .sort((first, second) => second.kcal - first.kcal)
+    .slice(0, TOP_FOOD_COUNT);
+}
+
+/** Summarizes `entries`, which must all fall in `range`. Partial days are counted, but excluded from every mean. */
+export function summarizeDiary(
+  entries: readonly DiaryEntry[],
+  targets: readonly PlanTarget[],
+  range: DateRange,
+): DiarySummary {
+  const loggedDays = listLoggedDays(entries);
+  const completeDays = loggedDays.filter((day) => MAIN_MEALS.every((meal) => hasMeal(day, meal)));
+  return {
+    dayCount: countDaysBetween(range.from, range.to) + 1,
+    completeDayCount: completeDays.length,
+    partialDayCount: loggedDays.length - completeDays.length,
+    averageKcal: averageLoggedDays(completeDays)?.kcal ?? null,
+    target: compareWithTargets(completeDays, targets),
+    missedMeals: countMissedMeals(loggedDays),
+    topFoods: listTopFoods(loggedDays),
+  };
+}
