@@ -62,7 +62,7 @@ describe('diaryQuiet', () => {
 
 describe('noNextVisit', () => {
   test('applies after a visit', () => {
-    expect(listReasons({ lastVisit: '2027-03-01' })).toEqual([{ kind: 'noNextVisit', lastVisit: '2027-03-01' }]);
+    expect(listReasons({ lastVisit: '2027-03-01' })).toEqual([{ kind: 'noNextVisit', date: '2027-03-01' }]);
   });
 
   test('does not apply once a visit is booked', () => {
@@ -99,7 +99,9 @@ describe('rapidWeightChange', () => {
   const measurements = buildWeights({ '2027-03-10': 80, '2027-03-24': 77.6 });
 
   test('applies to a loss of exactly 1.5% a week', () => {
-    expect(listReasons({ measurements })).toEqual([{ kind: 'rapidWeightChange', changeKg: -2.4, dayCount: 14 }]);
+    expect(listReasons({ measurements })).toEqual([
+      { kind: 'rapidWeightChange', metric: 'weightKg', change: -2.4, dayCount: 14 },
+    ]);
   });
 
   test.each([
@@ -126,13 +128,13 @@ describe('goalReversing', () => {
   test('measures a relapse from the previous reading', () => {
     const measurements = buildWeights({ '2027-02-01': 75, '2027-03-01': 76 });
     expect(listReasons({ goals: [LOSS_GOAL], measurements })).toEqual([
-      { kind: 'goalReversing', metric: 'weightKg', change: 1, since: '2027-02-01' },
+      { kind: 'goalReversing', metric: 'weightKg', change: 1, date: '2027-02-01' },
     ]);
   });
 
   test("measures slow drift from the goal's start", () => {
     const measurements = buildWeights({ '2027-02-01': 80.6, '2027-03-01': 81.2 });
-    expect(listReasons({ goals: [LOSS_GOAL], measurements })).toMatchObject([{ change: 1.2, since: '2027-01-01' }]);
+    expect(listReasons({ goals: [LOSS_GOAL], measurements })).toMatchObject([{ change: 1.2, date: '2027-01-01' }]);
   });
 
   test.each([

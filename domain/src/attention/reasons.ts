@@ -28,7 +28,7 @@ function findMissedVisit({ lastNoShowDate: date, lastVisit, hasNextVisit }: Atte
 }
 
 function findMissingNextVisit({ lastVisit, hasNextVisit }: AttentionFacts): AttentionReason | null {
-  return lastVisit && !hasNextVisit ? { kind: 'noNextVisit', lastVisit } : null;
+  return lastVisit && !hasNextVisit ? { kind: 'noNextVisit', date: lastVisit } : null;
 }
 
 function findQuietDiary({ isLinked, lastFoodDate }: AttentionFacts, today: CalendarDate): AttentionReason | null {
@@ -46,12 +46,12 @@ function findExpiringInvite(facts: AttentionFacts, today: CalendarDate): Attenti
   }
   const daysLeft = countDaysBetween(today, expiryDate);
   const isNearExpiry = daysLeft <= inviteExpiring.maxDaysLeft && -daysLeft <= inviteExpiring.maxDaysExpired;
-  return isNearExpiry ? { kind: 'inviteExpiring', expiryDate, isExpired } : null;
+  return isNearExpiry ? { kind: 'inviteExpiring', date: expiryDate, isExpired } : null;
 }
 
 function findOverdueGoal(goal: Goal, today: CalendarDate): AttentionReason | null {
   const { metric, deadline } = goal;
-  return deadline && isGoalOverdue(goal, today) ? { kind: 'goalOverdue', metric, deadline } : null;
+  return deadline && isGoalOverdue(goal, today) ? { kind: 'goalOverdue', metric, date: deadline } : null;
 }
 
 function findReachedGoal({ status, metric, achievedDate: date }: Goal, today: CalendarDate): AttentionReason | null {

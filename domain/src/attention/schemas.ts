@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { GOAL_METRICS } from '../goals';
 import { calendarDateSchema, idSchema } from '../validation';
 
+/** Ordered by priority, highest first. */
 export const REASON_KINDS = [
   'rapidWeightChange',
   'missedVisit',
@@ -17,14 +18,15 @@ export type ReasonKind = (typeof REASON_KINDS)[number];
 
 const metric = z.enum(GOAL_METRICS);
 
+/** `date` is the day that the reason refers to: a visit, a baseline, a deadline, an expiry or an achievement. */
 export const attentionReasonSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('rapidWeightChange'), changeKg: z.number(), dayCount: z.number() }),
+  z.object({ kind: z.literal('rapidWeightChange'), metric, change: z.number(), dayCount: z.number() }),
   z.object({ kind: z.literal('missedVisit'), date: calendarDateSchema }),
   z.object({ kind: z.literal('diaryQuiet'), dayCount: z.number() }),
-  z.object({ kind: z.literal('goalReversing'), metric, change: z.number(), since: calendarDateSchema }),
-  z.object({ kind: z.literal('goalOverdue'), metric, deadline: calendarDateSchema }),
-  z.object({ kind: z.literal('noNextVisit'), lastVisit: calendarDateSchema }),
-  z.object({ kind: z.literal('inviteExpiring'), expiryDate: calendarDateSchema, isExpired: z.boolean() }),
+  z.object({ kind: z.literal('goalReversing'), metric, change: z.number(), date: calendarDateSchema }),
+  z.object({ kind: z.literal('goalOverdue'), metric, date: calendarDateSchema }),
+  z.object({ kind: z.literal('noNextVisit'), date: calendarDateSchema }),
+  z.object({ kind: z.literal('inviteExpiring'), date: calendarDateSchema, isExpired: z.boolean() }),
   z.object({ kind: z.literal('goalReached'), metric, date: calendarDateSchema }),
 ]);
 

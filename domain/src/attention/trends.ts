@@ -33,7 +33,7 @@ export function findRapidWeightChange(measurements: MeasurementSeries, today: Ca
   const dayCount = countDaysBetween(baseline.date, latest.date);
   const weeklyPct = roundHalfUp(((Math.abs(changeKg) / baseline.value) * 100 * 7) / dayCount, 9);
   const isRapid = Math.abs(changeKg) >= rapidWeightChange.minChangeKg && weeklyPct >= rapidWeightChange.minWeeklyPct;
-  return isRapid ? { kind: 'rapidWeightChange', changeKg, dayCount } : null;
+  return isRapid ? { kind: 'rapidWeightChange', metric: 'weightKg', change: changeKg, dayCount } : null;
 }
 
 /** Compares with the trend's baseline, which detects a relapse, then with the goal's start, which detects slow drift. */
@@ -56,6 +56,6 @@ export function findGoalReversal(goal: Goal, measurements: MeasurementSeries): A
     kind: 'goalReversing',
     metric,
     change: calculateChange(reference.value, latest.value),
-    since: reference.date,
+    date: reference.date,
   };
 }

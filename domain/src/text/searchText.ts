@@ -9,11 +9,14 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
-/** Returns a predicate that accepts a name containing every word of `query`, in any order. */
-export function createNameMatcher(query: string): (name: string) => boolean {
+/** Returns a predicate that accepts a normalized name containing every word of `query`, in any order. */
+export function createNormalizedNameMatcher(query: string): (normalizedName: string) => boolean {
   const words = normalizeSearchText(query).split(' ');
-  return (name) => {
-    const normalizedName = normalizeSearchText(name);
-    return words.every((word) => normalizedName.includes(word));
-  };
+  return (normalizedName) => words.every((word) => normalizedName.includes(word));
+}
+
+/** Like `createNormalizedNameMatcher`, for a name that is not normalized yet. */
+export function createNameMatcher(query: string): (name: string) => boolean {
+  const matchesQuery = createNormalizedNameMatcher(query);
+  return (name) => matchesQuery(normalizeSearchText(name));
 }

@@ -20,7 +20,7 @@ import { buildEntry, syncEntries } from '../diary/testing/diaryFixtures';
 import { addMeasurement } from '../measurements/testing/addMeasurement';
 import { listPracticeAttention } from './evaluateAttention';
 
-const NO_NEXT_VISIT = { kind: 'noNextVisit', lastVisit: '2024-03-01' };
+const NO_NEXT_VISIT = { kind: 'noNextVisit', date: '2024-03-01' };
 
 const server = setUpTestServer();
 let nutritionist;

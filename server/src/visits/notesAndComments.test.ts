@@ -5,9 +5,11 @@ import { diaryCommentRoutes, visitNoteRoutes } from '@mesura/domain/visits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createLinkedPatient, createNutritionist, invitePatient, setUpTestServer } from '../../../dev/testing';
 import { loadRouteExamples } from '../http/testing/loadRouteExamples';
+import { readPdfText } from '../pdf/testing/readPdf';
 import { addComment, addVisitNote, VALID_COMMENT, VALID_NOTE } from './testing/fixtures';
 
 const server = setUpTestServer();
+const readExamples = loadRouteExamples().filter(({ route }) => route.method === 'GET');
 let nutritionist;
 let patient;
 let params;
@@ -23,6 +25,13 @@ async function listBodies(client, route) {
 }
 
 describe('a visit note', () => {
+  function readResponseText({ headers, body }) {
+    if (headers.get('content-type') === 'application/pdf') {
+      return readPdfText(body);
+    }
+    return Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
+  }
+
   function listNoteAuditEntries() {
     return server.db
       .selectFrom('auditEntries')
@@ -76,15 +85,14 @@ describe('a visit note', () => {
     expect((await nutritionist.send(visitNoteRoutes.delete, { params: { id, noteId } })).body.code).toBe('no_access');
   });
 
-  test('is in no response to the patient, before or after a correction', async () => {
-    const { id: noteId } = await addVisitNote(nutritionist, params.id, { body: 'confidential draft' });
-    await nutritionist.call(visitNoteRoutes.update, { params: { ...params, noteId }, body: { body: 'confidential' } });
+  test.each(readExamples)('does not reach the patient through $route.path', async ({ route, createInput }) => {
+    const { id: noteId } = await addVisitNote(nutritionist, params.id, { body: 'secret draft' });
+    await nutritionist.call(visitNoteRoutes.update, { params: { ...params, noteId }, body: { body: 'secret note' } });
+    const input = await createInput?.({ server, nutritionist, patient, caller: patient, params });
 
-    for (const { route, createInput } of loadRouteExamples().filter((example) => example.route.method === 'GET')) {
-      const input = await createInput?.({ server, nutritionist, patient, caller: patient, params });
-      const { body } = await patient.send(route, { params, ...input });
-      expect(Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body), route.path).not.toContain('confidential');
-    }
+    const response = await patient.send(route, { params, ...input });
+
+    expect(await readResponseText(response)).not.toMatch(/secret (draft|note)/);
   });
 });
 

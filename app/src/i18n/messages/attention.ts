@@ -1,1 +1,60 @@
-export const attention = {};
+export const attention = {
+  title: { en: 'Needs attention', es: 'Por atender' },
+  emptyTitle: { en: 'Nobody needs attention', es: 'Nadie necesita atención' },
+  emptyMessage: {
+    en: 'A quiet diary, a missed visit or a goal that needs a look will show here.',
+    es: 'Aquí verás los diarios sin actividad, las citas perdidas y las metas por revisar.',
+  },
+  tiles: {
+    patients: { en: 'Patients', es: 'Pacientes' },
+    attention: { en: 'Need attention', es: 'Por atender' },
+    noNextVisit: { en: 'Without a next visit', es: 'Sin próxima cita' },
+    diaryQuiet: { en: 'Quiet diaries', es: 'Diarios sin actividad' },
+  },
+  labels: {
+    rapidWeightChange: { en: 'Fast change', es: 'Cambio rápido' },
+    missedVisit: { en: 'Missed visit', es: 'No asistió' },
+    diaryQuiet: { en: 'No diary {{dayCount}} d', es: 'Sin diario {{dayCount}} d' },
+    goalReversing: { en: 'Off track', es: 'Retroceso' },
+    goalOverdue: { en: 'Goal overdue', es: 'Meta vencida' },
+    noNextVisit: { en: 'No next visit', es: 'Sin cita' },
+    inviteExpiring: { en: 'Invite expiring', es: 'Por caducar' },
+    inviteExpired: { en: 'Invite expired', es: 'Caducada' },
+    goalReached: { en: 'Goal reached', es: 'Meta lograda' },
+  },
+  descriptions: {
+    rapidWeightChange: {
+      en: 'Weight changed unusually fast: {{change}} in {{dayCount}} days.',
+      es: 'El peso cambió más rápido de lo habitual: {{change}} en {{dayCount}} días.',
+    },
+    missedVisit: { en: 'Missed the visit on {{date}}.', es: 'No asistió a la cita del {{date}}.' },
+    diaryQuiet: { en: 'No food logged for {{dayCount}} days.', es: 'Lleva {{dayCount}} días sin anotar comidas.' },
+    goalReversing: {
+      en: '{{metric}} is moving away from the goal: {{change}} since {{date}}.',
+      es: '{{metric}}: se aleja de la meta, {{change}} desde el {{date}}.',
+    },
+    goalOverdue: { en: '{{metric}} goal was due on {{date}}.', es: '{{metric}}: la meta venció el {{date}}.' },
+    noNextVisit: {
+      en: 'No next visit is booked. The last was on {{date}}.',
+      es: 'No tiene próxima cita. La última fue el {{date}}.',
+    },
+    inviteExpiring: { en: 'The invite expires on {{date}}.', es: 'La invitación caduca el {{date}}.' },
+    inviteExpired: { en: 'The invite expired on {{date}}.', es: 'La invitación caducó el {{date}}.' },
+    goalReached: { en: '{{metric}} goal reached on {{date}}.', es: '{{metric}}: logró la meta el {{date}}.' },
+  },
+  actions: {
+    rapidWeightChange: { en: 'See measurements', es: 'Ver mediciones' },
+    missedVisit: { en: 'Rebook', es: 'Volver a citar' },
+    diaryQuiet: { en: 'Comment in the diary', es: 'Comentar el diario' },
+    goalReversing: { en: 'Review goal', es: 'Revisar la meta' },
+    goalOverdue: { en: 'Change deadline', es: 'Cambiar el plazo' },
+    noNextVisit: { en: 'Book next visit', es: 'Agendar la próxima' },
+    inviteExpiring: { en: 'Resend invite', es: 'Reenviar invitación' },
+    goalReached: { en: 'Set next goal', es: 'Fijar otra meta' },
+  },
+  inviteSent: { en: 'A new code is on its way', es: 'Hemos enviado un código nuevo' },
+  snooze: { en: 'Snooze: {{reason}}', es: 'Posponer: {{reason}}' },
+  snoozed: { en: 'Snoozed for {{dayCount}} days', es: 'Pospuesto {{dayCount}} días' },
+  snoozedUntil: { en: '{{reason}} · snoozed until {{date}}', es: '{{reason}} · pospuesto hasta el {{date}}' },
+  unsnooze: { en: 'Show now', es: 'Mostrar ya' },
+};

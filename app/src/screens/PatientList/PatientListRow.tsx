@@ -1,41 +1,42 @@
-import type { PatientRow } from '@mesura/domain/patients';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Avatar, Pill, Touchable } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLastVisitText } from '../../hooks/useLastVisitText';
-import { useOpenPatient } from '../../navigation/useOpenPatient';
+import type { Tone } from '../../constants/theme';
 import { styles } from './styles';
 
-const STATUS_TONES = { pending: 'info', linked: 'accent', unlinked: 'neutral', transferred: 'neutral' } as const;
+export interface PatientListRowProps {
+  name: string;
+  pill: { label: string; tone: Tone };
+  caption?: string;
+  isSelected?: boolean;
+  onPress?(): void;
+}
 
-export function PatientListRow({ patient, isSelected }: { patient: PatientRow; isSelected: boolean }) {
-  const { t } = useTranslation();
-  const openPatient = useOpenPatient();
-  const isTransferred = patient.status === 'transferred';
-  const lastVisitText = useLastVisitText(isTransferred ? null : patient.lastVisit);
+export function PatientListRow({ name, pill, caption, isSelected, onPress }: PatientListRowProps) {
   const content = (
     <>
-      <Avatar name={patient.name} />
-      <View style={layoutStyles.fill}>
-        <AppText variant="strong" numberOfLines={2}>
-          {patient.name}
-        </AppText>
-        {!isTransferred && (
-          <AppText variant="caption" color="muted">
-            {lastVisitText}
+      <Avatar name={name} />
+      <View style={[layoutStyles.wrappingRow, styles.rowContent]}>
+        <View style={layoutStyles.shrink}>
+          <AppText variant="strong" numberOfLines={2}>
+            {name}
           </AppText>
-        )}
+          {caption !== undefined && (
+            <AppText variant="caption" color="muted">
+              {caption}
+            </AppText>
+          )}
+        </View>
+        <Pill {...pill} />
       </View>
-      <Pill tone={STATUS_TONES[patient.status]} label={t(`patients.status.${patient.status}`)} />
     </>
   );
 
-  if (isTransferred) {
+  if (!onPress) {
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable onPress={() => openPatient(patient.id)} style={[styles.row, isSelected && styles.selectedRow]}>
+    <Touchable onPress={onPress} style={[styles.row, isSelected && styles.selectedRow]}>
       {content}
     </Touchable>
   );

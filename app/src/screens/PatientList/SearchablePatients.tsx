@@ -1,57 +1,72 @@
-import { createNameMatcher } from '@mesura/domain/text';
-import { useNavigation } from '@react-navigation/native';
+import { createNormalizedNameMatcher } from '@mesura/domain/text';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, EmptyState, LongList, QueryView, SearchField, useBottomPadding } from '../../components';
-import { usePatients } from '../../hooks/usePatients';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { PatientListRow } from './PatientListRow';
+import { ScrollView, View } from 'react-native';
+import { ChipGroup, EmptyState, QueryView, SearchField, useBottomPadding } from '../../components';
+import { useIsWide } from '../../hooks/useIsWide';
+import { AttentionList } from '../Attention';
+import { NoPatients } from './NoPatients';
+import { PatientRows } from './PatientRows';
 import { styles } from './styles';
+import { useListedPatients } from './useListedPatients';
+
+const FILTERS = ['current', 'attention', 'archived'] as const;
+
+type Filter = (typeof FILTERS)[number];
 
 export function SearchablePatients({ selectedPatientId }: { selectedPatientId?: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const guardWrite = useWriteGuard();
+  const isWide = useIsWide();
   const bottomPadding = useBottomPadding();
-  const patientsQuery = usePatients();
+  const { patientsQuery, groups, attentionCount } = useListedPatients();
   const [searchText, setSearchText] = useState('');
+  const [selectedFilter, setSelectedFilter] = useState<Filter>('current');
+  const availableFilters = FILTERS.filter((value) => value === 'current' || groups[value].length > 0);
+  const filter = availableFilters.includes(selectedFilter) ? selectedFilter : 'current';
+  // A search also finds archived patients, so that nobody is added twice.
+  const candidates = filter === 'current' && searchText.trim() !== '' ? groups.all : groups[filter];
   const matches = useMemo(() => {
-    const matchesSearch = createNameMatcher(searchText);
-    return patientsQuery.data?.filter(({ name }) => matchesSearch(name));
-  }, [patientsQuery.data, searchText]);
+    const matchesSearch = createNormalizedNameMatcher(searchText);
+    return candidates.filter(({ normalizedName }) => matchesSearch(normalizedName));
+  }, [candidates, searchText]);
 
-  const emptyState = patientsQuery.data?.length ? (
-    <EmptyState
-      icon="account-search-outline"
-      title={t('patients.noMatchTitle')}
-      message={t('patients.noMatchMessage')}
-    />
-  ) : (
-    <EmptyState icon="account-plus-outline" title={t('patients.emptyTitle')} message={t('patients.emptyMessage')}>
-      <Button
-        variant="secondary"
-        icon="file-table-outline"
-        label={t('settings.importPatients')}
-        {...guardWrite(() => navigation.navigate('Import'))}
-      />
-    </EmptyState>
-  );
+  const filterOptions = availableFilters.map((value) => ({
+    value,
+    label: t(`patients.filters.${value}`, {
+      patientCount: value === 'attention' ? attentionCount : groups[value].length,
+    }),
+  }));
+
+  function renderMatches() {
+    if (matches.length === 0) {
+      return (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={bottomPadding}>
+          {candidates.length === 0 ? (
+            <NoPatients />
+          ) : (
+            <EmptyState
+              icon="account-search-outline"
+              title={t('patients.noMatchTitle')}
+              message={t('patients.noMatchMessage')}
+            />
+          )}
+        </ScrollView>
+      );
+    }
+    // On a wide screen, `AttentionOverview` shows the cards beside this list.
+    if (filter === 'attention' && !isWide) {
+      return <AttentionList patients={matches} />;
+    }
+    return <PatientRows key={filter} patients={matches} selectedPatientId={selectedPatientId} />;
+  }
 
   return (
     <View style={styles.results}>
       <SearchField label={t('patients.search')} value={searchText} onChange={setSearchText} />
-      <QueryView query={patientsQuery}>
-        {() => (
-          <LongList
-            data={matches}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <PatientListRow patient={item} isSelected={item.id === selectedPatientId} />}
-            ListEmptyComponent={emptyState}
-            contentContainerStyle={bottomPadding}
-          />
-        )}
-      </QueryView>
+      {filterOptions.length > 1 && (
+        <ChipGroup label={t('patients.filter')} options={filterOptions} value={filter} onChange={setSelectedFilter} />
+      )}
+      <QueryView query={patientsQuery}>{renderMatches}</QueryView>
     </View>
   );
 }

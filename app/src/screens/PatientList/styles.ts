@@ -18,7 +18,8 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  results: { flex: 1, gap: spacing.sm },
+  results: { flex: 1, gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10, borderRadius: radii.card },
+  rowContent: { flex: 1, justifyContent: 'space-between' },
   selectedRow: { backgroundColor: colors.card },
 });
