@@ -1,4 +1,5 @@
-import { calculateAge, type CalendarDate, countDaysBetween } from '../dates';
+import { isKnownAdult } from '../bodyComposition';
+import { type CalendarDate, countDaysBetween } from '../dates';
 import { type Goal, isGoalOverdue } from '../goals';
 import type { MeasurementSeries } from '../measurements';
 import type { AttentionReason } from './schemas';
@@ -67,7 +68,7 @@ function listNewestGoalsByMetric(goals: readonly Goal[]): Goal[] {
 export function listAttentionReasons(facts: AttentionFacts, today: CalendarDate): AttentionReason[] {
   const { birthDate, goals, measurements } = facts;
   return [
-    birthDate && calculateAge(birthDate, today) >= 19 ? findRapidWeightChange(measurements, today) : null,
+    isKnownAdult(birthDate, today) ? findRapidWeightChange(measurements, today) : null,
     findMissedVisit(facts),
     findQuietDiary(facts, today),
     ...goals.map((goal) => findGoalReversal(goal, measurements)),

@@ -1,6 +1,5 @@
 export const visits = {
   title: { en: 'Brief and notes', es: 'Resumen y notas' },
-  shortTitle: { en: 'Brief', es: 'Resumen' },
   brief: {
     sinceLastVisit: { en: 'Since the visit on {{date}}', es: 'Desde la cita del {{date}}' },
     beforeFirstVisit: { en: 'Before the first visit', es: 'Antes de la primera cita' },
@@ -11,8 +10,8 @@ export const visits = {
     noGoals: { en: 'No active goal. Set one on the Goals tab.', es: 'No hay metas activas. Fija una en Metas.' },
     previousProgress: { en: '{{percent}}% at the last visit', es: '{{percent}}% en la última cita' },
     goalProgress: {
-      en: '{{metric}} goal ({{target}}): {{percent}}%',
-      es: '{{metric}}, meta de {{target}}: {{percent}}%',
+      en: '{{metric}} goal ({{target}}): {{progress}}',
+      es: '{{metric}}, meta de {{target}}: {{progress}}',
     },
     daysLogged: { en: 'Days logged', es: 'Días anotados' },
     ofDays_one: { en: 'of {{count}} day', es: 'de {{count}} día' },
@@ -68,7 +67,6 @@ export const visits = {
     },
     insertBrief: { en: 'Start from the brief', es: 'Empezar con el resumen' },
     correctedBy: { en: '{{author}} · edited', es: '{{author}} · editada' },
-    showOlder: { en: 'Show older notes', es: 'Mostrar notas anteriores' },
   },
   finish: {
     title: { en: 'Finish visit', es: 'Finalizar cita' },

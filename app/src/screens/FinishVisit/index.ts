@@ -1,1 +1,2 @@
+export { FinishVisitButton } from './FinishVisitButton';
 export { FinishVisitSheet } from './FinishVisitSheet';

@@ -1,0 +1,47 @@
+import type { Patient } from '@mesura/domain/patients';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, IconButton, type ListRowProps } from '../../components';
+import { usePatientAttention, useSetArchived } from '../../hooks/useAttention';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+
+function ProfileMenu({ patient: { id: patientId, name }, onClose }: { patient: Patient; onClose(): void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
+  const { data: attention } = usePatientAttention(patientId);
+  const { mutateAsync: setArchived } = useSetArchived(patientId);
+  const actions: ListRowProps[] = [
+    {
+      icon: 'clipboard-text-outline',
+      title: t('visits.title'),
+      onPress: () => navigation.navigate('VisitBrief', { patientId }),
+    },
+    {
+      icon: 'card-account-details-outline',
+      title: t('patients.details'),
+      onPress: () => navigation.navigate('PatientDetails', { patientId }),
+    },
+    attention?.isArchived
+      ? { icon: 'archive-arrow-up-outline', title: t('patients.restore'), ...guardWrite(() => setArchived(false)) }
+      : {
+          icon: 'archive-outline',
+          title: t('patients.archive'),
+          subtitle: t('patients.archiveHint'),
+          ...guardWrite(() => setArchived(true)),
+        },
+  ];
+  return <ActionSheet title={name} actions={actions} onClose={onClose} />;
+}
+
+export function ProfileMenuButton({ patient }: { patient: Patient }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="dots-vertical" label={t('patients.moreActions')} onPress={() => setIsOpen(true)} />
+      {isOpen && <ProfileMenu patient={patient} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

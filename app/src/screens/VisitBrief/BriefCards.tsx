@@ -1,0 +1,63 @@
+import type { Brief, GoalChange } from '@mesura/domain/visits';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Card, Columns, StatTile } from '../../components';
+import { layoutStyles } from '../../constants/layoutStyles';
+import { usePracticeToday } from '../../hooks/useClock';
+import { GoalProgress } from '../Goals';
+import { DaysLoggedCard, IntakeCard, TopFoodsCard } from './DiaryCards';
+import { useBriefTexts } from './useBriefTexts';
+
+function GoalsCard({ goals }: { goals: GoalChange[] }) {
+  const { t } = useTranslation();
+  const today = usePracticeToday();
+  return (
+    <Card title={t('visits.brief.goals')}>
+      {goals.length === 0 && <AppText color="secondary">{t('visits.brief.noGoals')}</AppText>}
+      {goals.map(({ goal, previousProgressPct }) => (
+        <View key={goal.id}>
+          <GoalProgress goal={goal} today={today} />
+          {previousProgressPct !== null && previousProgressPct !== goal.progressPct && (
+            <AppText variant="caption" color="secondary">
+              {t('visits.brief.previousProgress', { percent: previousProgressPct })}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function BriefCards({ brief }: { brief: Brief }) {
+  const { t } = useTranslation();
+  const { formatPeriod, formatMetric } = useBriefTexts();
+  const { metrics, goals, diary } = brief;
+  return (
+    <>
+      <AppText role="heading" variant="label" color="secondary">
+        {formatPeriod(brief)}
+      </AppText>
+      {metrics.length > 0 ? (
+        <Columns minWidth={124}>
+          {metrics.map((metricChange) => (
+            <StatTile key={metricChange.metric} {...formatMetric(metricChange)} />
+          ))}
+        </Columns>
+      ) : (
+        <Card>
+          <AppText color="secondary">{t('visits.brief.noMeasurements')}</AppText>
+        </Card>
+      )}
+      <Columns minWidth={280}>
+        <View style={layoutStyles.column}>
+          <GoalsCard goals={goals} />
+          <DaysLoggedCard diary={diary} />
+        </View>
+        <View style={layoutStyles.column}>
+          <IntakeCard diary={diary} />
+          {diary.topFoods.length > 0 && <TopFoodsCard diary={diary} />}
+        </View>
+      </Columns>
+    </>
+  );
+}

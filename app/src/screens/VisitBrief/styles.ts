@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  ringRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  note: { gap: spacing.sm, paddingVertical: spacing.md },
+  insertButton: { alignSelf: 'flex-start' },
+});
