@@ -64,7 +64,12 @@ export function SearchablePatients({ selectedPatientId }: { selectedPatientId?: 
     <View style={styles.results}>
       <SearchField label={t('patients.search')} value={searchText} onChange={setSearchText} />
       {filterOptions.length > 1 && (
-        <ChipGroup label={t('patients.filter')} options={filterOptions} value={filter} onChange={setSelectedFilter} />
+        <ChipGroup<Filter>
+          label={t('patients.filter')}
+          options={filterOptions}
+          value={filter}
+          onChange={setSelectedFilter}
+        />
       )}
       <QueryView query={patientsQuery}>{renderMatches}</QueryView>
     </View>

@@ -59,7 +59,7 @@ export function NotesCard() {
       <QueryView query={notesQuery}>
         {(notes) =>
           notes.length > 0 ? (
-            <PagedList items={notes} renderItem={renderNote} />
+            <PagedList items={notes} initialCount={5} renderItem={renderNote} />
           ) : (
             <AppText color="secondary">{t('visits.notes.empty')}</AppText>
           )
