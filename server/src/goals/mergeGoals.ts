@@ -1,7 +1,7 @@
 import type { Goal } from '@mesura/domain/goals';
 import type { DatabaseTransaction } from '../db/database';
 import type { RecordMerge } from '../transfers/recordMerge';
-import { listGoals, updateGoal } from './queries';
+import { listGoals, restartGoal, updateGoal } from './queries';
 
 async function listActiveGoals(db: DatabaseTransaction, patientId: string): Promise<Goal[]> {
   return (await listGoals(db, patientId)).filter(({ status }) => status === 'active');
@@ -14,5 +14,9 @@ export async function mergeGoals(db: DatabaseTransaction, merge: RecordMerge): P
     if (newGoals.some(({ metric }) => metric === ownGoal.metric)) {
       await updateGoal(db, ownGoal.id, { droppedAt: merge.now });
     }
+  }
+  // Otherwise the old practice's last measurement could count as having been the latest since a new goal was set.
+  for (const newGoal of newGoals) {
+    await restartGoal(db, newGoal.id, newGoal.startDate);
   }
 }

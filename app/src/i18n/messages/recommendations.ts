@@ -20,6 +20,7 @@ export const recommendations = {
   correct: { en: 'Correct', es: 'Corregir' },
   correctTitle: { en: 'Correct recommendation', es: 'Corregir recomendación' },
   withdraw: { en: 'Withdraw', es: 'Retirar' },
+  withdrawConfirm: { en: 'Yes, withdraw', es: 'Sí, retirar' },
   withdrawTitle: { en: 'Withdraw this recommendation?', es: '¿Retirar esta recomendación?' },
   withdrawMessage: { en: 'The patient will no longer see “{{title}}”.', es: 'El paciente dejará de ver «{{title}}».' },
 };

@@ -24,7 +24,7 @@ export function Recommendations() {
     const isConfirmed = await askConfirmation({
       title: t('recommendations.withdrawTitle'),
       message: t('recommendations.withdrawMessage', { title }),
-      confirmLabel: t('recommendations.withdraw'),
+      confirmLabel: t('recommendations.withdrawConfirm'),
       isDestructive: true,
     });
     if (isConfirmed) {
