@@ -24,3 +24,8 @@ const ESTIMATORS: Record<EnergyEquation, (inputs: EnergyInputs) => EnergyResult>
 export function estimateEnergy(equation: EnergyEquation, inputs: EnergyInputs): EnergyResult {
   return ESTIMATORS[equation](inputs);
 }
+
+/** Lists the equations whose population includes the patient. They may still lack an input. */
+export function listApplicableEquations(inputs: EnergyInputs): EnergyEquation[] {
+  return ENERGY_EQUATIONS.filter((equation) => estimateEnergy(equation, inputs).status !== 'outsidePopulation');
+}

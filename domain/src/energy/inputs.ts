@@ -1,15 +1,14 @@
 import { differenceInMonths } from 'date-fns';
 import { calculateAge, type CalendarDate, parseCalendarDate } from '../dates';
 import type { ActivityLevel } from '../evaluations';
+import { isInRange } from '../numbers';
 
 export const LIFE_STAGES = ['none', 'pregnancy', 'exclusiveBreastfeeding', 'partialBreastfeeding'] as const;
 
 export const PRE_PREGNANCY_CLASSES = ['underweight', 'normal', 'overweight', 'obese'] as const;
 
-export const MIN_ADULT_AGE = 19;
-
 /** Below this age, NASEM has one equation for every activity level, and age counts in months. */
-export const MIN_CHILD_AGE = 3;
+const MIN_CHILD_AGE = 3;
 
 export const ACTIVITY_FACTORS: Record<ActivityLevel, number> = {
   inactive: 1.2,
@@ -21,6 +20,8 @@ export const ACTIVITY_FACTORS: Record<ActivityLevel, number> = {
 export const ACTIVITY_FACTOR_RANGE = { min: 1, max: 2.5 };
 
 export const GESTATION_WEEKS_RANGE = { min: 1, max: 42 };
+
+const CHILDBEARING_AGE_RANGE = { min: 12, max: 60 };
 
 export type EquationSex = 'female' | 'male';
 
@@ -56,6 +57,15 @@ export function hasInputs<Inputs extends EnergyInputs, Name extends EnergyInputN
   names: readonly Name[],
 ): inputs is Inputs & Pick<KnownEnergyInputs, Name> {
   return reportMissingInputs(inputs, names).inputNames.length === 0;
+}
+
+export function isInfant(ageYears: EnergyInputs['ageYears']): boolean {
+  return typeof ageYears === 'number' && ageYears < MIN_CHILD_AGE;
+}
+
+/** True when pregnancy and breastfeeding are worth asking about. */
+export function hasLifeStages({ sex, ageYears }: EnergyInputs): boolean {
+  return sex === 'female' && typeof ageYears === 'number' && isInRange(ageYears, CHILDBEARING_AGE_RANGE);
 }
 
 /** Returns completed years or, below `MIN_CHILD_AGE`, completed months as a fraction of a year. */

@@ -1,5 +1,6 @@
 import { KCAL_PER_GRAM, type Macronutrient, MACRONUTRIENTS } from '../nutrients';
 import { type NumberRange, roundHalfUp } from '../numbers';
+import { isInfant } from './inputs';
 
 export const MACRO_UNITS = ['percent', 'gramsPerKg'] as const;
 
@@ -20,6 +21,13 @@ export interface MacroBasis {
   dailyKcal: number;
   /** Required when `macroUnit` is `gramsPerKg`. */
   weightKg: number | null;
+}
+
+export const NO_MACROS: MacroAmounts = { proteinG: null, carbsG: null, fatG: null };
+
+/** Returns a starting point of 20% protein and 30% fat. An infant needs more fat, so it gets no default. */
+export function getDefaultMacroPercentages(ageYears: number | null | undefined): MacroAmounts {
+  return isInfant(ageYears) ? NO_MACROS : { proteinG: 20, carbsG: null, fatG: 30 };
 }
 
 function mapMacros(calculateAmount: (macronutrient: Macronutrient) => number | null): MacroAmounts {

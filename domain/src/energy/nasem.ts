@@ -1,11 +1,11 @@
+import { ADULT_AGE } from '../bodyComposition';
 import type { ActivityLevel } from '../evaluations';
 import {
   type EnergyInputs,
   type EquationSex,
   hasInputs,
   type KnownEnergyInputs,
-  MIN_ADULT_AGE,
-  MIN_CHILD_AGE,
+  isInfant,
   reportMissingInputs,
 } from './inputs';
 import { createEstimate, type EnergyEstimate, type EnergyResult, type Term } from './terms';
@@ -67,7 +67,7 @@ const GROWTH_KCAL = [
   { belowAge: 4, male: 20, female: 15 },
   { belowAge: 9, male: 15, female: 15 },
   { belowAge: 14, male: 25, female: 30 },
-  { belowAge: MIN_ADULT_AGE, male: 20, female: 20 },
+  { belowAge: ADULT_AGE, male: 20, female: 20 },
 ];
 
 const BREASTFEEDING_KCAL = { exclusiveBreastfeeding: 400, partialBreastfeeding: 380 };
@@ -116,7 +116,7 @@ export function estimateNasem(inputs: EnergyInputs): EnergyResult {
     return reportMissingInputs(inputs, BODY_INPUTS);
   }
   const { sex, ageYears, activityLevel, lifeStage, gestationWeeks } = inputs;
-  if (ageYears < MIN_CHILD_AGE) {
+  if (isInfant(ageYears)) {
     return applyCoefficients(INFANT_COEFFICIENTS[sex], inputs);
   }
   if (!activityLevel) {
@@ -126,6 +126,6 @@ export function estimateNasem(inputs: EnergyInputs): EnergyResult {
   if (lifeStage === 'pregnancy' && !isFirstTrimester) {
     return estimateLaterPregnancy(inputs, activityLevel);
   }
-  const coefficients = ageYears < MIN_ADULT_AGE ? CHILD_COEFFICIENTS : ADULT_COEFFICIENTS;
+  const coefficients = ageYears < ADULT_AGE ? CHILD_COEFFICIENTS : ADULT_COEFFICIENTS;
   return applyCoefficients(coefficients[sex][activityLevel], inputs);
 }

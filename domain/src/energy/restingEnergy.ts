@@ -1,5 +1,6 @@
+import { ADULT_AGE } from '../bodyComposition';
 import { calculateBmi } from '../measurements';
-import { type EnergyInputs, type EquationSex, hasInputs, MIN_ADULT_AGE, reportMissingInputs } from './inputs';
+import { type EnergyInputs, type EquationSex, hasInputs, reportMissingInputs } from './inputs';
 import { createEstimate, type EnergyResult } from './terms';
 
 const MIN_NORMAL_BMI = 18.5;
@@ -27,7 +28,7 @@ export const REVISED_HARRIS_BENEDICT: AnthropometricEquation = {
 
 /** An unknown age excludes nobody: it is reported as a missing input. */
 function isOutsideAdultPopulation({ ageYears, lifeStage }: EnergyInputs, maxAge = Infinity): boolean {
-  return lifeStage !== 'none' || (typeof ageYears === 'number' && (ageYears < MIN_ADULT_AGE || ageYears > maxAge));
+  return lifeStage !== 'none' || (typeof ageYears === 'number' && (ageYears < ADULT_AGE || ageYears > maxAge));
 }
 
 function isUnderweight({ weightKg, heightCm }: EnergyInputs): boolean {

@@ -1,6 +1,8 @@
+import * as z from 'zod';
 import { type Allergen, ALLERGEN_NAMES } from '../allergens';
 import type { Allergies } from '../evaluations';
 import type { Language } from '../language';
+import { attachMessage } from '../validation';
 import type { PlanContent, PlanFood } from './schemas';
 
 export interface AllergenFlag {
@@ -14,6 +16,11 @@ export interface AllergenFlag {
 const FLAG_TEXTS = {
   conflict: { en: 'Contains', es: 'Contiene' },
   unchecked: { en: 'Allergens unchecked', es: 'Alérgenos sin comprobar' },
+};
+
+export const UNCONFIRMED_ALLERGENS_MESSAGE = {
+  en: "Confirm or remove each food that contains one of the patient's allergens.",
+  es: 'Confirma o quita cada alimento que contiene un alérgeno del paciente.',
 };
 
 function lacksAllergenData({ allergens, recipe }: PlanFood): boolean {
@@ -33,6 +40,21 @@ export function findAllergenFlag(food: PlanFood, allergies: Allergies): Allergen
 export function listAllergenFlags({ menus }: PlanContent, allergies: Allergies): AllergenFlag[] {
   const flags = menus.flatMap(({ items }) => items).flatMap(({ food }) => findAllergenFlag(food, allergies) ?? []);
   return [...new Map(flags.map((flag) => [`${flag.kind}:${flag.food.id}`, flag])).values()];
+}
+
+export function areConflictsConfirmed(content: PlanContent, allergies: Allergies, confirmedFoodIds: string[]): boolean {
+  return listAllergenFlags(content, allergies).every(
+    ({ kind, food }) => kind !== 'conflict' || confirmedFoodIds.includes(food.id),
+  );
+}
+
+export function createConfirmationSchema(content: PlanContent, allergies: Allergies) {
+  return z
+    .object({ confirmedFoodIds: z.array(z.string()) })
+    .refine(
+      ({ confirmedFoodIds }) => areConflictsConfirmed(content, allergies, confirmedFoodIds),
+      attachMessage(UNCONFIRMED_ALLERGENS_MESSAGE),
+    );
 }
 
 export function describeAllergenFlag({ kind, allergens }: AllergenFlag, language: Language): string {

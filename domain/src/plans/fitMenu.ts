@@ -4,7 +4,7 @@ import { roundHalfUp } from '../numbers';
 import { resizeItem } from './editing';
 import { listMealItems, sumServingAmounts } from './menus';
 import { getStepGrams, hasNegligibleEnergy } from './portionSteps';
-import type { Menu, PlanItem } from './schemas';
+import type { Menu, PlanContent, PlanItem } from './schemas';
 import { INITIAL_WEIGHT, solveSteps, type StepVariable } from './solveSteps';
 
 const ENERGY_TOLERANCE = 0.03;
@@ -27,6 +27,13 @@ export interface TargetComparison {
   amount: number;
   targetAmount: number;
   tolerance: number;
+}
+
+export interface PlanFit {
+  content: PlanContent;
+  changeCount: number;
+  /** The nutrients that are still out of tolerance in any menu that has foods. */
+  missedNutrients: TargetComparison['nutrient'][];
 }
 
 /** With `meal`, the goal covers only the items of that meal. */
@@ -115,4 +122,16 @@ export function fitMenu(menu: Menu, target: DailyTarget): Menu {
     return grams === item.grams ? item : resizeItem(item, { grams, portion: item.portion });
   });
   return { ...menu, items };
+}
+
+/** Fits every menu of `content` to the same target. */
+export function fitPlan(content: PlanContent, target: DailyTarget): PlanFit {
+  const previousItems = new Set(content.menus.flatMap(({ items }) => items));
+  const menus = content.menus.map((menu) => fitMenu(menu, target));
+  const misses = menus.filter(({ items }) => items.length > 0).flatMap((menu) => listTargetMisses(menu, target));
+  return {
+    content: { ...content, menus },
+    changeCount: menus.flatMap(({ items }) => items).filter((item) => !previousItems.has(item)).length,
+    missedNutrients: [...new Set(misses.map(({ nutrient }) => nutrient))],
+  };
 }

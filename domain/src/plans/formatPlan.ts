@@ -3,11 +3,18 @@ import { formatHouseholdQuantity, formatServingSize, type Serving } from '../dia
 import type { Language } from '../language';
 import { formatNutrient, MACRONUTRIENTS, NUTRIENT_NAMES } from '../nutrients';
 import { type Weekday, WEEKDAYS } from '../practices';
+import type { TargetComparison } from './fitMenu';
 import { sumServings } from './menus';
+import type { PlanVersion } from './schemas';
 
 const REFERENCE_MONDAY = '2024-01-01';
 
-const EVERY_DAY = { en: 'Every day', es: 'Todos los días' };
+const TEXTS = {
+  everyDay: { en: 'Every day', es: 'Todos los días' },
+  from: { en: 'From', es: 'Desde el' },
+  short: { en: 'short', es: 'de menos' },
+  over: { en: 'over', es: 'de más' },
+};
 
 export function formatWeekday(weekday: Weekday, language: Language): string {
   return formatDate(addCalendarDays(REFERENCE_MONDAY, WEEKDAYS.indexOf(weekday)), language, 'shortWeekday');
@@ -16,17 +23,32 @@ export function formatWeekday(weekday: Weekday, language: Language): string {
 /** Formats `weekdays` in week order: "Mon, Wed, Fri". */
 export function formatWeekdays(weekdays: Weekday[], language: Language): string {
   if (weekdays.length === WEEKDAYS.length) {
-    return EVERY_DAY[language];
+    return TEXTS.everyDay[language];
   }
   return WEEKDAYS.filter((weekday) => weekdays.includes(weekday))
     .map((weekday) => formatWeekday(weekday, language))
     .join(', ');
 }
 
-/** Formats "Apple (1 medium)", or "Hake (150 g)" for a food that is served by weight. */
+/** Formats "1 medium", or "150 g" for a food that is served by weight. */
+export function formatShortSize(serving: Serving, language: Language): string {
+  return formatHouseholdQuantity(serving, language) ?? formatServingSize(serving, language);
+}
+
+/** Formats "Apple (1 medium)". */
 export function describeServing(serving: Serving, language: Language): string {
-  const size = formatHouseholdQuantity(serving, language) ?? formatServingSize(serving, language);
-  return `${serving.food.name[language]} (${size})`;
+  return `${serving.food.name[language]} (${formatShortSize(serving, language)})`;
+}
+
+/** Formats "From 8 Jan 2027 · Laura Vega". */
+export function describePlanVersion({ startDate, authorName }: PlanVersion, language: Language): string {
+  return `${TEXTS.from[language]} ${formatDate(startDate, language)} · ${authorName}`;
+}
+
+/** Formats "Protein: 23 g short". */
+export function describeTargetMiss({ nutrient, amount, targetAmount }: TargetComparison, language: Language): string {
+  const difference = formatNutrient(nutrient, Math.abs(amount - targetAmount), language);
+  return `${NUTRIENT_NAMES[nutrient][language]}: ${difference} ${TEXTS[amount < targetAmount ? 'short' : 'over'][language]}`;
 }
 
 /** Formats "1,700 kcal · Protein 105 g · Carbs 190 g · Fat 57 g". */

@@ -5,6 +5,7 @@ export * from './foodGroupNames';
 export * from './formatPlan';
 export * from './menus';
 export * from './ownFoods';
+export * from './plannedEntries';
 export * from './routes';
 export * from './schemas';
 export * from './shoppingList';

@@ -13,6 +13,10 @@ export function listMealItems({ items }: Menu, meal: Meal): PlanItem[] {
   return items.filter((item) => item.meal === meal);
 }
 
+export function hasFoods({ menus }: PlanContent): boolean {
+  return menus.some(({ items }) => items.length > 0);
+}
+
 /** Only a menu with a weekday and a food reaches the patient. */
 export function isServedMenu({ weekdays, items }: Menu): boolean {
   return weekdays.length > 0 && items.length > 0;

@@ -26,11 +26,6 @@ const MAX_CONTENT_JSON_LENGTH = 600_000;
 
 const WEEKDAY_REPEATED = { en: 'A weekday can have only one menu.', es: 'Cada día solo puede tener un menú.' };
 
-const MENU_TOO_LARGE = {
-  en: `A menu holds at most ${MAX_MENU_ITEM_COUNT} foods.`,
-  es: `Un menú admite como máximo ${MAX_MENU_ITEM_COUNT} alimentos.`,
-};
-
 const PLAN_TOO_LARGE = {
   en: 'This plan is too large. Remove some foods or swaps.',
   es: 'Este plan es demasiado grande. Quita algunos alimentos o equivalencias.',
@@ -45,6 +40,8 @@ function hasUniqueIds(records: { id: string }[]): boolean {
 }
 
 export const planNoteSchema = createTextSchema(2000);
+
+export const noteFormSchema = z.object({ note: planNoteSchema });
 
 const planFoodSchema = foodSnapshotSchema.extend({
   /** `ingredients` make `totalGrams` of the food. */
@@ -74,10 +71,7 @@ export const menuDetailsSchema = z.object({
 
 const menuSchema = menuDetailsSchema.extend({
   id: idSchema,
-  items: z
-    .array(planItemSchema)
-    .refine((items) => items.length <= MAX_MENU_ITEM_COUNT, attachMessage(MENU_TOO_LARGE))
-    .refine(hasUniqueIds),
+  items: z.array(planItemSchema).max(MAX_MENU_ITEM_COUNT).refine(hasUniqueIds),
   mealNotes: z.partialRecord(z.enum(MEALS), planNoteSchema).default({}),
 });
 
@@ -150,8 +144,6 @@ export type PlanFood = z.output<typeof planFoodSchema>;
 export type PlanServing = z.output<typeof planServingSchema>;
 
 export type PlanItem = z.output<typeof planItemSchema>;
-
-export type MenuDetails = z.output<typeof menuDetailsSchema>;
 
 export type Menu = z.output<typeof menuSchema>;
 

@@ -4,6 +4,14 @@ import type { Language } from '../language';
 import { formatShortNumber, roundHalfUp } from '../numbers';
 import type { PlanContent, PlanServing } from './schemas';
 
+export const SHOPPING_LIST_TEXTS = {
+  title: { en: 'Shopping list', es: 'Lista de compras' },
+  hint: {
+    en: 'For one week. Amounts are as served, without peel or bone: a cooked food is listed at its cooked weight.',
+    es: 'Para una semana. Las cantidades son las del plato, sin piel ni hueso: lo cocinado figura con su peso ya cocinado.',
+  },
+};
+
 export interface ShoppingSection {
   group: FoodGroup;
   items: { foodId: string; name: string; amount: string }[];

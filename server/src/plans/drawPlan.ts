@@ -1,9 +1,9 @@
-import { formatDate } from '@mesura/domain/dates';
 import { formatServingSize, type Meal, MEAL_NAMES, MEALS } from '@mesura/domain/diary';
 import { type Allergies, describeAllergies } from '@mesura/domain/evaluations';
 import type { Language } from '@mesura/domain/language';
 import {
   describeAllergenFlag,
+  describePlanVersion,
   describeServing,
   describeTotals,
   findAllergenFlag,
@@ -20,7 +20,6 @@ import { drawParagraph, drawSubheading, drawTable, type Pdf, type TableCell } fr
 const ROW_HEIGHT = 21;
 
 const TEXTS = {
-  from: { en: 'From', es: 'Desde el' },
   meal: { en: 'Meal', es: 'Comida' },
   food: { en: 'Food', es: 'Alimento' },
   portion: { en: 'Portion', es: 'Porción' },
@@ -84,9 +83,10 @@ function drawRecipe(pdf: Pdf, { name, portions, recipe }: PlanFood): void {
 }
 
 /** Draws the plan's date, notes, menus and recipes, without a heading of its own. */
-export function drawPlan(pdf: Pdf, { startDate, authorName, content, allergies, allergyAlert }: MealPlan): void {
+export function drawPlan(pdf: Pdf, plan: MealPlan): void {
+  const { content, allergies, allergyAlert } = plan;
   const { language } = pdf;
-  drawParagraph(pdf, `${TEXTS.from[language]} ${formatDate(startDate, language)} · ${authorName}`, 'muted');
+  drawParagraph(pdf, describePlanVersion(plan, language), 'muted');
   if (allergyAlert) {
     drawParagraph(pdf, `${TEXTS.allergyAlert[language]} ${describeAllergies(allergyAlert, language)}`, 'warning');
   }

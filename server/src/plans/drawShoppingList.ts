@@ -1,13 +1,5 @@
-import { buildShoppingList, FOOD_GROUP_NAMES, type PlanContent } from '@mesura/domain/plans';
+import { buildShoppingList, FOOD_GROUP_NAMES, type PlanContent, SHOPPING_LIST_TEXTS } from '@mesura/domain/plans';
 import { drawHeading, drawParagraph, drawTable, type Pdf, type TableCell } from '../pdf';
-
-const TEXTS = {
-  title: { en: 'Shopping list', es: 'Lista de compras' },
-  hint: {
-    en: 'For one week. Amounts are as eaten: cooked, and without peel or bone.',
-    es: 'Para una semana. Las cantidades son tal como se comen: cocinadas, y sin piel ni hueso.',
-  },
-};
 
 export function drawShoppingList(pdf: Pdf, content: PlanContent): void {
   const { language } = pdf;
@@ -18,7 +10,7 @@ export function drawShoppingList(pdf: Pdf, content: PlanContent): void {
       amount,
     ]),
   );
-  drawHeading(pdf, TEXTS.title[language]);
-  drawParagraph(pdf, TEXTS.hint[language], 'muted');
+  drawHeading(pdf, SHOPPING_LIST_TEXTS.title[language]);
+  drawParagraph(pdf, SHOPPING_LIST_TEXTS.hint[language], 'muted');
   drawTable(pdf, { columns: [{ width: 140 }, {}, { width: 160, align: 'right' }], rows });
 }

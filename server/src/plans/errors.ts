@@ -1,3 +1,4 @@
+import { UNCONFIRMED_ALLERGENS_MESSAGE } from '@mesura/domain/plans';
 import type { ErrorDefinition } from '../http/errors';
 
 export const PLAN_EMPTY: ErrorDefinition = {
@@ -21,10 +22,7 @@ export const ALLERGIES_UNREVIEWED: ErrorDefinition = {
 export const ALLERGENS_UNCONFIRMED: ErrorDefinition = {
   status: 409,
   code: 'allergens_unconfirmed',
-  message: {
-    en: "Confirm or remove each food that contains one of the patient's allergens.",
-    es: 'Confirma o quita cada alimento que contiene un alérgeno del paciente.',
-  },
+  message: UNCONFIRMED_ALLERGENS_MESSAGE,
 };
 
 export const DRAFT_CONFLICT: ErrorDefinition = {

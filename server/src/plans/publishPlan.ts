@@ -1,7 +1,7 @@
 import type { Allergies } from '@mesura/domain/evaluations';
 import {
+  areConflictsConfirmed,
   findNewAllergies,
-  listAllergenFlags,
   type MealPlan,
   type Publication,
   removeFlaggedSwaps,
@@ -26,8 +26,7 @@ function assertPublishable({ content, reviewedAllergies, confirmedFoodIds }: Pub
   if (findNewAllergies(allergies, reviewedAllergies)) {
     throw new ApiError(ALLERGIES_UNREVIEWED);
   }
-  const conflicts = listAllergenFlags(content, allergies).filter(({ kind }) => kind === 'conflict');
-  if (conflicts.some(({ food }) => !confirmedFoodIds.includes(food.id))) {
+  if (!areConflictsConfirmed(content, allergies, confirmedFoodIds)) {
     throw new ApiError(ALLERGENS_UNCONFIRMED);
   }
 }

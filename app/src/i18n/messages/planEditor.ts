@@ -1,3 +1,163 @@
 export const planEditor = {
   title: { en: 'Meal plan', es: 'Plan de comidas' },
+  start: {
+    title: { en: 'Start from', es: 'Punto de partida' },
+    blank: { en: 'Blank plan', es: 'Plan en blanco' },
+    blankHint: { en: 'Add foods meal by meal', es: 'Añade alimentos a cada comida' },
+    templates: { en: 'Your templates', es: 'Tus plantillas' },
+    noTemplates: {
+      en: 'None yet. While editing a plan, choose “Save as template” to reuse it with other patients.',
+      es: 'Aún no tienes. Al editar un plan, elige «Guardar como plantilla» para usarlo con otros pacientes.',
+    },
+    diary: { en: 'A day of the diary', es: 'Un día del diario' },
+    noDiary: {
+      en: 'The patient has logged nothing in the last month.',
+      es: 'El paciente no ha anotado nada en el último mes.',
+    },
+    entriesOmitted_one: {
+      en: '{{count}} diary entry could not be used.',
+      es: 'No se ha podido usar {{count}} anotación.',
+    },
+    entriesOmitted_other: {
+      en: '{{count}} diary entries could not be used.',
+      es: 'No se han podido usar {{count}} anotaciones.',
+    },
+  },
+  menuCount_one: { en: '{{count}} menu', es: '{{count}} menú' },
+  menuCount_other: { en: '{{count}} menus', es: '{{count}} menús' },
+  foodCount_one: { en: '{{count}} food', es: '{{count}} alimento' },
+  foodCount_other: { en: '{{count}} foods', es: '{{count}} alimentos' },
+
+  saveStatus: {
+    saved: { en: 'Draft saved', es: 'Borrador guardado' },
+    saving: { en: 'Saving…', es: 'Guardando…' },
+    failed: { en: 'Not saved yet', es: 'Aún sin guardar' },
+  },
+  keptOnDevice: { en: 'Your changes are kept on this device.', es: 'Tus cambios se conservan en este dispositivo.' },
+  keepThisDraft: { en: 'Keep this version', es: 'Conservar esta versión' },
+  loadOtherDraft: { en: 'Load the other', es: 'Cargar la otra' },
+  otherDraftLoaded: { en: 'The other version is loaded.', es: 'Se ha cargado la otra versión.' },
+  undoUnavailable: {
+    en: 'That cannot be undone: the plan has changed since.',
+    es: 'No se puede deshacer: el plan ha cambiado desde entonces.',
+  },
+  moreActions: { en: 'More actions', es: 'Más acciones' },
+  discardDraft: { en: 'Discard draft and start again', es: 'Descartar el borrador y empezar de nuevo' },
+  discardTitle: { en: 'Discard this draft?', es: '¿Descartar este borrador?' },
+  discardMessage: {
+    en: 'It cannot be recovered. Published plans do not change.',
+    es: 'No se podrá recuperar. Los planes publicados no cambian.',
+  },
+
+  name: { en: 'Name', es: 'Nombre' },
+  menu: { en: 'Menu', es: 'Menú' },
+  defaultMenuName: { en: 'Menu {{number}}', es: 'Menú {{number}}' },
+  newMenu: { en: 'New menu', es: 'Nuevo menú' },
+  editMenu: { en: 'Menu name and days', es: 'Nombre y días del menú' },
+  copyMenu: { en: 'Duplicate menu', es: 'Duplicar menú' },
+  deleteMenu: { en: 'Delete menu', es: 'Eliminar menú' },
+  weekdays: { en: 'Days', es: 'Días' },
+  weekdaysHint: {
+    en: 'A day chosen here leaves its other menu.',
+    es: 'El día que elijas aquí se quita de su otro menú.',
+  },
+  menuFull: { en: 'A menu holds at most {{max}} foods.', es: 'Un menú admite como máximo {{max}} alimentos.' },
+  note: { en: 'Note', es: 'Nota' },
+  addNote: { en: 'Add note', es: 'Añadir nota' },
+  editNote: { en: 'Edit note', es: 'Editar nota' },
+  editNotes: { en: 'Edit plan notes', es: 'Editar las notas del plan' },
+  noNotes: {
+    en: 'Add advice for the whole plan, such as water or cooking methods.',
+    es: 'Añade consejos para todo el plan, como el agua o la forma de cocinar.',
+  },
+
+  commonFoods: { en: 'Common', es: 'Habituales' },
+  searchHint: { en: 'Type the name of a food.', es: 'Escribe el nombre de un alimento.' },
+  removeItem: { en: 'Remove', es: 'Quitar' },
+  removed: { en: 'Removed: {{name}}', es: 'Se ha quitado: {{name}}' },
+  lock: { en: 'Lock this portion when fitting', es: 'Fijar esta porción al ajustar' },
+  locked: { en: 'Locked', es: 'Fija' },
+  swapsHint: {
+    en: 'Tick up to {{max}} for the patient to see. Each has the energy of {{size}}, and follows any change to the portion.',
+    es: 'Marca hasta {{max}} para el paciente. Cada una aporta la energía de {{size}} y se adapta si cambia la porción.',
+  },
+  searchSwaps: { en: 'Search swaps', es: 'Buscar equivalencias' },
+  noSwaps: { en: 'No equivalent food was found.', es: 'No se ha encontrado ningún alimento equivalente.' },
+
+  fit: { en: 'Fit to target', es: 'Ajustar al objetivo' },
+  fitAfterSave: { en: 'Also fit the plan to it', es: 'Ajustar también el plan' },
+  portionsChanged_one: { en: '{{count}} portion changed.', es: '{{count}} porción cambiada.' },
+  portionsChanged_other: { en: '{{count}} portions changed.', es: '{{count}} porciones cambiadas.' },
+  fitMet: { en: 'The plan is on target.', es: 'El plan cumple el objetivo.' },
+  fitMissed: {
+    en: 'The nearest plan still misses: {{names}}. Add, remove or unlock foods.',
+    es: 'El plan más cercano no cumple: {{names}}. Añade, quita o libera alimentos.',
+  },
+  previousSize: { en: 'was {{size}}', es: 'antes {{size}}' },
+  onTarget: { en: 'On target', es: 'Cumple el objetivo' },
+  unknownMacros: {
+    en: 'Some foods have no value for {{names}}, so those totals are incomplete and are not fitted.',
+    es: 'Algunos alimentos no tienen datos de {{names}}: esos totales están incompletos y no se ajustan.',
+  },
+
+  publish: { en: 'Publish', es: 'Publicar' },
+  publishPlan: { en: 'Publish plan', es: 'Publicar plan' },
+  publishHint: {
+    en: 'The plan applies from today, and a patient with an account is notified. Earlier versions stay in the file.',
+    es: 'El plan se aplica desde hoy y se avisa al paciente si tiene cuenta. Las versiones anteriores quedan en el expediente.',
+  },
+  published: { en: 'Plan published', es: 'Plan publicado' },
+  allergies: { en: 'Allergies', es: 'Alergias' },
+  confirmAllergens: {
+    en: 'Confirm each food to keep it despite the allergy',
+    es: 'Confirma cada alimento para mantenerlo pese a la alergia',
+  },
+  freeTextUnchecked: {
+    en: 'Foods are not checked against allergies written as text. Check the plan yourself.',
+    es: 'Las alergias escritas como texto no se comparan con los alimentos. Revisa tú el plan.',
+  },
+  uncheckedFoods: { en: 'No allergen data for: {{names}}.', es: 'Sin datos de alérgenos: {{names}}.' },
+  menuOmitted: {
+    en: 'Will be deleted: it has no day or no food',
+    es: 'Se eliminará: no tiene días o no tiene alimentos',
+  },
+  freeWeekdays: { en: 'Days without a menu: {{weekdays}}.', es: 'Días sin menú: {{weekdays}}.' },
+
+  saveTemplate: { en: 'Save as template', es: 'Guardar como plantilla' },
+  templateHint: {
+    en: 'The notes are saved too, so keep personal details out of them.',
+    es: 'Las notas también se guardan: evita que tengan datos personales.',
+  },
+  templateSaved: { en: 'Template saved', es: 'Plantilla guardada' },
+  deleteNamed: { en: 'Delete {{name}}', es: 'Eliminar {{name}}' },
+  deleteTitle: { en: 'Delete “{{name}}”?', es: '¿Eliminar «{{name}}»?' },
+  deleteMessage: { en: 'Plans that use it do not change.', es: 'Los planes que lo usan no cambian.' },
+
+  ownFoods: {
+    title: { en: 'My foods and recipes', es: 'Mis alimentos y recetas' },
+    emptyTitle: { en: 'No foods of your own yet', es: 'Aún no tienes alimentos propios' },
+    emptyMessage: {
+      en: 'Add a product from its label, or a recipe from its ingredients.',
+      es: 'Añade un producto a partir de su etiqueta, o una receta con sus ingredientes.',
+    },
+    whereToAdd: {
+      en: 'Add them under “More actions” at the top of the plan.',
+      es: 'Añádelos en «Más acciones», en la parte superior del plan.',
+    },
+    create: { product: { en: 'New food', es: 'Nuevo alimento' }, recipe: { en: 'New recipe', es: 'Nueva receta' } },
+    group: { en: 'Food group', es: 'Grupo de alimentos' },
+    groupHint: {
+      en: 'It decides the swaps and the section of the shopping list.',
+      es: 'Determina las equivalencias y la sección de la lista de compras.',
+    },
+    servingGrams: { en: 'Usual serving, optional', es: 'Porción habitual, opcional' },
+    per100g: { en: 'Per 100 g', es: 'Por 100 g' },
+    allergensKnown: { en: 'I have checked its allergens', es: 'He comprobado sus alérgenos' },
+    allergens: { en: 'Contains', es: 'Contiene' },
+    allergensHint: { en: 'Tick none if it has none of them.', es: 'No marques ninguno si no los contiene.' },
+    servingCount: { en: 'Servings', es: 'Porciones' },
+    ingredients: { en: 'Ingredients', es: 'Ingredientes' },
+    addIngredients: { en: 'Add ingredients', es: 'Añadir ingredientes' },
+    perServing: { en: 'One serving: {{totals}}', es: 'Una porción: {{totals}}' },
+  },
 };

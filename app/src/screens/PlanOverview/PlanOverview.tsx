@@ -1,3 +1,59 @@
+import { describePlanVersion } from '@mesura/domain/plans';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Card, EmptyState, Pill, QueryView } from '../../components';
+import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
+import { PlanFileButtons } from '../../components/plan/PlanFileButtons';
+import { usePatientId } from '../../hooks/usePatientId';
+import { useCurrentPlan, useHasPlanDraft } from '../../hooks/usePlans';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useLanguage } from '../../i18n/useLanguage';
+import { EarlierVersions } from './EarlierVersions';
+import { PublishedMenus } from './PublishedMenus';
+
 export function PlanOverview() {
-  return null;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
+  const patientId = usePatientId();
+  const query = useCurrentPlan(patientId);
+  const hasDraft = useHasPlanDraft(patientId);
+  const labelWithoutDraft = t(query.data ? 'plans.edit' : 'plans.create');
+  const editorButton = (
+    <Button
+      icon="pencil-outline"
+      label={hasDraft ? t('plans.continueDraft') : labelWithoutDraft}
+      {...guardWrite(() => navigation.navigate('PlanEditor', { patientId }))}
+    />
+  );
+  return (
+    <QueryView query={query}>
+      {(plan) =>
+        plan ? (
+          <>
+            <PlanAllergyAlert />
+            <Card tone="accent" title={t('plans.inForce')} action={<PlanFileButtons version={plan} />}>
+              <AppText variant="small" color="secondary">
+                {describePlanVersion(plan, language)}
+              </AppText>
+              {plan.content.notes !== '' && <AppText variant="small">{plan.content.notes}</AppText>}
+              {hasDraft && <Pill tone="warning" icon="pencil-outline" label={t('plans.hasDraft')} />}
+              {editorButton}
+            </Card>
+            <PublishedMenus plan={plan} />
+            <EarlierVersions />
+          </>
+        ) : (
+          <EmptyState
+            icon="silverware-fork-knife"
+            title={t('plans.emptyTitle')}
+            message={t('plans.emptyForNutritionist')}
+          >
+            {editorButton}
+          </EmptyState>
+        )
+      }
+    </QueryView>
+  );
 }

@@ -1,0 +1,79 @@
+import { ALLERGEN_NAMES, ALLERGENS } from '@mesura/domain/allergens';
+import { GRAMS_RANGE } from '@mesura/domain/diary';
+import { MACRONUTRIENTS, NUTRIENT_NAMES } from '@mesura/domain/nutrients';
+import { type Product, productSchema } from '@mesura/domain/plans';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Checkbox,
+  ChoiceField,
+  Columns,
+  FormSheet,
+  NumberField,
+  TextField,
+  useSchemaForm,
+} from '../../components';
+import { MultiChoiceField } from '../../components/form/MultiChoiceField';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useFoodGroupField } from './useFoodGroupField';
+
+const LABEL_NUTRIENTS = ['kcal', ...MACRONUTRIENTS] as const;
+
+const KCAL_RANGE = { min: 0, max: 1000, unit: 'kcal' };
+
+const MACRO_RANGE = { min: 0, max: 100, unit: 'g' };
+
+interface ProductSheetProps {
+  product: Partial<Product>;
+  onSubmit(product: Product): unknown;
+  onClose(): void;
+}
+
+export function ProductSheet({ product, onSubmit, onClose }: ProductSheetProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const groupField = useFoodGroupField();
+  const form = useSchemaForm({ schema: productSchema, defaultValues: product, onSubmit });
+  const { control } = form;
+  const hasAllergenData = Array.isArray(form.watch('allergens'));
+  return (
+    <FormSheet form={form} title={product.name || t('planEditor.ownFoods.create.product')} onClose={onClose}>
+      <TextField control={control} name="name" label={t('planEditor.name')} />
+      <NumberField
+        control={control}
+        name="servingGrams"
+        label={t('planEditor.ownFoods.servingGrams')}
+        range={GRAMS_RANGE}
+      />
+      <AppText role="heading" variant="strong">
+        {t('planEditor.ownFoods.per100g')}
+      </AppText>
+      <Columns minWidth={115}>
+        {LABEL_NUTRIENTS.map((name) => (
+          <NumberField
+            key={name}
+            control={control}
+            name={`per100g.${name}`}
+            label={NUTRIENT_NAMES[name][language]}
+            range={name === 'kcal' ? KCAL_RANGE : MACRO_RANGE}
+          />
+        ))}
+      </Columns>
+      <Checkbox
+        label={t('planEditor.ownFoods.allergensKnown')}
+        isChecked={hasAllergenData}
+        onChange={(isChecked) => form.setValue('allergens', isChecked ? [] : null, { shouldDirty: true })}
+      />
+      {hasAllergenData && (
+        <MultiChoiceField
+          control={control}
+          name="allergens"
+          label={t('planEditor.ownFoods.allergens')}
+          hint={t('planEditor.ownFoods.allergensHint')}
+          options={ALLERGENS.map((value) => ({ value, label: ALLERGEN_NAMES[value][language] }))}
+        />
+      )}
+      <ChoiceField control={control} name="group" {...groupField} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './OwnFoodsSheet';
+export * from './PracticeFoodSearchSheet';

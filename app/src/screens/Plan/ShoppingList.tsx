@@ -1,0 +1,54 @@
+import { buildShoppingList, FOOD_GROUP_NAMES, type MealPlan, type ShoppingSection } from '@mesura/domain/plans';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Card, Columns, DividedList } from '../../components';
+import { FoodOptionRow } from '../../components/plan/FoodOptionRow';
+import { useLanguage } from '../../i18n/useLanguage';
+import { styles } from './styles';
+import { useCheckedFoodIds } from './useCheckedFoodIds';
+
+export function ShoppingList({ plan }: { plan: MealPlan }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const sections = useMemo(() => buildShoppingList(plan.content, language), [plan.content, language]);
+  const [checkedIds, setCheckedIds] = useCheckedFoodIds(plan);
+  const middleIndex = Math.ceil(sections.length / 2);
+
+  function toggleFood(foodId: string) {
+    setCheckedIds(checkedIds.includes(foodId) ? checkedIds.filter((id) => id !== foodId) : [...checkedIds, foodId]);
+  }
+
+  function renderSection({ group, items }: ShoppingSection) {
+    return (
+      <Card key={group} title={FOOD_GROUP_NAMES[group][language]} style={styles.shoppingSection}>
+        <DividedList>
+          {items.map(({ foodId, name, amount }) => (
+            <FoodOptionRow
+              key={foodId}
+              role="checkbox"
+              name={name}
+              amount={amount}
+              isChecked={checkedIds.includes(foodId)}
+              onPress={() => toggleFood(foodId)}
+            />
+          ))}
+        </DividedList>
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <AppText variant="small" color="secondary">
+        {t('plans.shoppingHint')}
+      </AppText>
+      <Columns minWidth={320}>
+        <>{sections.slice(0, middleIndex).map(renderSection)}</>
+        <>{sections.slice(middleIndex).map(renderSection)}</>
+      </Columns>
+      {checkedIds.length > 0 && (
+        <Button variant="secondary" label={t('plans.uncheckAll')} onPress={() => setCheckedIds([])} />
+      )}
+    </>
+  );
+}

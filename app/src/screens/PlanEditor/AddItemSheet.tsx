@@ -1,0 +1,49 @@
+import { type Meal, MEAL_NAMES, type Serving } from '@mesura/domain/diary';
+import {
+  createPlanItem,
+  describeTotals,
+  MAX_MENU_ITEM_COUNT,
+  type Menu,
+  upsertItem,
+  upsertMenu,
+} from '@mesura/domain/plans';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { v4 as generateUuid } from 'uuid';
+import { useOverlay } from '../../components';
+import { AllergenPill } from '../../components/plan/AllergenPill';
+import { useLanguage } from '../../i18n/useLanguage';
+import { PracticeFoodSearchSheet } from '../OwnFoods';
+import { useEditor } from './editorContext';
+import { styles } from './styles';
+
+export function AddItemSheet({ menu, meal, onClose }: { menu: Menu; meal: Meal; onClose(): void }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { showToast } = useOverlay();
+  const { store, content, allergies, ownFoods } = useEditor();
+
+  function addItem(serving: Serving) {
+    if (menu.items.length < MAX_MENU_ITEM_COUNT) {
+      store.setContent(upsertMenu(content, upsertItem(menu, createPlanItem(generateUuid(), meal, serving))));
+    } else {
+      showToast({ message: t('planEditor.menuFull', { max: MAX_MENU_ITEM_COUNT }), isError: true });
+      onClose();
+    }
+  }
+
+  return (
+    <PracticeFoodSearchSheet
+      title={t('foods.addToMeal', { meal: MEAL_NAMES[meal][language] })}
+      ownFoods={ownFoods}
+      summary={menu.items.length > 0 ? describeTotals(menu.items, language) : undefined}
+      renderAccessory={({ food }) => (
+        <View style={styles.searchAccessory}>
+          <AllergenPill food={food} allergies={allergies} />
+        </View>
+      )}
+      onAdd={addItem}
+      onClose={onClose}
+    />
+  );
+}

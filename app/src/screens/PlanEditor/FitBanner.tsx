@@ -1,0 +1,25 @@
+import { NUTRIENT_NAMES } from '@mesura/domain/nutrients';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button } from '../../components';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useEditor } from './editorContext';
+import type { AppliedFit } from './useFit';
+
+export function FitBanner({ fit: { changeCount, missedNutrients, previousContent } }: { fit: AppliedFit }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { store } = useEditor();
+  const names = missedNutrients.map((nutrient) => NUTRIENT_NAMES[nutrient][language].toLowerCase()).join(', ');
+  const outcome = names ? t('planEditor.fitMissed', { names }) : t('planEditor.fitMet');
+  return (
+    <Banner
+      tone={names ? 'warning' : 'accent'}
+      message={`${t('planEditor.portionsChanged', { count: changeCount })} ${outcome}`}
+      action={
+        changeCount > 0 && (
+          <Button variant="text" label={t('common.undo')} onPress={() => store.setContent(previousContent)} />
+        )
+      }
+    />
+  );
+}

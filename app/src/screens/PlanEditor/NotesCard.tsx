@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Card, IconButton } from '../../components';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useEditor } from './editorContext';
+
+export function NotesCard({ onEdit }: { onEdit(): void }) {
+  const { t } = useTranslation();
+  const guardWrite = useWriteGuard();
+  const { notes } = useEditor().content;
+  return (
+    <Card
+      title={t('plans.notes')}
+      action={<IconButton icon="pencil-outline" label={t('planEditor.editNotes')} {...guardWrite(onEdit)} />}
+    >
+      <AppText variant="small" color={notes ? 'secondary' : 'muted'}>
+        {notes || t('planEditor.noNotes')}
+      </AppText>
+    </Card>
+  );
+}

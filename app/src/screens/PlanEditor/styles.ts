@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { colors, sizes, spacing } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: spacing.lg },
+  sidePane: { flexGrow: 0, flexShrink: 0, width: sizes.listPaneWidth },
+  paneContent: { gap: spacing.md, paddingBottom: spacing.xl },
+  bottomBar: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  searchAccessory: { maxWidth: '38%' },
+  mainAction: { flexGrow: 1, flexShrink: 1 },
+});

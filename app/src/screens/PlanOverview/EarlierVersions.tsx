@@ -1,0 +1,32 @@
+import { formatDate } from '@mesura/domain/dates';
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow } from '../../components';
+import { PagedList } from '../../components/PagedList';
+import { PlanFileButtons } from '../../components/plan/PlanFileButtons';
+import { usePatientId } from '../../hooks/usePatientId';
+import { usePlanVersions } from '../../hooks/usePlans';
+import { useLanguage } from '../../i18n/useLanguage';
+
+export function EarlierVersions() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const versions = usePlanVersions(usePatientId()).data?.slice(1) ?? [];
+  return (
+    versions.length > 0 && (
+      <Card title={t('plans.earlierVersions')}>
+        <PagedList
+          items={versions}
+          initialCount={5}
+          renderItem={(version) => (
+            <ListRow
+              key={version.id}
+              title={formatDate(version.startDate, language)}
+              subtitle={version.authorName}
+              trailing={<PlanFileButtons version={version} />}
+            />
+          )}
+        />
+      </Card>
+    )
+  );
+}
