@@ -1,4 +1,4 @@
-import { Logger as WorkerLogger, parseCronItems, run } from 'graphile-worker';
+import { Logger as WorkerLogger, parseCronItems, run, type Runner } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import { deleteExpiredRowsJob } from '../accounts/deleteExpiredRows';
@@ -11,7 +11,7 @@ const JOB_CONCURRENCY = 2;
 /** Longer than any job runs. */
 const LOCK_TIMEOUT_SECONDS = 60;
 
-const UNLOCK_INTERVAL_MS = 10_000;
+const SUPERVISION_INTERVAL_MS = 5000;
 
 const JOBS: Job[] = [sendMailJob, deleteExpiredRowsJob, ...noticeJobs];
 
@@ -20,21 +20,17 @@ export interface JobRunner {
 }
 
 /** Releases the jobs of a server that died, which graphile-worker would leave locked for 4 hours. */
-async function unlockAbandonedJobs({ db, logger }: JobContext): Promise<void> {
-  try {
-    await sql`
-      select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
-      from graphile_worker.jobs
-      where locked_at < now() - make_interval(secs => ${LOCK_TIMEOUT_SECONDS})
-    `.execute(db);
-  } catch (error) {
-    logger.warn({ err: error }, 'Failed to unlock abandoned jobs');
-  }
+async function unlockAbandonedJobs({ db }: JobContext): Promise<void> {
+  await sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs
+    where locked_at < now() - make_interval(secs => ${LOCK_TIMEOUT_SECONDS})
+  `.execute(db);
 }
 
-export async function startJobRunner(pool: Pool, context: JobContext): Promise<JobRunner> {
+function startWorker(pool: Pool, context: JobContext): Promise<Runner> {
   const cronItems = JOBS.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
-  const runner = await run({
+  return run({
     pgPool: pool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
@@ -49,12 +45,35 @@ export async function startJobRunner(pool: Pool, context: JobContext): Promise<J
       }
     }),
   });
-  const unlockTimer = setInterval(() => unlockAbandonedJobs(context), UNLOCK_INTERVAL_MS);
+}
+
+/** Runs the jobs. graphile-worker stops itself after some database errors, so it is restarted when it does. */
+export async function startJobRunner(pool: Pool, context: JobContext): Promise<JobRunner> {
+  let worker: Runner | undefined;
+  let latestSupervision = Promise.resolve();
+
+  async function superviseWorker() {
+    if (!worker) {
+      worker = await startWorker(pool, context);
+      worker.events.once('stop', () => {
+        worker = undefined;
+      });
+    }
+    await unlockAbandonedJobs(context);
+  }
+
+  await superviseWorker();
+  const timer = setInterval(() => {
+    latestSupervision = latestSupervision
+      .then(superviseWorker)
+      .catch((error) => context.logger.warn({ err: error }, 'Job supervision failed'));
+  }, SUPERVISION_INTERVAL_MS);
 
   return {
     async stop() {
-      clearInterval(unlockTimer);
-      await runner.stop();
+      clearInterval(timer);
+      await latestSupervision;
+      await worker?.stop();
     },
   };
 }
