@@ -1,4 +1,12 @@
-import { type DiaryEntry, getEntryServing, isWaterEntry, type Meal, type ServingSize, servingSchema } from '../diary';
+import {
+  type DiaryEntry,
+  formatHouseholdQuantity,
+  getEntryServing,
+  isWaterEntry,
+  type Meal,
+  type ServingSize,
+  servingSchema,
+} from '../diary';
 import type { Allergies } from '../evaluations';
 import { findAllergenFlag } from './allergenChecks';
 import { isServedMenu } from './menus';
@@ -21,8 +29,13 @@ function upsertById<Value extends { id: string }>(values: Value[], value: Value)
   return isNew ? [...values, value] : values.map((other) => (other.id === value.id ? value : other));
 }
 
-export function createPlanItem(id: string, meal: Meal, { food, grams, portion }: PlanServing): PlanItem {
-  return { id, meal, food, grams, portion, isLocked: false, swaps: [] };
+/** A weight that is no household quantity loses its unit, so that a fit steps it by weight. */
+function normalizeSize({ grams, portion }: ServingSize): ServingSize {
+  return { grams, portion: formatHouseholdQuantity({ grams, portion }, 'en') === null ? null : portion };
+}
+
+export function createPlanItem(id: string, meal: Meal, serving: PlanServing): PlanItem {
+  return { id, meal, food: serving.food, ...normalizeSize(serving), isLocked: false, swaps: [] };
 }
 
 /** Converts a day of the diary. It omits water, and free text whose energy is impossible for its weight. */
@@ -35,8 +48,8 @@ export function convertDiaryEntries(entries: DiaryEntry[]): PlanItem[] {
 }
 
 /** Sets the amount of `item`, and matches its swaps to that amount. */
-export function resizeItem(item: PlanItem, { grams, portion }: ServingSize): PlanItem {
-  const resizedItem = { ...item, grams, portion };
+export function resizeItem(item: PlanItem, size: ServingSize): PlanItem {
+  const resizedItem = { ...item, ...normalizeSize(size) };
   return { ...resizedItem, swaps: item.swaps.map(({ food }) => matchServing(resizedItem, food)) };
 }
 
