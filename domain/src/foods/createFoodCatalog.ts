@@ -1,11 +1,20 @@
 import type { Food, FoodCatalog } from './food';
 import { decodeFoodRow, readFoodId, type FoodTable } from './foodTable';
-import { buildNameIndex, rankFoods, type NameIndex } from './search/nameIndex';
+import { buildNameIndex, type NameIndex } from './search/nameIndex';
 import { parseQuery } from './search/parseQuery';
+import { rankFoods } from './search/rankFoods';
 import { findCommonDocuments, hasPrefix, hasToken } from './search/tokenIndex';
 
 const DEFAULT_LIMIT = 20;
+
+/** Partial everyday matches fill this many positions ahead of USDA rows, which are often obscure branded products. */
+const LEADING_RESULT_COUNT = 2;
+
 const NO_FOODS: Food[] = [];
+
+function pickItems<Item>(items: Item[], positions: number[]): Item[] {
+  return positions.map((position) => items[position]).filter((item) => item !== undefined);
+}
 
 /** Returns a look-up by id that builds its map on first use. */
 function createRowFinder(rows: string[]): (id: string) => string | undefined {
@@ -51,24 +60,29 @@ export function createFoodCatalog({ everydayRows, everydayIndex, usdaRows, usdaI
         language,
         (word) => hasPrefix(everydayIndex, word) || hasPrefix(ownIndex, word) || hasToken(usdaIndex, word),
       );
-      const ownMatches = rankFoods(ownIndex, terms, language);
-      const everydayMatches = rankFoods(everydayIndex, terms, language);
+      const ownMatches = pickItems(ownFoods, rankFoods(ownIndex, terms, language).complete);
+      const results = new Map(ownMatches.map((food) => [food.id, food]));
 
-      const results = new Map<string, Food>();
-      function addResults<Item>(items: Item[], positions: number[], toFood: (item: Item) => Food) {
-        for (const position of positions) {
-          const item = items[position];
-          if (item === undefined || results.size >= limit) return;
-          const food = toFood(item);
-          if (!results.has(food.id)) results.set(food.id, food);
+      function fillResults(rows: string[], maxSize: number) {
+        for (const row of rows) {
+          if (results.size >= maxSize) return;
+          const id = readFoodId(row);
+          if (!results.has(id)) results.set(id, getFood(row));
         }
       }
 
-      addResults(ownFoods, ownMatches.complete, (food) => food);
-      addResults(everydayRows, everydayMatches.complete, getFood);
-      if (results.size < limit) addResults(usdaRows, findCommonDocuments(usdaIndex, terms), getFood);
-      addResults(everydayRows, everydayMatches.partial, getFood);
-      return [...results.values()];
+      const { complete, partial } = rankFoods(everydayIndex, terms, language);
+      const completeRows = pickItems(everydayRows, complete.slice(0, limit));
+      const partialRows = pickItems(everydayRows, partial.slice(0, limit));
+      const ownIds = new Set(ownFoods.map((food) => food.id));
+      // An own food carries only its displayed name; the table knows its aliases.
+      const ownRows = completeRows.filter((row) => ownIds.has(readFoodId(row)));
+
+      fillResults([...ownRows, ...completeRows], limit);
+      fillResults(partialRows, LEADING_RESULT_COUNT);
+      if (results.size < limit) fillResults(pickItems(usdaRows, findCommonDocuments(usdaIndex, terms)), limit);
+      fillResults(partialRows, limit);
+      return [...results.values()].slice(0, limit);
     },
   };
 }

@@ -4,8 +4,8 @@ import { stemWord } from './tokenize';
 const SYNONYM_GROUPS = `
   aubergine eggplant, courgette zucchini, prawn shrimp, beet beetroot, rocket arugula, coriander cilantro,
   yogurt yoghurt yogur yogourt, omelet omelette, donut doughnut dona, chili chilli, soy soya soja, leaf leaves,
-  mince minced ground, wholemeal wholewheat wholegrain, skim skimmed nonfat, veg veggie vegetable, mayo mayonnaise,
-  bbq barbecue, burger hamburger, sandwich sanduche sanguche emparedado sarnie butty, cookie biscuit, choc chocolate,
+  mince minced ground, skim skimmed skinny nonfat, veg veggie vegetable, mayo mayonnaise,
+  bbq barbecue, burger hamburger, sandwich sanduche sanguche emparedado sarnie butty panini, cookie biscuit, choc chocolate,
   tinned canned, roast roasted baked, grilled griddled broiled seared, boiled steamed cooked, light lite diet,
   spaghetti espagueti pasta penne fusilli macarrones tallarines, porridge oatmeal, vegan vegetarian, ice iced,
   jugo zumo, papa patata, aguacate palta, fresa frutilla, durazno melocoton, pina anana, banana banano platano cambur guineo,
@@ -19,7 +19,7 @@ const SYNONYM_GROUPS = `
   plancha parrilla grille grillado, frito frita, crudo cruda, guisado guisada estofado estofada guiso, salteado salteada,
   empanado empanizado empanizada apanado apanada rebozado rebozada, molido molida picada, relleno rellena, ahumado ahumada,
   blanco blanca, negro negra, rojo roja, seco seca, entero entera, tostado tostada, rallado rallada, lata enlatado enlatada conserva,
-  vegano vegana vegetariano vegetariana, mixto mixta
+  vegano vegana vegetariano vegetariana, mixto mixta, gratinado gratinada
 `;
 
 const SYNONYMS_BY_TOKEN = new Map(

@@ -6,6 +6,8 @@ import { buildSpellingIndex, findTypoMatches, listTranspositions, type SpellingI
 const QUALITY = { exact: 1, synonym: 0.93, soundAlike: 0.9, transposition: 0.85, minPrefix: 0.55, maxPrefix: 0.75 };
 const QUALITY_LOSS_PER_ERROR = 0.15;
 
+export const MIN_CONFIDENT_QUALITY = QUALITY.transposition;
+
 /** An inverted index. A document is identified by its position in the list that the index was built from. */
 export interface TokenIndex extends SpellingIndex {
   /** Sorted, so that the tokens with a given prefix are adjacent. */
@@ -15,6 +17,7 @@ export interface TokenIndex extends SpellingIndex {
 }
 
 export interface TokenMatch {
+  token: string;
   documents: number[];
   /** From 0 to 1, where 1 is the exact token. */
   quality: number;
@@ -46,7 +49,7 @@ function findLowerBound(tokens: string[], text: string): number {
 }
 
 function createMatch(index: TokenIndex, position: number, quality: number): TokenMatch {
-  return { documents: index.postings[position] ?? [], quality };
+  return { token: index.tokens[position] ?? '', documents: index.postings[position] ?? [], quality };
 }
 
 function matchTokens(index: TokenIndex, tokens: string[], quality: number): TokenMatch[] {
@@ -65,7 +68,7 @@ function matchPrefix(index: TokenIndex, word: Word): TokenMatch[] {
   const end = findLowerBound(index.tokens, `${word.text}\uffff`);
   const isNegated = word.token.endsWith(NEGATION_SUFFIX);
   return index.tokens.slice(start, end).flatMap((token, offset) => {
-    if (token === word.token || token.endsWith(NEGATION_SUFFIX) !== isNegated) return [];
+    if (token === word.token || (isNegated && !token.endsWith(NEGATION_SUFFIX))) return [];
     const typedShare = word.text.length / token.length;
     return createMatch(index, start + offset, QUALITY.minPrefix + (QUALITY.maxPrefix - QUALITY.minPrefix) * typedShare);
   });

@@ -1,10 +1,14 @@
 import { normalizeSearchText } from '../../text';
-import { NEGATIONS, STOP_WORDS } from './wordLists';
+import { NEGATIONS, OPEN_COMPOUNDS, STOP_WORDS } from './wordLists';
 
 /** Ends the token of a negated word, so that "sin azúcar" and "con azúcar" are different tokens. */
 export const NEGATION_SUFFIX = '-';
 
 const MIN_STEM_LENGTH = 3;
+
+const PARTS_BY_COMPOUND = new Map(
+  [...OPEN_COMPOUNDS].map((compound) => [compound.replace('-', ''), compound.split('-')]),
+);
 
 export interface Word {
   /** The word as typed, without case or accents. */
@@ -25,11 +29,11 @@ export function stemWord(word: string): string {
 
 /** Splits `text` into normalized words. Numbers are dropped, except percentages as in "2% milk". */
 export function splitWords(text: string): string[] {
-  return (
+  const words =
     normalizeSearchText(text)
       .replace(/'/g, '')
-      .match(/\d+%|\p{L}+/gu) ?? []
-  );
+      .match(/\d+%|\p{L}+/gu) ?? [];
+  return words.flatMap((word) => PARTS_BY_COMPOUND.get(word) ?? word);
 }
 
 export function tokenizeWords(words: string[]): Word[] {

@@ -2,6 +2,7 @@ import Fuse from 'fuse.js';
 
 const MIN_LENGTH_FOR_ONE_ERROR = 4;
 const MIN_LENGTH_FOR_TWO_ERRORS = 8;
+const MIN_LENGTH_FOR_WRONG_INITIAL = 6;
 
 const SOUND_ALIKE_SPELLINGS: [RegExp, string][] = [
   [/ph/g, 'f'],
@@ -62,12 +63,14 @@ export function findTypoMatches({ spellings, letterMasks }: SpellingIndex, token
   const spelling = simplifySpelling(token);
   const letterMask = getLetterMask(spelling);
   const maxErrorCount = getMaxErrorCount(spelling);
+  const allowsWrongInitial = spelling.length >= MIN_LENGTH_FOR_WRONG_INITIAL;
 
   // Fuse matches substrings; the anchors make it compare whole words.
   const addAnchors = (text: string) => `<${text}>`;
   const candidates: { position: number; text: string }[] = [];
   spellings.forEach((candidate, position) => {
     if (
+      (allowsWrongInitial || candidate[0] === spelling[0]) &&
       Math.abs(candidate.length - spelling.length) <= maxErrorCount &&
       differsByAtMost(letterMask, letterMasks[position] ?? 0, maxErrorCount + 1)
     ) {
