@@ -1,6 +1,6 @@
 import { addEvaluation } from '../server/src/evaluations/testing/addEvaluation';
 import { addMeasurement } from '../server/src/measurements/testing/addMeasurement';
-import { expect, fillFields, getButton, getDialog, getField, getText, invitePatient, openTab, test } from './support';
+import { expect, fillFields, getButton, getDialog, getField, getText, invitePatient, test } from './support';
 
 function getChart(page, name) {
   return page.getByRole('img', { name });

@@ -21,7 +21,7 @@ export function PagedList<Item>({ items, initialCount, renderItem, Container = D
     <Container>
       {items.slice(0, visibleCount).map(renderItem)}
       {items.length > visibleCount && (
-        <Button variant="text" label={t('myFile.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button variant="text" label={t('common.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
     </Container>
   );

@@ -4,15 +4,16 @@ import { layoutStyles } from '../constants/layoutStyles';
 import { useIsWide } from '../hooks/useIsWide';
 import { VisibleToPatientPill } from './VisibleToPatientPill';
 
-/** The main action of a profile tab that the patient can read. On a phone the action takes the whole row. */
+/** The top row of a profile tab that the patient can read. On a phone `action` takes the whole row. */
 export function TabToolbar({ action }: { action: ReactNode }) {
   const isWide = useIsWide();
   if (!isWide) {
     return action;
   }
   return (
-    <View style={layoutStyles.spacedRow}>
+    <View style={layoutStyles.wrappingRow}>
       <VisibleToPatientPill />
+      <View style={layoutStyles.fill} />
       {action}
     </View>
   );

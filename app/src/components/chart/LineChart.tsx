@@ -4,11 +4,12 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { colors, tones, typography } from '../../constants/theme';
+import { colors, typography } from '../../constants/theme';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../AppText';
 import { ChartAxes } from './ChartAxes';
-import { ChartText, useChartFontScale } from './ChartText';
+import { useChartFontScale } from './ChartText';
+import { GoalLine } from './GoalLine';
 import { useLayoutWidth } from './useLayoutWidth';
 
 const HEIGHT = 190;
@@ -61,15 +62,8 @@ export function LineChart({ title, summary, values, goal, describeValue }: LineC
         {chart && (
           <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
             <ChartAxes chart={chart} fontSize={fontSize} />
-            {chart.goalY !== null && (
-              <G transform={`translate(0 ${chart.goalY})`}>
-                <Line x1={chart.plot.left} x2={chart.plot.right} stroke={colors.warning} strokeDasharray="4 4" />
-                <ChartText x={chart.plot.left} y={-fontSize} fontSize={fontSize} fill={tones.warning.text}>
-                  {goal?.label}
-                </ChartText>
-              </G>
-            )}
             <Path d={chart.path} fill="none" stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
+            {goal && <GoalLine chart={chart} label={goal.label} fontSize={fontSize} />}
             {chart.markers.map(({ date, x, y }) => (
               <Circle key={date} cx={x} cy={y} r={4} fill={colors.card} stroke={colors.accent} strokeWidth={2} />
             ))}

@@ -16,7 +16,7 @@ export const goals = {
   noData: { en: 'No data yet', es: 'Aún no hay datos' },
   barLabel: { en: '{{metric}} goal', es: 'Meta: {{metric}}' },
   latest: { en: '{{value}} now', es: '{{value}} ahora' },
-  range: { en: 'from {{start}} to {{target}}', es: 'de {{start}} a {{target}}' },
+  range: { en: 'From {{start}} to {{target}}', es: 'De {{start}} a {{target}}' },
   dueBy: { en: 'by {{date}}', es: 'para el {{date}}' },
   achievedOn: { en: 'reached on {{date}}', es: 'lograda el {{date}}' },
 

@@ -12,6 +12,11 @@ export const measurements = {
   history: { en: 'Measurement history', es: 'Historial de mediciones' },
   homeScale: { en: 'Home scale', es: 'Báscula de casa' },
   matrix: { en: 'Progress matrix', es: 'Matriz de progreso' },
+  matrixLegend: {
+    en: 'Small figures show the change from the first value of the row.',
+    es: 'Las cifras pequeñas indican el cambio desde el primer valor de la fila.',
+  },
+  matrixScrollHint: { en: 'Swipe for earlier dates.', es: 'Desliza para ver fechas anteriores.' },
   matrixEmpty: { en: 'It starts with the first measurement.', es: 'Empieza con la primera medición.' },
 
   add: { en: 'Add measurement', es: 'Añadir medición' },

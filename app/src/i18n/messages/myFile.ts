@@ -14,7 +14,6 @@ export const myFile = {
     es: 'Si hay algún error en tu expediente, pide a tu nutricionista que lo corrija.',
   },
   export: { en: 'Print or export my file', es: 'Imprimir o exportar mi expediente' },
-  showMore: { en: 'Show more', es: 'Mostrar más' },
 
   history: { en: 'File history', es: 'Historial del expediente' },
   historyEmpty: {

@@ -16,14 +16,14 @@ export function GoalProgress({ goal, today }: { goal: Goal; today: CalendarDate 
   const metricName = t(`measurements.metrics.${metric}`);
   const formatValue = (value: number) => formatShortMetricValue(metric, value, language);
   const facts = [
-    latestValue !== null && t('goals.latest', { value: formatValue(latestValue) }),
     t('goals.range', { start: formatValue(goal.startValue), target: formatValue(goal.targetValue) }),
     status === 'active' && deadline && t('goals.dueBy', { date: formatDate(deadline, language) }),
     status === 'achieved' && achievedDate && t('goals.achievedOn', { date: formatDate(achievedDate, language) }),
+    latestValue !== null && t('goals.latest', { value: formatValue(latestValue) }),
   ];
   return (
     <View style={styles.progress}>
-      <View style={layoutStyles.spacedRow}>
+      <View style={[layoutStyles.spacedRow, styles.titleRow]}>
         <View style={[layoutStyles.wrappingRow, layoutStyles.fill]}>
           <AppText variant="strong">{metricName}</AppText>
           {status === 'achieved' && <Pill tone="accent" icon="check" label={t('goals.statuses.achieved')} />}

@@ -1,8 +1,10 @@
 import { listMetricValues, type Measurement, type Metric, METRICS } from '@mesura/domain/measurements';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { Card, ChipGroup, EmptyState } from '../../components';
 import { MetricChart } from './MetricChart';
+import { styles } from './styles';
 
 export function ChartCard({ measurements }: { measurements: Measurement[] }) {
   const { t } = useTranslation();
@@ -11,12 +13,19 @@ export function ChartCard({ measurements }: { measurements: Measurement[] }) {
   const latest = values.at(-1);
   return (
     <Card>
-      <ChipGroup<Metric>
-        label={t('measurements.metric')}
-        options={METRICS.map((value) => ({ value, label: t(`measurements.metrics.${value}`) }))}
-        value={metric}
-        onChange={setMetric}
-      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.metricScroller}
+        contentContainerStyle={styles.metricChips}
+      >
+        <ChipGroup<Metric>
+          label={t('measurements.metric')}
+          options={METRICS.map((value) => ({ value, label: t(`measurements.metrics.${value}`) }))}
+          value={metric}
+          onChange={setMetric}
+        />
+      </ScrollView>
       {latest ? (
         <MetricChart metric={metric} values={values} latest={latest} />
       ) : (

@@ -7,8 +7,8 @@ import { ChartText } from '../../components/chart/ChartText';
 import { colors, spacing, typography } from '../../constants/theme';
 
 export const ROW_HEIGHT = 46;
+export const MIN_COLUMN_WIDTH = 60;
 
-const MIN_COLUMN_WIDTH = 60;
 const TEXT_Y = 16;
 const CAPTION_Y = 33;
 

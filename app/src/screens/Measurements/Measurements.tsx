@@ -1,7 +1,9 @@
 import type { Measurement } from '@mesura/domain/measurements';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Columns, EmptyState, QueryView, ScrollContent } from '../../components';
+import { EmptyState, QueryView, ScrollContent } from '../../components';
+import { TabToolbar } from '../../components/TabToolbar';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
@@ -17,6 +19,7 @@ import { MetricTiles } from './MetricTiles';
 
 export function Measurements() {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const guardWrite = useWriteGuard();
   const measurementsQuery = useMeasurements(usePatientId());
   const [editedMeasurement, setEditedMeasurement] = useState<Measurement>();
@@ -35,18 +38,26 @@ export function Measurements() {
             </EmptyState>
           ) : (
             <>
+              {isWide && (
+                <TabToolbar
+                  action={
+                    <>
+                      <ImportScaleButton />
+                      <AddMeasurementButton />
+                    </>
+                  }
+                />
+              )}
               <MetricTiles measurements={measurements} />
               <ChartCard measurements={measurements} />
-              <Columns minWidth={240}>
-                <AddMeasurementButton />
-                <ImportScaleButton />
-              </Columns>
+              {!isWide && <AddMeasurementButton />}
               <MatrixCard action={<PrintMatrixButton />} />
               <IndicatorsCard measurements={measurements} />
               <MeasurementHistoryCard
                 measurements={measurements}
                 getRowAction={(measurement) => guardWrite(() => setEditedMeasurement(measurement))}
               />
+              {!isWide && <ImportScaleButton />}
               {editedMeasurement && (
                 <MeasurementSheet
                   measurement={editedMeasurement}

@@ -1,4 +1,4 @@
-import { formatDate } from '@mesura/domain/dates';
+import { type CalendarDate, countDaysBetween, formatDate } from '@mesura/domain/dates';
 import {
   calculateChange,
   formatMetricValue,
@@ -9,14 +9,26 @@ import {
 import { formatSignedNumber } from '@mesura/domain/numbers';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Columns, StatTile } from '../../components';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useToday } from '../../hooks/useClock';
 import { useLanguage } from '../../i18n/useLanguage';
 
-const PHONE_METRICS: Metric[] = ['weightKg', 'bmi', 'waistCm'];
-const WIDE_METRICS: Metric[] = [...PHONE_METRICS, 'bodyFatPct'];
+/** In order of importance: a narrow screen shows the first few. */
+const TILE_METRICS: Metric[] = ['weightKg', 'bmi', 'waistCm', 'bodyFatPct'];
 
-function MetricTile({ measurements, metric }: { measurements: Measurement[]; metric: Metric }) {
+const SCREEN_WIDTH_PER_TILE = 120;
+
+/** Within 11 months, the name of a month needs no year. */
+const MAX_DAYS_WITHOUT_YEAR = 330;
+
+interface MetricTileProps {
+  measurements: Measurement[];
+  metric: Metric;
+  today: CalendarDate;
+}
+
+function MetricTile({ measurements, metric, today }: MetricTileProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const values = useMemo(() => listMetricValues(measurements, metric), [measurements, metric]);
@@ -26,22 +38,24 @@ function MetricTile({ measurements, metric }: { measurements: Measurement[]; met
   if (!first || !latest) {
     return <StatTile label={label} value="–" caption={t('common.notRecorded')} />;
   }
+  const needsYear = countDaysBetween(first.date, today) > MAX_DAYS_WITHOUT_YEAR;
   const caption =
     first === latest
       ? formatDate(latest.date, language)
       : t('measurements.changeSince', {
           change: formatSignedNumber(calculateChange(first.value, latest.value), language),
-          date: formatDate(first.date, language, 'shortMonthYear'),
+          date: formatDate(first.date, language, needsYear ? 'shortMonthYear' : 'shortMonth'),
         });
   return <StatTile label={label} value={formatMetricValue(metric, latest.value, language)} caption={caption} />;
 }
 
 export function MetricTiles({ measurements }: { measurements: Measurement[] }) {
-  const metrics = useIsWide() ? WIDE_METRICS : PHONE_METRICS;
+  const today = useToday();
+  const metrics = TILE_METRICS.slice(0, Math.floor(useWindowDimensions().width / SCREEN_WIDTH_PER_TILE));
   return (
     <Columns minWidth={100}>
       {metrics.map((metric) => (
-        <MetricTile key={metric} measurements={measurements} metric={metric} />
+        <MetricTile key={metric} measurements={measurements} metric={metric} today={today} />
       ))}
     </Columns>
   );
