@@ -16,15 +16,20 @@ const readingValue = selectMetricValue('reading');
 const meetsTarget = sql`
   sign(goals.target_value - goals.start_value) * (${readingValue} - goals.target_value) >= 0`;
 
-/** Admits a visit that is entered late, but not old history, whether it predates the goal or is imported later. */
+/**
+ * Admits a visit that is entered late, but not old history, whether it predates the goal or is imported later.
+ * The `order by` forces an index scan; with `not exists`, PostgreSQL may scan the table once for each reading.
+ */
 const wasLatestSinceGoalWasSet = sql`
-  not exists (
-    select from measurements later
+  (
+    select later.id from measurements later
     where later.patient_id = goals.patient_id
       and (later.date, later.entry_order) > (reading.date, reading.entry_order)
       and ${selectMetricValue('later')} is not null
       and later.recorded_at <= greatest(reading.recorded_at, goals.recorded_at)
-  )`;
+    order by later.date, later.entry_order
+    limit 1
+  ) is null`;
 
 export const latestValue = sql<number | null>`(
   select ${readingValue} from measurements reading

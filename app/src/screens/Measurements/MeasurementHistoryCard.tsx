@@ -2,8 +2,7 @@ import { formatDate } from '@mesura/domain/dates';
 import { formatMetricValue, formatShortMetricValue, type Measurement } from '@mesura/domain/measurements';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, Icon, ListRow, type ListRowProps } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { AppText, Card, Icon, ListRow, type ListRowProps, PagedList } from '../../components';
 import { colors } from '../../constants/theme';
 import { useLanguage } from '../../i18n/useLanguage';
 

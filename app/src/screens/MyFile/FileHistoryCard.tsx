@@ -1,8 +1,7 @@
 import { formatDate, getCalendarDate } from '@mesura/domain/dates';
 import type { FileEvent } from '@mesura/domain/patients';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, type IconName, ListRow, QueryView } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { AppText, Card, type IconName, ListRow, PagedList, QueryView } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useFileHistory } from '../../hooks/usePatients';
 import { useLanguage } from '../../i18n/useLanguage';

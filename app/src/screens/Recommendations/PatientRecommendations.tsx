@@ -1,7 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { EmptyState, PagedList, QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { sizes } from '../../constants/theme';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useRecommendations } from '../../hooks/useRecommendations';

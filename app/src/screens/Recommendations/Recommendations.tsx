@@ -1,8 +1,7 @@
 import type { Recommendation } from '@mesura/domain/recommendations';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryView, ScrollContent, useOverlay } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { Button, EmptyState, PagedList, QueryView, ScrollContent, useOverlay } from '../../components';
 import { TabToolbar } from '../../components/TabToolbar';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useRecommendations, useWithdrawRecommendation } from '../../hooks/useRecommendations';
