@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { averageNutrients, type Nutrients, sumNutrients } from '../nutrients';
 import { getEntryNutrients, isWaterEntry } from './entries';
+import type { Meal } from './meals';
 import type { DiaryEntry } from './schemas';
 
 export interface DiaryDay<Entry extends DiaryEntry = DiaryEntry> {
@@ -43,4 +44,12 @@ export function listLoggedDays<Entry extends DiaryEntry>(entries: readonly Entry
 /** Returns the mean daily intake, or `null` when `loggedDays` is empty. */
 export function averageLoggedDays(loggedDays: readonly DiaryDay[]): Nutrients | null {
   return averageNutrients(loggedDays.map(({ totals }) => totals));
+}
+
+export function summarizeMeal<Entry extends DiaryEntry>(
+  day: DiaryDay<Entry>,
+  meal: Meal,
+): { entries: Entry[]; kcal: number } {
+  const entries = day.foodEntries.filter((entry) => entry.meal === meal);
+  return { entries, kcal: sumNutrients(entries).kcal };
 }

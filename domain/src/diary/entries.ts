@@ -1,5 +1,6 @@
 import type { Food } from '../foods/food';
 import type { Language } from '../language';
+import { formatShortNumber } from '../numbers';
 import { MACRONUTRIENTS, type Nutrients, scaleNutrients, sumNutrients } from '../nutrients';
 import { normalizeSearchText } from '../text';
 import type { DiaryEntry, FreeTextFood } from './schemas';
@@ -46,6 +47,10 @@ export function createWaterEntry(date: DiaryEntry['date'], foodName: string): Ne
 
 export function isWaterEntry({ sourceId }: Pick<DiaryEntry, 'sourceId'>): boolean {
   return sourceId === WATER_SOURCE_ID;
+}
+
+export function formatWaterVolume(millilitres: number, language: Language): string {
+  return `${formatShortNumber(millilitres / 1000, language, 2)} L`;
 }
 
 /** Identifies the food of an entry. Free-text entries with the same name are one food. */

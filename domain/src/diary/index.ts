@@ -4,4 +4,5 @@ export * from './meals';
 export * from './routes';
 export * from './schemas';
 export * from './servings';
+export * from './suggestions';
 export * from './targets';

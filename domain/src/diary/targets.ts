@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { CalendarDate } from '../dates';
-import type { NumberRange } from '../numbers';
+import { type NumberRange, roundHalfUp } from '../numbers';
 import { calendarDateSchema, createNumberSchema, idSchema } from '../validation';
 
 export const TARGET_KCAL_RANGE: NumberRange = { min: 300, max: 10_000, unit: 'kcal' };
@@ -35,4 +35,9 @@ export type PlanTarget = z.output<typeof planTargetSchema>;
 /** Returns the target that applies on `date`. `targets` is ordered by start date, then by entry order. */
 export function findTargetOnDate(targets: readonly PlanTarget[], date: CalendarDate): PlanTarget | undefined {
   return targets.findLast(({ startDate }) => startDate <= date);
+}
+
+/** Negative when `kcal` exceeds the target. It uses the rounded intake, so that the two figures on screen add up. */
+export function calculateRemainingKcal({ dailyKcal }: PlanTarget, kcal: number): number {
+  return dailyKcal - roundHalfUp(kcal);
 }

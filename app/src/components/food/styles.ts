@@ -8,6 +8,8 @@ export const styles = StyleSheet.create({
   mealSection: { borderTopWidth: 1, borderTopColor: colors.divider },
   servingRow: { minHeight: 56, paddingVertical: spacing.sm },
   doneButton: { flexGrow: 1 },
+  nutrientGrid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: spacing.md },
+  nutrientCell: { width: '33.3%', paddingRight: spacing.xs },
   fixedWidth: { flexShrink: 0 },
   intake: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   macros: { flex: 1, gap: spacing.sm },

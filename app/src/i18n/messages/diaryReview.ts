@@ -1,1 +1,17 @@
-export const diaryReview = {};
+export const diaryReview = {
+  view: { en: 'View', es: 'Vista' },
+  target: { en: 'Daily target', es: 'Objetivo diario' },
+  setTarget: { en: 'Set target', es: 'Fijar objetivo' },
+  targetSince: { en: 'Since {{date}}', es: 'Desde el {{date}}' },
+  scheduledTarget: { en: '{{kcal}} kcal from {{date}}', es: '{{kcal}} kcal a partir del {{date}}' },
+  cancelTarget: { en: 'Remove this scheduled target?', es: '¿Quitar este objetivo programado?' },
+  energyByDay: { en: 'Energy by day (kcal)', es: 'Energía por día (kcal)' },
+  targetLegend: { en: 'Target', es: 'Objetivo' },
+  averages: { en: 'Daily average', es: 'Media diaria' },
+  loggedDays_one: { en: '{{count}} day logged', es: '{{count}} día anotado' },
+  loggedDays_other: { en: '{{count}} days logged', es: '{{count}} días anotados' },
+  emptyDayMessage: {
+    en: 'Choose another day in the chart, or an earlier week.',
+    es: 'Elige otro día en la gráfica o una semana anterior.',
+  },
+};

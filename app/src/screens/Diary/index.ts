@@ -1,1 +1,2 @@
-export { Diary } from './Diary';
+export * from './Diary';
+export * from './LogFoodSheet';

@@ -1,0 +1,57 @@
+import {
+  ENTRY_KCAL_RANGE,
+  ENTRY_MACRO_RANGE,
+  type FreeTextFood,
+  freeTextFoodSchema,
+  GRAMS_RANGE,
+} from '@mesura/domain/diary';
+import { MACRONUTRIENTS, NUTRIENT_NAMES } from '@mesura/domain/nutrients';
+import { useTranslation } from 'react-i18next';
+import { Columns, FormSheet, NumberField, type SheetProps, TextField, useSchemaForm } from '../../components';
+import { useLanguage } from '../../i18n/useLanguage';
+
+interface FreeTextSheetProps extends Omit<SheetProps, 'isFullHeight'> {
+  defaultValues: Partial<FreeTextFood>;
+  submitLabel?: string;
+  /** The sheet closes once this resolves. */
+  onSubmit(food: FreeTextFood): Promise<unknown>;
+}
+
+export function FreeTextSheet({ defaultValues, onSubmit, children, ...sheetProps }: FreeTextSheetProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const form = useSchemaForm({
+    schema: freeTextFoodSchema,
+    defaultValues,
+    onSubmit: (food) => onSubmit(food).then(sheetProps.onClose),
+  });
+  const { control } = form;
+  return (
+    <FormSheet {...sheetProps} form={form} worksOffline>
+      <TextField control={control} name="foodName" label={t('diary.food')} />
+      <Columns minWidth={120}>
+        <NumberField control={control} name="grams" label={t('foods.amount')} range={GRAMS_RANGE} />
+        <NumberField
+          control={control}
+          name="kcal"
+          label={NUTRIENT_NAMES.kcal[language]}
+          hint={t('diary.kcalHint')}
+          range={ENTRY_KCAL_RANGE}
+        />
+      </Columns>
+      <Columns minWidth={86}>
+        {MACRONUTRIENTS.map((macronutrient) => (
+          <NumberField
+            key={macronutrient}
+            control={control}
+            name={macronutrient}
+            label={NUTRIENT_NAMES[macronutrient][language]}
+            placeholder={t('diary.optional')}
+            range={ENTRY_MACRO_RANGE}
+          />
+        ))}
+      </Columns>
+      {children}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,94 @@
+import {
+  createFreeTextEntry,
+  createServingEntry,
+  type EntrySlot,
+  MEAL_NAMES,
+  type Serving,
+  summarizeMeal,
+} from '@mesura/domain/diary';
+import { formatNumber } from '@mesura/domain/numbers';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components';
+import { FoodSearchSheet, type ServingList } from '../../components/food/FoodSearchSheet';
+import { colors } from '../../constants/theme';
+import { useDiaryActions, useDiaryDay } from '../../hooks/useDiary';
+import { useFavouriteServings } from '../../hooks/useFavouriteServings';
+import { useLanguage } from '../../i18n/useLanguage';
+import { FreeTextSheet } from './FreeTextSheet';
+import { useRecentServings } from './useRecentServings';
+
+/** Adds foods to one meal: by search, from the recent and favourite foods, or as free text. */
+export function LogFoodSheet({ slot, onClose }: { slot: EntrySlot; onClose(): void }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { addEntries } = useDiaryActions();
+  const { day, knownEntries } = useDiaryDay(slot.date);
+  const recentServings = useRecentServings(slot.meal, knownEntries);
+  const { favourites, setIsFavourite } = useFavouriteServings();
+  const [freeTextName, setFreeTextName] = useState<string | null>(null);
+  const { entries, kcal } = summarizeMeal(day, slot.meal);
+  const ownFoods = useMemo(
+    () => [...new Map([...recentServings, ...favourites].map(({ food }) => [food.id, food])).values()],
+    [recentServings, favourites],
+  );
+  const lists: ServingList[] = [
+    {
+      label: t('diary.recent'),
+      servings: recentServings,
+      emptyState: {
+        icon: 'silverware-fork-knife',
+        title: t('diary.noRecentTitle'),
+        message: t('diary.noRecentMessage'),
+      },
+    },
+    {
+      label: t('diary.favourites'),
+      servings: favourites,
+      emptyState: {
+        icon: 'star-outline',
+        title: t('diary.noFavouritesTitle'),
+        message: t('diary.noFavouritesMessage'),
+      },
+    },
+  ];
+
+  function renderFavouriteButton(serving: Serving) {
+    const isFavourite = favourites.some(({ food }) => food.id === serving.food.id);
+    return (
+      <IconButton
+        icon={isFavourite ? 'star' : 'star-outline'}
+        color={isFavourite ? colors.warning : colors.muted}
+        label={t(isFavourite ? 'diary.removeFavourite' : 'diary.addFavourite', { name: serving.food.name[language] })}
+        onPress={() => setIsFavourite(serving, !isFavourite)}
+      />
+    );
+  }
+
+  return (
+    <FoodSearchSheet
+      title={t('foods.addToMeal', { meal: MEAL_NAMES[slot.meal][language] })}
+      ownFoods={ownFoods}
+      lists={lists}
+      summary={
+        entries.length > 0
+          ? t('diary.mealSummary', { count: entries.length, kcal: formatNumber(kcal, language) })
+          : undefined
+      }
+      onAdd={(serving) => addEntries([createServingEntry(serving, slot, language)])}
+      onEnterManually={setFreeTextName}
+      renderAccessory={renderFavouriteButton}
+      onClose={onClose}
+    >
+      {freeTextName !== null && (
+        <FreeTextSheet
+          title={t('foods.enterManually')}
+          submitLabel={t('foods.add')}
+          defaultValues={{ foodName: freeTextName }}
+          onSubmit={(food) => addEntries([createFreeTextEntry(food, slot)])}
+          onClose={() => setFreeTextName(null)}
+        />
+      )}
+    </FoodSearchSheet>
+  );
+}

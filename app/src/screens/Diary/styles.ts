@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  headerButtons: { flexDirection: 'row', marginRight: -spacing.sm },
+  summaryFooter: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  loadingCard: { minHeight: 166, justifyContent: 'center' },
+  mealShortcuts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  waterCard: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md, paddingRight: spacing.xs },
+  waterControls: { flexDirection: 'row', alignItems: 'center' },
+});

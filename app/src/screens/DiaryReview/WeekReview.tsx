@@ -1,0 +1,74 @@
+import { addCalendarDays, formatDate, listWeekDates } from '@mesura/domain/dates';
+import { averageLoggedDays, findTargetOnDate, listLoggedDays, summarizeDay } from '@mesura/domain/diary';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Columns, IconButton, Pill, QueryView } from '../../components';
+import { NutrientGrid } from '../../components/food/NutrientGrid';
+import { usePracticeToday } from '../../hooks/useClock';
+import { useDiaryWeek } from '../../hooks/useDiary';
+import { useDiaryDate } from '../../hooks/useDiaryDate';
+import { useIsWide } from '../../hooks/useIsWide';
+import { usePatientId } from '../../hooks/usePatientId';
+import { useTargets } from '../../hooks/useTargets';
+import { useLanguage } from '../../i18n/useLanguage';
+import { DayReview } from './DayReview';
+import { EnergyChart } from './EnergyChart';
+import { styles } from './styles';
+import { TargetCard } from './TargetCard';
+
+export function WeekReview() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isWide = useIsWide();
+  const patientId = usePatientId();
+  const today = usePracticeToday();
+  const [date, setDate] = useDiaryDate(today);
+  const weekQuery = useDiaryWeek(patientId, date);
+  const targetsQuery = useTargets(patientId);
+  const targets = targetsQuery.data ?? [];
+  const loggedDays = useMemo(() => listLoggedDays(weekQuery.data ?? []), [weekQuery.data]);
+  const averages = averageLoggedDays(loggedDays);
+  const [monday = date] = listWeekDates(date);
+
+  const weekButtons = (
+    <View style={styles.weekButtons}>
+      <IconButton
+        icon="chevron-left"
+        label={t('common.previousWeek')}
+        onPress={() => setDate(addCalendarDays(date, -7))}
+      />
+      <IconButton icon="chevron-right" label={t('common.nextWeek')} onPress={() => setDate(addCalendarDays(date, 7))} />
+    </View>
+  );
+  const averagesCard = averages && (
+    <Card
+      title={t('diaryReview.averages')}
+      action={<Pill label={t('diaryReview.loggedDays', { count: loggedDays.length })} />}
+    >
+      <NutrientGrid nutrients={averages} />
+    </Card>
+  );
+  return (
+    <Columns minWidth={320}>
+      <>
+        <TargetCard targetsQuery={targetsQuery} today={today} />
+        <Card
+          title={`${formatDate(monday, language, 'dayMonth')} – ${formatDate(addCalendarDays(monday, 6), language)}`}
+          action={weekButtons}
+        >
+          <QueryView query={weekQuery}>
+            {() => <EnergyChart loggedDays={loggedDays} targets={targets} selectedDate={date} onSelect={setDate} />}
+          </QueryView>
+        </Card>
+        {isWide && averagesCard}
+      </>
+      <>
+        {weekQuery.data && (
+          <DayReview day={summarizeDay(weekQuery.data, date)} target={findTargetOnDate(targets, date)} />
+        )}
+        {!isWide && averagesCard}
+      </>
+    </Columns>
+  );
+}
