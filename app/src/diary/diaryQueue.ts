@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@mesura/domain/dates';
+import type { CalendarDate, Instant } from '@mesura/domain/dates';
 import type { DiaryEntry, NewDiaryEntry } from '@mesura/domain/diary';
 import { v7 as generateOrderedUuid } from 'uuid';
 import { storageKeys } from '../constants/storageKeys';
@@ -30,8 +30,8 @@ export interface DiaryQueue {
 }
 
 /** An edit must win over the version that it replaces, even when that came from a device whose clock is ahead. */
-function getNextEditTime({ editedAt }: DiaryEntry): string {
-  return new Date(Math.max(Date.now(), Date.parse(editedAt) + 1)).toISOString();
+function getNextEditTime(previous?: DiaryEntry): Instant {
+  return new Date(Math.max(Date.now(), previous ? Date.parse(previous.editedAt) + 1 : 0)).toISOString();
 }
 
 /** Creates the queue of `userId`. A change is stored, under its entry's own key, before any listener sees it. */
@@ -98,7 +98,7 @@ export function createDiaryQueue(storage: KeyValueStorage, userId: string): Diar
       await runExclusively(keys, (key) => loadChange(key.slice(prefix.length)));
     },
     async addEntries(newEntries) {
-      const editedAt = new Date().toISOString();
+      const editedAt = getNextEditTime();
       const entries = newEntries.map((entry) => ({ ...entry, id: generateOrderedUuid(), editedAt }));
       await runExclusively(entries, (entry) => writeChange({ entry, isDeleted: false, affectedDates: [entry.date] }));
       return entries;
