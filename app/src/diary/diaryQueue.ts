@@ -54,7 +54,9 @@ export function createDiaryQueue(storage: KeyValueStorage, userId: string): Diar
   function runExclusively<Item>(items: Item[], operation: (item: Item) => Promise<void>): Promise<void> {
     const result = lastOperation
       .then(async () => {
-        await Promise.all(items.map(operation));
+        for (const item of items) {
+          await operation(item);
+        }
       })
       .finally(publishSnapshot);
     lastOperation = Promise.allSettled([result]);

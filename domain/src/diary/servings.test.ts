@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { foodTable } from '../../generated/foodTable';
 import { loadFoodCatalog } from '../foods';
+import { decodeFoodRow } from '../foods/foodTable';
 import { createUsualServing, formatServingSize, servingSchema, stepPortionGrams, WATER_SOURCE_ID } from '.';
 
 const CUP = { name: { en: 'cup', es: 'taza' }, pluralName: { en: 'cups', es: 'tazas' }, grams: 156, step: 0.25 };
@@ -26,11 +28,9 @@ test.each([
   expect(stepPortionGrams(CUP, grams, direction)).toBe(expectedGrams);
 });
 
-test('the usual serving of every everyday food is valid', () => {
-  const invalidFoods = catalog
-    .listEverydayFoods()
-    .filter((food) => !servingSchema.safeParse(createUsualServing(food)).success);
-  expect(invalidFoods).toEqual([]);
+test('the usual serving of every food in the table is valid', () => {
+  const foods = [...foodTable.everydayRows, ...foodTable.usdaRows].map(decodeFoodRow);
+  expect(foods.filter((food) => !servingSchema.safeParse(createUsualServing(food)).success)).toEqual([]);
 });
 
 test("the table's water has the id that the diary counts as water", () => {

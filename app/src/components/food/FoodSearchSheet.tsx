@@ -1,6 +1,6 @@
 import { createUsualServing, type Serving } from '@mesura/domain/diary';
 import type { Food } from '@mesura/domain/foods';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type TextInput, View } from 'react-native';
 import {
@@ -8,7 +8,6 @@ import {
   Banner,
   Button,
   ChipGroup,
-  DividedList,
   EmptyState,
   type IconName,
   SearchField,
@@ -17,13 +16,14 @@ import {
   Spinner,
 } from '..';
 import { layoutStyles } from '../../constants/layoutStyles';
+import { PagedList } from '../PagedList';
 import { FoodResultRow } from './FoodResultRow';
 import { PortionSheet } from './PortionSheet';
 import { styles } from './styles';
 import { useFoodSearch } from './useFoodSearch';
 
 /** Rendering few rows keeps each keystroke fast. */
-const PAGE_SIZE = 10;
+const INITIAL_ROW_COUNT = 10;
 
 /** Servings that are offered while the search field is empty. */
 export interface ServingList {
@@ -58,10 +58,9 @@ export function FoodSearchSheet({
   const searchFieldRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [listIndex, setListIndex] = useState(0);
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const [addedFoodIds, setAddedFoodIds] = useState<string[]>([]);
   const [openServing, setOpenServing] = useState<Serving | null>(null);
-  const query = text.trim();
+  const query = useDeferredValue(text.trim());
   const { status, foods } = useFoodSearch(query, ownFoods);
   const list = query === '' ? lists[listIndex] : undefined;
   const listedServings = lists.flatMap(({ servings }) => servings);
@@ -71,7 +70,6 @@ export function FoodSearchSheet({
 
   function changeText(nextText: string) {
     setText(nextText);
-    setRowCount(PAGE_SIZE);
     // The clear button takes the focus in a browser.
     searchFieldRef.current?.focus();
   }
@@ -116,9 +114,12 @@ export function FoodSearchSheet({
           />
         )}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.results}>
-        <DividedList>
-          {results.slice(0, rowCount).map((serving) => (
+      {/* The key scrolls new results to their top. */}
+      <ScrollView key={`${listIndex}:${query}`} keyboardShouldPersistTaps="handled" style={styles.results}>
+        <PagedList
+          items={results}
+          initialCount={INITIAL_ROW_COUNT}
+          renderItem={(serving) => (
             <FoodResultRow
               key={serving.food.id}
               serving={serving}
@@ -127,11 +128,8 @@ export function FoodSearchSheet({
               onOpen={() => setOpenServing(serving)}
               onAdd={() => addServing(serving)}
             />
-          ))}
-        </DividedList>
-        {results.length > rowCount && (
-          <Button variant="text" label={t('foods.showMore')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
-        )}
+          )}
+        />
         {list && results.length === 0 && <EmptyState {...list.emptyState} />}
         {query !== '' && status === 'loading' && <Spinner />}
         {query !== '' && status === 'ready' && results.length === 0 && (

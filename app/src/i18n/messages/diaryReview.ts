@@ -8,6 +8,7 @@ export const diaryReview = {
   energyByDay: { en: 'Energy by day (kcal)', es: 'Energía por día (kcal)' },
   targetLegend: { en: 'Target', es: 'Objetivo' },
   averages: { en: 'Daily average', es: 'Media diaria' },
+  includesToday: { en: 'Includes today, which is not over yet.', es: 'Incluye hoy, que aún no ha terminado.' },
   loggedDays_one: { en: '{{count}} day logged', es: '{{count}} día anotado' },
   loggedDays_other: { en: '{{count}} days logged', es: '{{count}} días anotados' },
   emptyDayMessage: {

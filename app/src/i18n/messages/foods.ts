@@ -9,7 +9,6 @@ export const foods = {
   enterManually: { en: 'Enter manually', es: 'Anotar a mano' },
   enterQueryManually: { en: 'Enter “{{query}}” manually', es: 'Anotar «{{query}}» a mano' },
   lists: { en: 'Food lists', es: 'Listas de alimentos' },
-  showMore: { en: 'Show more', es: 'Mostrar más' },
   add: { en: 'Add', es: 'Añadir' },
   addFood: { en: 'Add {{name}}', es: 'Añadir {{name}}' },
   addedFood: { en: 'Added {{name}}', es: 'Añadido: {{name}}' },

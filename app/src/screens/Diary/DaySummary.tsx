@@ -10,6 +10,7 @@ import { NutrientGrid } from '../../components/food/NutrientGrid';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { listPendingChanges } from '../../diary/syncQueue';
 import { useQueuedChanges } from '../../diary/useDiaryQueue';
+import { useIsWide } from '../../hooks/useIsWide';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useTargets } from '../../hooks/useTargets';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -18,6 +19,7 @@ import { styles } from './styles';
 export function DaySummary({ day, weekQuery }: { day: DiaryDay; weekQuery: UseQueryResult }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isWide = useIsWide();
   const [isDetailOpen, setIsDetailOpen] = useState(false);
   const { data: targets } = useTargets(usePatientId());
   const target = findTargetOnDate(targets ?? [], day.date);
@@ -50,7 +52,7 @@ export function DaySummary({ day, weekQuery }: { day: DiaryDay; weekQuery: UseQu
       )}
       <IntakeCard totals={day.totals} target={target}>
         <View style={[layoutStyles.spacedRow, styles.summaryFooter]}>
-          <View style={[layoutStyles.wrappingRow, layoutStyles.fill]}>
+          <View style={[layoutStyles.wrappingRow, styles.balance]}>
             <AppText variant="small" color="secondary">
               {describeBalance()}
             </AppText>
@@ -62,9 +64,14 @@ export function DaySummary({ day, weekQuery }: { day: DiaryDay; weekQuery: UseQu
               />
             )}
           </View>
-          <Button variant="text" label={t('diary.nutrients')} onPress={() => setIsDetailOpen(true)} />
+          {!isWide && <Button variant="text" label={t('diary.nutrients')} onPress={() => setIsDetailOpen(true)} />}
         </View>
       </IntakeCard>
+      {isWide && day.foodEntries.length > 0 && (
+        <Card title={t('diary.nutrients')}>
+          <NutrientGrid nutrients={day.totals} />
+        </Card>
+      )}
       {isDetailOpen && (
         <Sheet title={t('diary.nutrients')} onClose={() => setIsDetailOpen(false)}>
           <NutrientGrid nutrients={day.totals} />

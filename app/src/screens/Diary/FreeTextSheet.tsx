@@ -28,9 +28,15 @@ export function FreeTextSheet({ defaultValues, onSubmit, children, ...sheetProps
   const { control } = form;
   return (
     <FormSheet {...sheetProps} form={form} worksOffline>
-      <TextField control={control} name="foodName" label={t('diary.food')} />
+      <TextField control={control} name="foodName" autoFocus={!defaultValues.foodName} label={t('diary.food')} />
       <Columns minWidth={120}>
-        <NumberField control={control} name="grams" label={t('foods.amount')} range={GRAMS_RANGE} />
+        <NumberField
+          control={control}
+          name="grams"
+          autoFocus={Boolean(defaultValues.foodName) && !defaultValues.grams}
+          label={t('foods.amount')}
+          range={GRAMS_RANGE}
+        />
         <NumberField
           control={control}
           name="kcal"

@@ -3,7 +3,7 @@ import { averageLoggedDays, findTargetOnDate, listLoggedDays, summarizeDay } fro
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Columns, IconButton, Pill, QueryView } from '../../components';
+import { Banner, Card, Columns, IconButton, Pill, QueryView } from '../../components';
 import { NutrientGrid } from '../../components/food/NutrientGrid';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useDiaryWeek } from '../../hooks/useDiary';
@@ -46,6 +46,9 @@ export function WeekReview() {
       title={t('diaryReview.averages')}
       action={<Pill label={t('diaryReview.loggedDays', { count: loggedDays.length })} />}
     >
+      {loggedDays.some((day) => day.date === today) && (
+        <Banner tone="neutral" message={t('diaryReview.includesToday')} />
+      )}
       <NutrientGrid nutrients={averages} />
     </Card>
   );
