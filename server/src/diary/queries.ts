@@ -6,9 +6,7 @@ const RECENT_SCAN_LIMIT = 500;
 
 const RECENT_RESULT_LIMIT = 120;
 
-const COLUMNS = [
-  'id',
-  'patientId',
+export const EDITABLE_COLUMNS = [
   'date',
   'meal',
   'foodName',
@@ -22,6 +20,8 @@ const COLUMNS = [
   'portion',
   'editedAt',
 ] as const;
+
+const COLUMNS = ['id', 'patientId', ...EDITABLE_COLUMNS] as const;
 
 type StoredDiaryEntry = DiaryEntry & { patientId: string };
 
