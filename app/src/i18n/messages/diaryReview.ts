@@ -1,7 +1,5 @@
 export const diaryReview = {
   view: { en: 'View', es: 'Vista' },
-  target: { en: 'Daily target', es: 'Objetivo diario' },
-  setTarget: { en: 'Set target', es: 'Fijar objetivo' },
   targetSince: { en: 'Since {{date}}', es: 'Desde el {{date}}' },
   scheduledTarget: { en: '{{kcal}} kcal from {{date}}', es: '{{kcal}} kcal a partir del {{date}}' },
   cancelTarget: { en: 'Remove this scheduled target?', es: '¿Quitar este objetivo programado?' },

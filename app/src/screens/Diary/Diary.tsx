@@ -3,6 +3,7 @@ import { type DiaryEntry, type EntrySlot, isWaterEntry, MEALS } from '@mesura/do
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns, Screen, ScrollContent, WeekSelector } from '../../components';
+import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { colors } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
 import { useDiaryDay } from '../../hooks/useDiary';
@@ -47,6 +48,7 @@ export function Diary() {
               {isWide && <WaterCard day={day} />}
             </>
             <>
+              <PlanAllergyAlert />
               {MEALS.map((meal) => (
                 <DiaryMeal
                   key={meal}

@@ -31,7 +31,7 @@ export function TargetCard({ targetsQuery, today }: TargetCardProps) {
         <View style={layoutStyles.row}>
           <View style={layoutStyles.fill}>
             <AppText variant="caption" color="muted">
-              {t('diaryReview.target')}
+              {t('targets.title')}
             </AppText>
             <AppText variant="heading">
               {currentTarget ? formatNutrient('kcal', currentTarget.dailyKcal, language) : t('diary.noTarget')}
@@ -44,7 +44,7 @@ export function TargetCard({ targetsQuery, today }: TargetCardProps) {
           </View>
           <Button
             variant={currentTarget ? 'secondary' : 'primary'}
-            label={t('diaryReview.setTarget')}
+            label={t('targets.set')}
             {...guardWrite(() => setIsEditing(true))}
           />
         </View>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Card, Columns, IconButton, Pill, QueryView } from '../../components';
 import { NutrientGrid } from '../../components/food/NutrientGrid';
+import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useDiaryWeek } from '../../hooks/useDiary';
 import { useDiaryDate } from '../../hooks/useDiaryDate';
@@ -55,6 +56,7 @@ export function WeekReview() {
   return (
     <Columns minWidth={320}>
       <>
+        <PlanAllergyAlert />
         <TargetCard targetsQuery={targetsQuery} today={today} />
         <Card
           title={`${formatDate(monday, language, 'dayMonth')} – ${formatDate(addCalendarDays(monday, 6), language)}`}
