@@ -9,6 +9,7 @@ export const appointments = {
   book: { en: 'Book visit', es: 'Reservar cita' },
   edit: { en: 'Edit visit', es: 'Editar cita' },
   patient: { en: 'Patient', es: 'Paciente' },
+  choosePatient: { en: 'Choose a patient.', es: 'Elige un paciente.' },
   noPatients: {
     en: 'Add your first patient in Patients, then book their visit here.',
     es: 'Añade a tu primer paciente en Pacientes y después reserva aquí su cita.',
@@ -42,7 +43,6 @@ export const appointments = {
   allVisits: { en: 'All visits', es: 'Ver citas' },
   history: { en: 'Past and cancelled', es: 'Pasadas y canceladas' },
   noVisits: { en: 'No visits have been booked yet.', es: 'Aún no se ha reservado ninguna cita.' },
-  showMore: { en: 'Show more', es: 'Mostrar más' },
   changeDeadline: { en: 'You can change it until {{time}}.', es: 'Puedes cambiarla hasta el {{time}}.' },
   changesClosed: {
     en: 'You can cancel or reschedule only until {{hours}} hours before the visit. Contact your nutritionist.',

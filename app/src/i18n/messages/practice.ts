@@ -48,6 +48,7 @@ export const practice = {
   },
   firstDay: { en: 'First day', es: 'Primer día' },
   lastDay: { en: 'Last day', es: 'Último día' },
+  lastDayHint: { en: 'Leave it blank for a single day.', es: 'Déjalo en blanco si es un solo día.' },
   remove: { en: 'Remove {{label}}', es: 'Quitar {{label}}' },
   removed: { en: 'Removed {{label}}', es: 'Has quitado {{label}}' },
 };

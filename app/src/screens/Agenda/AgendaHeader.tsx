@@ -1,14 +1,13 @@
-import { addCalendarDays, type CalendarDate, formatDate } from '@mesura/domain/dates';
+import { type CalendarDate, formatDate } from '@mesura/domain/dates';
 import { calendarDateSchema } from '@mesura/domain/validation';
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as z from 'zod';
 import { Button, DateTimeField, FormSheet, IconButton, ScreenHeader, useSchemaForm } from '../../components';
+import { WeekButtons } from '../../components/WeekButtons';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useTimeZoneLabel } from '../../hooks/useVisitTime';
 import { useLanguage } from '../../i18n/useLanguage';
-import { styles } from './styles';
 import type { AgendaDate } from './useAgendaDate';
 
 const dateFormSchema = z.object({ date: calendarDateSchema });
@@ -53,21 +52,11 @@ export function AgendaHeader({ children, ...agendaDate }: PropsWithChildren<Agen
       {isWide && date !== today && (
         <Button variant="secondary" label={t('common.today')} onPress={() => selectDate(today)} />
       )}
-      <View style={styles.weekButtons}>
-        <IconButton
-          icon="chevron-left"
-          label={t('common.previousWeek')}
-          onPress={() => selectDate(addCalendarDays(date, -7))}
-        />
+      <WeekButtons date={date} onSelect={selectDate}>
         <IconButton icon="calendar-today" label={t('agenda.goToDate')} onPress={() => setIsChoosingDate(true)} />
-        <IconButton
-          icon="chevron-right"
-          label={t('common.nextWeek')}
-          onPress={() => selectDate(addCalendarDays(date, 7))}
-        />
-        {isChoosingDate && <DateSheet {...agendaDate} onClose={() => setIsChoosingDate(false)} />}
-      </View>
+      </WeekButtons>
       {children}
+      {isChoosingDate && <DateSheet {...agendaDate} onClose={() => setIsChoosingDate(false)} />}
     </ScreenHeader>
   );
 }

@@ -50,15 +50,20 @@ function VisitBlock({ visit, top }: { visit: WithClockTime<Appointment>; top: nu
   const { t } = useTranslation();
   const openPatient = useOpenPatient();
   const { color, fill, text } = tones[APPOINTMENT_TONES[visit.status]];
+  const statusName = t(`appointments.status.${visit.status}`);
   const frame = { top, height: getHeight(visit.durationMin), backgroundColor: fill, borderLeftColor: color };
   return (
-    <Touchable onPress={() => openPatient(visit.patientId)} style={[styles.block, styles.visitBlock, frame]}>
+    <Touchable
+      aria-label={`${visit.patientName}, ${visit.time}, ${statusName}`}
+      onPress={() => openPatient(visit.patientId)}
+      style={[styles.block, styles.visitBlock, frame]}
+    >
       <View>
         <AppText variant="caption" numberOfLines={1} style={styles.visitBlockName}>
           {visit.patientName}
         </AppText>
         <AppText variant="caption" numberOfLines={1} style={{ color: text }}>
-          {visit.time} {visit.status !== 'scheduled' && t(`appointments.status.${visit.status}`)}
+          {visit.status === 'scheduled' ? visit.time : statusName}
         </AppText>
       </View>
     </Touchable>

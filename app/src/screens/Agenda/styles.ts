@@ -9,7 +9,6 @@ const GUTTER_WIDTH = 52;
 const card = { borderRadius: radii.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card };
 
 export const styles = StyleSheet.create({
-  weekButtons: { flexDirection: 'row' },
   panes: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   listPane: { width: 380 },
   dayHeading: { paddingTop: spacing.lg },

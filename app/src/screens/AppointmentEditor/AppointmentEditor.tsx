@@ -55,9 +55,15 @@ export function AppointmentEditor(props: AppointmentEditorProps) {
   const { appointment, patientId, onClose } = props;
   const { t } = useTranslation();
   const form = useAppointmentForm(props);
-  const { control } = form;
+  const { control, formState } = form;
+  // The patient field may be scrolled out of view, and it has no input that could take the focus.
+  const errorMessage = formState.errors.patientId ? t('appointments.choosePatient') : form.errorMessage;
   return (
-    <FormSheet form={form} title={t(appointment ? 'appointments.edit' : 'appointments.book')} onClose={onClose}>
+    <FormSheet
+      form={{ ...form, errorMessage }}
+      title={t(appointment ? 'appointments.edit' : 'appointments.book')}
+      onClose={onClose}
+    >
       <PatientField control={control} isFixed={Boolean(appointment ?? patientId)} />
       <LengthField control={control} />
       <StartField control={control} movedVisitId={appointment?.id} />

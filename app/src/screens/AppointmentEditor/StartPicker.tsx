@@ -1,5 +1,5 @@
 import { findOpenDate } from '@mesura/domain/appointments';
-import { addCalendarDays, type CalendarDate } from '@mesura/domain/dates';
+import { addCalendarDays, type CalendarDate, formatDate } from '@mesura/domain/dates';
 import type { ClockTime } from '@mesura/domain/practices';
 import { calendarDateSchema } from '@mesura/domain/validation';
 import { useMemo } from 'react';
@@ -7,12 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, Chip, ChipGroup, Columns, FieldFrame, QueryView, WeekSelector } from '../../components';
+import { WeekButtons } from '../../components/WeekButtons';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { colors } from '../../constants/theme';
 import { useAgenda } from '../../hooks/useAppointments';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useTimeZoneLabel } from '../../hooks/useVisitTime';
 import { useWeekSlots } from '../../hooks/useWeekSlots';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../platform/useServices';
 
 const FOLLOW_UP_WEEK_COUNTS = [1, 2, 4];
@@ -32,7 +34,25 @@ interface StartPickerProps {
   errors?: { date?: string; time?: string };
 }
 
-function FollowUpChips({ date, onSelect }: { date: CalendarDate; onSelect(date: CalendarDate): void }) {
+interface DateControlProps {
+  date: CalendarDate;
+  onSelect(date: CalendarDate): void;
+}
+
+function WeekHeader({ date, onSelect }: DateControlProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <View style={layoutStyles.spacedRow}>
+      <AppText variant="label">
+        {t('appointments.freeTimes')} · {formatDate(date, language, 'weekdayDayMonth')}
+      </AppText>
+      <WeekButtons date={date} onSelect={onSelect} />
+    </View>
+  );
+}
+
+function FollowUpChips({ date, onSelect }: DateControlProps) {
   const { t } = useTranslation();
   const practice = usePractice();
   const today = usePracticeToday();
@@ -103,6 +123,7 @@ export function StartPicker({ value, onChange, durationMin, movedVisitId, errors
         </FieldFrame>
       </Columns>
       <FollowUpChips date={value.date} onSelect={selectDate} />
+      <WeekHeader date={shownDate} onSelect={selectDate} />
       <WeekSelector selectedDate={shownDate} today={today} getMarker={getMarker} onSelect={selectDate} />
       <QueryView query={agendaQuery}>
         {() =>

@@ -1,10 +1,10 @@
 import type { Appointment } from '@mesura/domain/appointments';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, DividedList } from '../../components';
+import { AppText } from '../../components';
+import { PagedList } from '../../components/PagedList';
 import { VisitRow, type VisitRowProps } from './VisitRow';
 
-const PAGE_SIZE = 10;
+const INITIAL_ROW_COUNT = 8;
 
 interface VisitListProps extends Pick<VisitRowProps, 'onOpenActions'> {
   /** Oldest first. They are shown newest first. */
@@ -13,25 +13,16 @@ interface VisitListProps extends Pick<VisitRowProps, 'onOpenActions'> {
 
 export function VisitList({ appointments, onOpenActions }: VisitListProps) {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (appointments.length === 0) {
     return <AppText color="secondary">{t('appointments.noVisits')}</AppText>;
   }
-  const newestFirst = appointments.slice(-visibleCount).reverse();
   return (
-    <>
-      <DividedList>
-        {newestFirst.map((appointment) => (
-          <VisitRow key={appointment.id} appointment={appointment} onOpenActions={onOpenActions} />
-        ))}
-      </DividedList>
-      {appointments.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('appointments.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+    <PagedList
+      items={[...appointments].reverse()}
+      initialCount={INITIAL_ROW_COUNT}
+      renderItem={(appointment) => (
+        <VisitRow key={appointment.id} appointment={appointment} onOpenActions={onOpenActions} />
       )}
-    </>
+    />
   );
 }

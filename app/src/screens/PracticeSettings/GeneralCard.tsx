@@ -25,9 +25,11 @@ function GeneralEditor({ title, onClose }: EditorProps) {
     onSubmit: (changes) => updatePractice(changes).then(onClose),
   });
   const { control } = form;
-  const timeZoneOptions = useMemo(() => {
-    const values = new Set([practice.timeZone, getDeviceTimeZone(), ...(timeZones ?? [])]);
-    return [...values].map((value) => ({ value, label: formatTimeZoneId(value) }));
+  const timeZoneChoices = useMemo(() => {
+    const likelyZones = [practice.timeZone, getDeviceTimeZone()];
+    const values = [...new Set([...likelyZones, ...(timeZones ?? [])])];
+    const options = values.map((value) => ({ value, label: formatTimeZoneId(value) }));
+    return { options, suggestions: options.filter(({ value }) => likelyZones.includes(value)) };
   }, [practice.timeZone, timeZones]);
   return (
     <FormSheet form={form} title={title} onClose={onClose}>
@@ -43,7 +45,7 @@ function GeneralEditor({ title, onClose }: EditorProps) {
         control={control}
         name="timeZone"
         label={t('practice.timeZone')}
-        options={timeZoneOptions}
+        {...timeZoneChoices}
         searchLabel={t('practice.searchTimeZones')}
         noMatchMessage={t('practice.noTimeZoneMatch')}
       />

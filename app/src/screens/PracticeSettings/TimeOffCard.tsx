@@ -3,6 +3,7 @@ import { formatDate } from '@mesura/domain/dates';
 import type { Language } from '@mesura/domain/language';
 import { timeOffSchema } from '@mesura/domain/practices';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, DateTimeField, DividedList, FormSheet, useSchemaForm } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
@@ -10,6 +11,11 @@ import { useUpdatePractice } from '../../hooks/usePracticeSettings';
 import { useLanguage } from '../../i18n/useLanguage';
 import { RemovableRow } from './RemovableRow';
 import { type EditorProps, SettingsCard } from './SettingsCard';
+
+const formSchema = z
+  .object({ from: z.string(), to: z.string().nullable() })
+  .transform(({ from, to }) => ({ from, to: to ?? from }))
+  .pipe(timeOffSchema);
 
 function formatDateRange({ from, to }: DateRange, language: Language): string {
   return from === to ? formatDate(from, language) : `${formatDate(from, language)} – ${formatDate(to, language)}`;
@@ -21,8 +27,8 @@ function TimeOffEditor({ title, onClose }: EditorProps) {
   const today = usePracticeToday();
   const { mutateAsync: updatePractice } = useUpdatePractice();
   const form = useSchemaForm({
-    schema: timeOffSchema,
-    defaultValues: { from: today, to: today },
+    schema: formSchema,
+    defaultValues: { from: today, to: null },
     onSubmit(range) {
       const latestFirst = [...timeOff, range].sort((first, second) => second.from.localeCompare(first.from));
       return updatePractice({ timeOff: latestFirst }).then(onClose);
@@ -31,7 +37,13 @@ function TimeOffEditor({ title, onClose }: EditorProps) {
   return (
     <FormSheet form={form} title={title} onClose={onClose}>
       <DateTimeField control={form.control} name="from" label={t('practice.firstDay')} />
-      <DateTimeField control={form.control} name="to" label={t('practice.lastDay')} />
+      <DateTimeField
+        control={form.control}
+        name="to"
+        label={t('practice.lastDay')}
+        hint={t('practice.lastDayHint')}
+        isClearable
+      />
     </FormSheet>
   );
 }
