@@ -1,7 +1,9 @@
-import { type CalendarDate, formatDate } from '@mesura/domain/dates';
+import { type CalendarDate, countDaysBetween, formatDate } from '@mesura/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../i18n/useLanguage';
 import { usePracticeToday } from './useClock';
+
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 /** Returns formatters, so that a list reads the clock and the time zone once instead of once per row. */
 export function useDateTexts() {
@@ -9,9 +11,9 @@ export function useDateTexts() {
   const language = useLanguage();
   const today = usePracticeToday();
 
-  /** Omits the current year. */
   function formatShortDate(date: CalendarDate): string {
-    return formatDate(date, language, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'dayMonthYear');
+    const isNearToday = Math.abs(countDaysBetween(date, today)) <= MAX_DAYS_WITHOUT_YEAR;
+    return formatDate(date, language, isNearToday ? 'dayMonth' : 'dayMonthYear');
   }
 
   function formatLastVisit(lastVisit: CalendarDate | null): string {

@@ -1,5 +1,6 @@
 export const attention = {
   title: { en: 'Needs attention', es: 'Por atender' },
+  loadFailed: { en: 'Could not check who needs attention.', es: 'No se ha podido ver quién necesita atención.' },
   emptyTitle: { en: 'Nobody needs attention', es: 'Nadie necesita atención' },
   emptyMessage: {
     en: 'A quiet diary, a missed visit or a goal that needs a look will show here.',
@@ -48,7 +49,7 @@ export const attention = {
     diaryQuiet: { en: 'Comment in the diary', es: 'Comentar el diario' },
     goalReversing: { en: 'Review goal', es: 'Revisar la meta' },
     goalOverdue: { en: 'Change deadline', es: 'Cambiar el plazo' },
-    noNextVisit: { en: 'Book next visit', es: 'Agendar la próxima' },
+    noNextVisit: { en: 'Book next visit', es: 'Reservar la próxima' },
     inviteExpiring: { en: 'Resend invite', es: 'Reenviar invitación' },
     goalReached: { en: 'Set next goal', es: 'Fijar otra meta' },
   },

@@ -72,7 +72,7 @@ export const visits = {
     title: { en: 'Finish visit', es: 'Finalizar cita' },
     measurement: { en: 'Measurement', es: 'Medición' },
     addRecommendation: { en: 'Send a recommendation', es: 'Enviar una recomendación' },
-    bookNextVisit: { en: 'Book the next visit', es: 'Agendar la próxima cita' },
+    bookNextVisit: { en: 'Book the next visit', es: 'Reservar la próxima cita' },
     alreadyBooked: { en: 'Already booked: {{time}}', es: 'Ya tiene cita: {{time}}' },
     submit: { en: 'Save and mark done', es: 'Guardar y marcar realizada' },
     finished: { en: 'Visit finished', es: 'Cita finalizada' },

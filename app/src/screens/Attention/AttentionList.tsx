@@ -24,6 +24,7 @@ export function AttentionList({ patients, columnCount = 1 }: AttentionListProps)
   return (
     <View style={styles.list}>
       <LongList
+        key={columnCount}
         masonry
         numColumns={columnCount}
         data={patients}

@@ -38,7 +38,7 @@ export function AttentionOverview() {
                 <StatTile key={name} label={t(`attention.tiles.${name}`)} value={formatNumber(count, language)} />
               ))}
             </Columns>
-            <AttentionList key={columnCount} patients={groups.attention} columnCount={columnCount} />
+            <AttentionList patients={groups.attention} columnCount={columnCount} />
           </View>
         )}
       </QueryView>

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, Button } from '../../components';
-import { useOpenInviteSheet } from './InviteSheetProvider';
+import { usePatientListState } from './PatientListProvider';
 import { styles } from './styles';
 
 export function PatientListHeader() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isSubscribed = usePractice().subscriptionStatus === 'active';
-  const openInviteSheet = useOpenInviteSheet();
+  const { openInviteSheet } = usePatientListState();
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="title">

@@ -2,26 +2,23 @@ import { createNormalizedNameMatcher } from '@mesura/domain/text';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { ChipGroup, EmptyState, QueryView, SearchField, useBottomPadding } from '../../components';
+import { Banner, Button, ChipGroup, EmptyState, QueryView, SearchField, useBottomPadding } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
 import { AttentionList } from '../Attention';
 import { NoPatients } from './NoPatients';
+import { PATIENT_FILTERS, usePatientListState } from './PatientListProvider';
 import { PatientRows } from './PatientRows';
 import { styles } from './styles';
 import { useListedPatients } from './useListedPatients';
-
-const FILTERS = ['current', 'attention', 'archived'] as const;
-
-type Filter = (typeof FILTERS)[number];
 
 export function SearchablePatients({ selectedPatientId }: { selectedPatientId?: string }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const bottomPadding = useBottomPadding();
-  const { patientsQuery, groups, attentionCount } = useListedPatients();
+  const { patientsQuery, attentionQuery, groups, attentionCount } = useListedPatients();
   const [searchText, setSearchText] = useState('');
-  const [selectedFilter, setSelectedFilter] = useState<Filter>('current');
-  const availableFilters = FILTERS.filter((value) => value === 'current' || groups[value].length > 0);
+  const { selectedFilter, setSelectedFilter } = usePatientListState();
+  const availableFilters = PATIENT_FILTERS.filter((value) => value === 'current' || groups[value].length > 0);
   const filter = availableFilters.includes(selectedFilter) ? selectedFilter : 'current';
   // A search also finds archived patients, so that nobody is added twice.
   const candidates = filter === 'current' && searchText.trim() !== '' ? groups.all : groups[filter];
@@ -64,11 +61,13 @@ export function SearchablePatients({ selectedPatientId }: { selectedPatientId?: 
     <View style={styles.results}>
       <SearchField label={t('patients.search')} value={searchText} onChange={setSearchText} />
       {filterOptions.length > 1 && (
-        <ChipGroup<Filter>
-          label={t('patients.filter')}
-          options={filterOptions}
-          value={filter}
-          onChange={setSelectedFilter}
+        <ChipGroup label={t('patients.filter')} options={filterOptions} value={filter} onChange={setSelectedFilter} />
+      )}
+      {patientsQuery.isSuccess && attentionQuery.isLoadingError && (
+        <Banner
+          tone="warning"
+          message={t('attention.loadFailed')}
+          action={<Button variant="text" label={t('common.retry')} onPress={() => attentionQuery.refetch()} />}
         />
       )}
       <QueryView query={patientsQuery}>{renderMatches}</QueryView>

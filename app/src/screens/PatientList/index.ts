@@ -1,3 +1,3 @@
-export { InviteSheetProvider } from './InviteSheetProvider';
 export { PatientList } from './PatientList';
 export { PatientListPane } from './PatientListPane';
+export { PatientListProvider, PatientListProvider as InviteSheetProvider } from './PatientListProvider';
