@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
+import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { PatientIdContext } from '../../hooks/usePatientId';
 import { usePatient } from '../../hooks/usePatients';
 import { useBrief } from '../../hooks/useVisits';
@@ -23,6 +24,7 @@ export function VisitBrief({ route }: RootScreenProps<'VisitBrief'>) {
     <PatientIdContext key={patientId} value={patientId}>
       <Screen header={header}>
         <ScrollContent>
+          <PlanAllergyAlert />
           <PatientAttentionCard />
           <QueryView query={briefQuery}>
             {(brief) => (
