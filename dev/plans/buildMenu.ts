@@ -11,6 +11,8 @@ type Amount = number | `${number} g`;
 
 export type ItemSpec = [food: string | PlanFood, amount: Amount, swapFoodIds?: string[]];
 
+export type MenuSpec = Partial<Record<Meal, ItemSpec[]>>;
+
 export function getTableFood(foodId: string): PlanFood {
   const food = catalog.findFood(foodId);
   if (!food) {
@@ -32,11 +34,7 @@ export function buildServing([foodOrId, amount]: ItemSpec): PlanServing {
 }
 
 /** Builds a menu for every weekday, unless `overrides` says otherwise. */
-export function buildMenu(
-  name: string,
-  specsByMeal: Partial<Record<Meal, ItemSpec[]>>,
-  overrides: Partial<Menu> = {},
-): Menu {
+export function buildMenu(name: string, specsByMeal: MenuSpec, overrides: Partial<Menu> = {}): Menu {
   const items = MEALS.flatMap((meal) =>
     (specsByMeal[meal] ?? []).map(([food, amount, swapFoodIds = []]) => {
       const item = createPlanItem(randomUUID(), meal, buildServing([food, amount]));

@@ -91,14 +91,16 @@ function buildRecipeFood(id: string, { name, group, servingCount, ingredients, i
   };
 }
 
+export function buildOwnFood({ id, definition }: OwnFood): PlanFood {
+  return definition.kind === 'product' ? buildProductFood(id, definition) : buildRecipeFood(id, definition);
+}
+
 /** Builds the foods of a practice. A recipe uses the current values of the practice's products among its ingredients. */
 export function buildOwnFoods(ownFoods: OwnFood[]): PlanFood[] {
-  const definitionsById = new Map(ownFoods.map(({ id, definition }) => [id, definition]));
+  const products = ownFoods.filter(({ definition }) => definition.kind === 'product').map(buildOwnFood);
 
   function refreshIngredient(ingredient: Serving): Serving {
-    const { id } = ingredient.food;
-    const definition = definitionsById.get(id);
-    return definition?.kind === 'product' ? { ...ingredient, food: buildProductFood(id, definition) } : ingredient;
+    return { ...ingredient, food: products.find(({ id }) => id === ingredient.food.id) ?? ingredient.food };
   }
 
   return ownFoods.map(({ id, definition }) =>

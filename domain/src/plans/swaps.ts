@@ -15,7 +15,7 @@ export const SWAP_ENERGY_TOLERANCE = 0.15;
 const MAX_MACRO_DISTANCE = 0.35;
 
 /** A swap takes at most this many times as many usual servings as the food that it replaces. */
-const MAX_SERVING_RATIO = 4;
+const MAX_SERVING_RATIO = 3;
 
 function roundServing(food: PlanFood, grams: number, portion: Portion | null): PlanServing {
   const stepGrams = getStepGrams({ portion });
