@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../auth/useAccount';
 import { AppText, Button, Card, Columns, Screen, ScreenHeader, ScrollContent } from '../../components';
+import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { NoticesButton } from '../Notices';
 import { GoalSummaryCard } from './GoalSummaryCard';
 import { LatestRecommendationCard } from './LatestRecommendationCard';
@@ -25,6 +26,7 @@ export function PatientHome() {
   return (
     <Screen header={header}>
       <ScrollContent>
+        <PlanAllergyAlert />
         <Columns minWidth={320}>
           <>
             {nutritionist ? (
