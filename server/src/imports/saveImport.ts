@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportSummary } from '@mesura/domain/imports';
+import type { ImportedMeasurement, ImportOptions, ImportSummary } from '@mesura/domain/imports';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../db/database';
 import type { Caller } from '../http/caller';
@@ -63,6 +63,21 @@ async function savePatients(
   }
 }
 
+/** Sends `batch` as one JSON parameter: compiling a VALUES list takes several times the time and memory. */
+async function insertMeasurements(
+  db: DatabaseTransaction,
+  batch: { patientId: string; measurement: ImportedMeasurement }[],
+): Promise<void> {
+  const rows = batch.map(({ patientId, measurement }) => ({ patientId, ...measurement }));
+  await sql`
+    insert into measurements (patient_id, date, weight_kg, height_cm, bmi, waist_cm, hip_cm, body_fat_pct, source)
+    select * from json_to_recordset(${JSON.stringify(rows)}) as (
+      "patientId" uuid, date date, "weightKg" numeric, "heightCm" numeric, bmi numeric,
+      "waistCm" numeric, "hipCm" numeric, "bodyFatPct" numeric, source text
+    )
+  `.execute(db);
+}
+
 export async function saveImport(
   db: DatabaseTransaction,
   caller: Caller,
@@ -95,10 +110,7 @@ export async function saveImport(
     await advanceProgress(batch.length);
   }
   for (const batch of splitIntoBatches(measurements, INSERT_BATCH_SIZE)) {
-    await db
-      .insertInto('measurements')
-      .values(batch.map(({ patientId, measurement }) => ({ patientId, ...measurement })))
-      .execute();
+    await insertMeasurements(db, batch);
     await advanceProgress(batch.length);
   }
   return summary;

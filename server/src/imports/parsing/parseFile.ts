@@ -9,7 +9,7 @@ import { CAUSES, logProblem, OUTCOMES, type ProblemLog } from '../problems';
 import { readSheets } from '../reading/readSheets';
 import { parseDateColumns } from './dateColumns';
 import { groupPeople, type ParsedRow } from './groupPeople';
-import { parseIdentity } from './parseIdentity';
+import { createIdentityParser } from './parseIdentity';
 import { collectMeasurements, parseReading } from './parseReading';
 import type { RowContext } from './rowContext';
 import { parseSexColumn } from './sexColumn';
@@ -51,9 +51,10 @@ function parsePeople(context: RowContext, nutritionistId: string): Person[] {
   if (!hasReadings && Object.values(table.columnsByAttribute).some(({ unit }) => unit)) {
     logProblem(log, table.headerRowNumber, READING_COLUMNS_REQUIRED.message);
   }
+  const parseIdentity = createIdentityParser(context);
   const parsedRows: ParsedRow[] = [];
   for (const row of table.rows) {
-    const identity = parseIdentity(row, context);
+    const identity = parseIdentity(row);
     if (identity) {
       const hasDate = getCell(table, row, 'date') !== '';
       parsedRows.push({ rowNumber: row.number, identity, hasDate, ...(hasReadings && parseReading(row, context)) });

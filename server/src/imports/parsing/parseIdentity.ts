@@ -1,3 +1,4 @@
+import { PATIENT_FIELDS } from '@mesura/domain/imports';
 import { patientDetailsSchema } from '@mesura/domain/patients';
 import { validateInput } from '@mesura/domain/validation';
 import type { Identity } from '../parsedFile';
@@ -13,13 +14,14 @@ function isRepeatedHeader(table: Table, row: SheetRow): boolean {
 }
 
 /** Returns the person that `row` describes, or logs why the row is skipped. */
-export function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowContext): Identity | null {
+function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowContext): Identity | null {
   const name = getFullName(table, row);
   if (!name) {
     logProblem(log, row.number, CAUSES.noName, OUTCOMES.rowSkipped);
     return null;
   }
-  if (SUMMARY_LABEL.test(name) || isRepeatedHeader(table, row)) {
+  const externalId = getCell(table, row, 'externalId') || null;
+  if ((!externalId && SUMMARY_LABEL.test(name)) || isRepeatedHeader(table, row)) {
     logProblem(log, row.number, describeCell('name', name), CAUSES.notAPerson, OUTCOMES.rowSkipped);
     return null;
   }
@@ -57,6 +59,24 @@ export function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowCo
     phone,
     birthDate,
     sex,
-    externalId: getCell(table, row, 'externalId') || null,
+    externalId,
+  };
+}
+
+/** Memoizes `parseIdentity` for the rows that have no problem, since each visit of a patient repeats their details. */
+export function createIdentityParser(context: RowContext): (row: SheetRow) => Identity | null {
+  const { table, log } = context;
+  const isPatientColumn = table.columns.map(({ field }) =>
+    PATIENT_FIELDS.some((patientField) => patientField === field),
+  );
+  const identitiesByCells = new Map<string, Identity>();
+  return (row) => {
+    const key = JSON.stringify(row.cells.filter((_, index) => isPatientColumn[index]));
+    const previousProblemCount = log.problemCount;
+    const identity = identitiesByCells.get(key) ?? parseIdentity(row, context);
+    if (identity && log.problemCount === previousProblemCount) {
+      identitiesByCells.set(key, identity);
+    }
+    return identity;
   };
 }

@@ -83,7 +83,7 @@ export function parseReading(row: SheetRow, { table, dates, log }: RowContext): 
     return {};
   }
 
-  const { weightKg, heightCm } = metrics;
+  const { weightKg, heightCm, waistCm, hipCm, bodyFatPct } = metrics;
   if (weightKg === null) {
     if (date || Object.values(metrics).some(Boolean)) {
       logSkip(CAUSES.noWeight);
@@ -100,7 +100,9 @@ export function parseReading(row: SheetRow, { table, dates, log }: RowContext): 
   }
   const source = SCALE_SOURCE.test(getCell(table, row, 'source')) ? 'scale' : 'visit';
   const secondOfDay = parseTimeOfDay(getCell(table, row, 'time') || dateText);
-  return { reading: { rowNumber: row.number, date, secondOfDay, source, ...metrics, weightKg } };
+  return {
+    reading: { rowNumber: row.number, date, secondOfDay, source, weightKg, heightCm, waistCm, hipCm, bodyFatPct },
+  };
 }
 
 export function collectMeasurements(rows: RowMeasurement[]): ReadingSeries {
