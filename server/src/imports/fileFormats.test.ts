@@ -144,6 +144,7 @@ describe('a problem names its row and cause', () => {
     ['Ana,,2024-03-01,70,55,175', 'more cells than headers'],
     ['Ana,ana@,2024-03-01,70,175', 'Email “ana@”'],
     [',,2024-03-01,70,175', 'The name is missing.'],
+    ['-----,,,,', 'a divider'],
     ['Total,,,70,175', 'looks like a total'],
   ])('for %s', async (line, expectedMessage) => {
     const { patients, problems } = await previewFile(nutritionist, ['Name,Email,Date,Weight,Height', '', line]);

@@ -39,8 +39,8 @@ export const CAUSES = {
     es: 'Hay más celdas que encabezados, quizá porque un valor contiene el separador.',
   },
   notAPerson: {
-    en: 'This looks like a total or a repeated header.',
-    es: 'Parece un total o un encabezado repetido.',
+    en: 'This looks like a total, a divider or a repeated header.',
+    es: 'Parece un total, un separador o un encabezado repetido.',
   },
   noName: { en: 'The name is missing.', es: 'Falta el nombre.' },
   noDate: { en: 'The date is missing.', es: 'Falta la fecha.' },

@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError } from '../../api/errors';
-import { Banner, Button, useBottomPadding, useColumnStyle } from '../../components';
+import { AppText, Banner, Button, useBottomPadding, useColumnStyle } from '../../components';
+import { layoutStyles } from '../../constants/layoutStyles';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { styles } from './styles';
 
 interface ImportFooterProps {
   error: Error | null;
+  problemCount: number;
   canSave: boolean;
   onSave(): void;
 }
 
-export function ImportFooter({ error, canSave, onSave }: ImportFooterProps) {
+export function ImportFooter({ error, problemCount, canSave, onSave }: ImportFooterProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const columnStyle = useColumnStyle();
@@ -22,12 +24,19 @@ export function ImportFooter({ error, canSave, onSave }: ImportFooterProps) {
   return (
     <View style={[styles.footer, columnStyle, bottomPadding]}>
       {error && <Banner tone="danger" message={describeError(error)} />}
-      <Button
-        label={t('imports.title')}
-        disabled={disabled || !canSave}
-        onPress={onPress}
-        style={isWide && styles.wideSaveButton}
-      />
+      <View style={isWide ? styles.wideActions : layoutStyles.tightColumn}>
+        {problemCount > 0 && (
+          <AppText variant="small" color="warning" align="center">
+            {t('imports.problemCount', { count: problemCount })}
+          </AppText>
+        )}
+        <Button
+          label={t('imports.title')}
+          disabled={disabled || !canSave}
+          onPress={onPress}
+          style={isWide && styles.wideSaveButton}
+        />
+      </View>
     </View>
   );
 }

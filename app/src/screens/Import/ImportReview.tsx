@@ -76,6 +76,7 @@ export function ImportReview({ file, patientId, onChooseFile }: ImportReviewProp
       {isAnswered && (
         <ImportFooter
           error={saveMutation.error}
+          problemCount={summary.problemCount}
           canSave={!previewQuery.isFetching && summary.patients.length > 0}
           onSave={() => saveMutation.mutate(query)}
         />

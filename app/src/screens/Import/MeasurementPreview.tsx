@@ -2,9 +2,9 @@ import { formatDate } from '@mesura/domain/dates';
 import type { ImportedMeasurement } from '@mesura/domain/imports';
 import type { Language } from '@mesura/domain/language';
 import { formatShortMetricValue, METRIC_NAMES, METRICS } from '@mesura/domain/measurements';
-import { AppText, ListRow } from '../../components';
+import { AppText, ListRow, PagedList } from '../../components';
 import { useLanguage } from '../../i18n/useLanguage';
-import { PagedList } from './PagedList';
+import { INITIAL_ROW_COUNT } from './styles';
 
 const SECONDARY_METRICS = METRICS.filter((metric) => metric !== 'weightKg');
 
@@ -19,6 +19,7 @@ export function MeasurementPreview({ measurements }: { measurements: ImportedMea
   const language = useLanguage();
   return (
     <PagedList
+      initialCount={INITIAL_ROW_COUNT}
       items={measurements}
       renderItem={(measurement, index) => (
         <ListRow

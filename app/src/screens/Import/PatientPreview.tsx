@@ -4,10 +4,10 @@ import type { Language } from '@mesura/domain/language';
 import { SEX_NAMES } from '@mesura/domain/patients';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListRow, Pill, Sheet } from '../../components';
+import { AppText, ListRow, PagedList, Pill, Sheet } from '../../components';
 import { useLanguage } from '../../i18n/useLanguage';
 import { MeasurementPreview } from './MeasurementPreview';
-import { PagedList } from './PagedList';
+import { INITIAL_ROW_COUNT } from './styles';
 
 function listDetails({ birthDate, sex, email, phone }: ImportedPatient, language: Language): (string | null)[] {
   return [birthDate && formatDate(birthDate, language), sex && SEX_NAMES[sex][language], email, phone];
@@ -26,6 +26,7 @@ export function PatientPreview({ patients }: { patients: ImportedPatient[] }) {
   return (
     <>
       <PagedList
+        initialCount={INITIAL_ROW_COUNT}
         items={patients}
         renderItem={(patient, index) => (
           <ListRow

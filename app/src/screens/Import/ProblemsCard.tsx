@@ -2,10 +2,9 @@ import type { ImportSummary } from '@mesura/domain/imports';
 import { formatNumber } from '@mesura/domain/numbers';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Card, Pill } from '../../components';
+import { AppText, Card, PagedList, Pill } from '../../components';
 import { useLanguage } from '../../i18n/useLanguage';
-import { PagedList } from './PagedList';
-import { styles } from './styles';
+import { INITIAL_ROW_COUNT, styles } from './styles';
 
 export function ProblemsCard({ summary: { problems, problemCount } }: { summary: ImportSummary }) {
   const { t } = useTranslation();
@@ -23,6 +22,7 @@ export function ProblemsCard({ summary: { problems, problemCount } }: { summary:
         {t('imports.problemsHint')}
       </AppText>
       <PagedList
+        initialCount={INITIAL_ROW_COUNT}
         items={problems}
         renderItem={({ row, message }, index) => (
           <View key={index} style={styles.problem}>

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 
 export const COLUMN_MIN_WIDTH = 340;
+export const INITIAL_ROW_COUNT = 6;
 
 export const styles = StyleSheet.create({
   introCard: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
@@ -10,5 +11,6 @@ export const styles = StyleSheet.create({
   problem: { paddingVertical: spacing.sm },
   progressBar: { alignSelf: 'stretch' },
   footer: { gap: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
-  wideSaveButton: { alignSelf: 'flex-end', minWidth: 200 },
+  wideActions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.lg },
+  wideSaveButton: { minWidth: 200 },
 });

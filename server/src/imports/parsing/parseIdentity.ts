@@ -9,6 +9,10 @@ import { getCell, getFullName, type Table } from './table';
 
 const SUMMARY_LABEL = /^((grand |sub)?total(s|es| general)?|sum|suma|average|mean|promedio|media):?$/i;
 
+function isPersonName(text: string): boolean {
+  return /[\p{L}\d]/u.test(text) && !SUMMARY_LABEL.test(text);
+}
+
 function isRepeatedHeader(table: Table, row: SheetRow): boolean {
   return table.columns.every(({ header, field }, index) => !field || row.cells[index] === header);
 }
@@ -21,7 +25,7 @@ function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowContext):
     return null;
   }
   const externalId = getCell(table, row, 'externalId') || null;
-  if ((!externalId && SUMMARY_LABEL.test(name)) || isRepeatedHeader(table, row)) {
+  if ((!externalId && !isPersonName(name)) || isRepeatedHeader(table, row)) {
     logProblem(log, row.number, describeCell('name', name), CAUSES.notAPerson, OUTCOMES.rowSkipped);
     return null;
   }
