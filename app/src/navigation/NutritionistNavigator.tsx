@@ -7,7 +7,7 @@ import { Agenda } from '../screens/Agenda';
 import { Import } from '../screens/Import';
 import { Notices } from '../screens/Notices';
 import { PatientDetails } from '../screens/PatientDetails';
-import { InviteSheetProvider, PatientList, PatientListPane } from '../screens/PatientList';
+import { PatientListProvider, PatientList, PatientListPane } from '../screens/PatientList';
 import { PatientProfile } from '../screens/PatientProfile';
 import { PlanEditor } from '../screens/PlanEditor';
 import { PracticeSettings } from '../screens/PracticeSettings';
@@ -47,7 +47,7 @@ export default function NutritionistNavigator() {
   usePurgeTransferredPatients();
   return (
     <NotificationProvider>
-      <InviteSheetProvider>
+      <PatientListProvider>
         <RootStack.Navigator {...ROOT_STACK_PROPS} layout={renderLayout}>
           <RootStack.Screen name="NutritionistTabs" component={NutritionistTabs} />
           <RootStack.Screen name="PatientProfile" component={PatientProfile} />
@@ -66,7 +66,7 @@ export default function NutritionistNavigator() {
           />
           <RootStack.Screen name="Subscription" component={Subscription} options={{ title: t('subscription.title') }} />
         </RootStack.Navigator>
-      </InviteSheetProvider>
+      </PatientListProvider>
     </NotificationProvider>
   );
 }

@@ -17,6 +17,7 @@ import type { SubscriptionTables } from '../subscriptions/tables';
 import type { ThrottleTables } from '../throttles/tables';
 import type { TransferTables } from '../transfers/tables';
 import type { VisitTables } from '../visits/tables';
+import { enablePreparedStatements } from './preparedStatements';
 
 export interface Tables
   extends
@@ -44,7 +45,7 @@ export type DatabaseTransaction = Transaction<Tables>;
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -19,6 +19,8 @@ export function createPool(databaseUrl: string, logger: Logger, maxConnectionCou
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
+    // Compiling a practice-wide query takes PostgreSQL longer than running it.
+    options: '-c jit=off',
   });
   // Without both listeners, a dropped connection raises an uncaught exception.
   const logConnectionError = (error: Error) => logger.warn({ err: error }, 'PostgreSQL connection failed');

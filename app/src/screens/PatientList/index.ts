@@ -1,3 +1,3 @@
 export { PatientList } from './PatientList';
 export { PatientListPane } from './PatientListPane';
-export { PatientListProvider, PatientListProvider as InviteSheetProvider } from './PatientListProvider';
+export { PatientListProvider } from './PatientListProvider';
