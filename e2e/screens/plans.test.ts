@@ -13,7 +13,7 @@ import { auditScreen, getButton, getDialog, getField, test } from '../support';
 
 function openRow(page, name) {
   return page
-    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .getByRole('button', { name })
     .first()
     .click();
 }
