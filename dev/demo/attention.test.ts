@@ -22,7 +22,6 @@ beforeAll(async () => {
 });
 
 test('the demo practice shows every kind of reason', () => {
-  console.log(reasonKindsByName);
   expect(new Set(Object.values(reasonKindsByName).flat())).toEqual(new Set(REASON_KINDS));
 });
 

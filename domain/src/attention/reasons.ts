@@ -24,8 +24,8 @@ export interface AttentionFacts {
 }
 
 function findMissedVisit({ lastNoShowDate: date, lastVisit, hasNextVisit }: AttentionFacts): AttentionReason | null {
-  const isUnanswered = date && !hasNextVisit && (lastVisit === null || lastVisit < date);
-  return isUnanswered ? { kind: 'missedVisit', date } : null;
+  const isUnresolved = date && !hasNextVisit && (lastVisit === null || lastVisit < date);
+  return isUnresolved ? { kind: 'missedVisit', date } : null;
 }
 
 function findMissingNextVisit({ lastVisit, hasNextVisit }: AttentionFacts): AttentionReason | null {

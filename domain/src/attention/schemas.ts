@@ -19,7 +19,7 @@ export type ReasonKind = (typeof REASON_KINDS)[number];
 const metric = z.enum(GOAL_METRICS);
 
 /** `date` is the day that the reason refers to: a visit, a baseline, a deadline, an expiry or an achievement. */
-export const attentionReasonSchema = z.discriminatedUnion('kind', [
+const attentionReasonSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('rapidWeightChange'), metric, change: z.number(), dayCount: z.number() }),
   z.object({ kind: z.literal('missedVisit'), date: calendarDateSchema }),
   z.object({ kind: z.literal('diaryQuiet'), dayCount: z.number() }),

@@ -71,7 +71,7 @@ describe('reasons', () => {
     expect((await fetchAttention()).reasons).toMatchObject([{ kind: 'missedVisit' }]);
   });
 
-  test('a booking answers a missed visit and a missing next visit', async () => {
+  test('a booking resolves a missed visit and a missing next visit', async () => {
     await addMeasurement(nutritionist, patient.patientId);
     await recordNoShow();
     await bookVisitInHours(nutritionist, patient.patientId, 48);

@@ -5,7 +5,7 @@ export const visits = {
     beforeFirstVisit: { en: 'Before the first visit', es: 'Antes de la primera cita' },
     noMeasurements: { en: 'No measurements yet.', es: 'Aún no hay mediciones.' },
     changeSince: { en: '{{change}} since {{date}}', es: '{{change}} desde el {{date}}' },
-    lastMeasured: { en: 'Last measured {{date}}', es: 'Último dato: {{date}}' },
+    lastMeasured: { en: 'Measured {{date}}', es: 'Dato del {{date}}' },
     goals: { en: 'Goals', es: 'Metas' },
     noGoals: { en: 'No active goal. Set one on the Goals tab.', es: 'No hay metas activas. Fija una en Metas.' },
     previousProgress: { en: '{{percent}}% at the last visit', es: '{{percent}}% en la última cita' },
