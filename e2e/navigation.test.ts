@@ -72,3 +72,16 @@ test('Escape asks before it discards typed text', async ({ openPage, nutritionis
 
   await expect(getField(page, 'Full name')).toHaveValue('Tom');
 });
+
+test('a screen that throws offers a way back', async ({ openPage, nutritionist, patient }) => {
+  const page = await openPage(nutritionist, `/patients/${patient.patientId}/measurements`);
+  // React logs the error that this test provokes.
+  await page.evaluate(() => Object.assign(console, { error: console.debug }));
+  await page.route('**/history', (route) => route.fulfill({ json: { items: [null] } }));
+  await getButton(page, 'Patient details').click();
+  await expect(getText(page, 'This screen stopped working')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('tab', { name: 'Measurements', selected: true })).toBeVisible();
+});

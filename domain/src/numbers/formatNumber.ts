@@ -1,4 +1,5 @@
 import type { Language } from '../language';
+import { type NumberRange, parseDecimal } from './parseDecimal';
 import { roundHalfUp } from './roundHalfUp';
 
 const SEPARATORS = {
@@ -28,8 +29,7 @@ export function formatSignedNumber(value: number, language: Language, decimalCou
 }
 
 /** Formats `value` for a text input, so that `parseDecimal` returns the same value without ambiguity. */
-export function formatEditableNumber(value: number, language: Language): string {
-  return String(value)
-    .replace(/\.\d{3}$/, '$&0')
-    .replace('.', SEPARATORS[language].decimal);
+export function formatEditableNumber(value: number, language: Language, range: NumberRange): string {
+  const text = String(value).replace('.', SEPARATORS[language].decimal);
+  return parseDecimal(text, range).kind === 'ambiguous' ? `${text}0` : text;
 }

@@ -38,7 +38,10 @@ describe('parseDecimal', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1000, max: 5_000_000 }), fc.constantFrom('en', 'es'), (thousandths, language) => {
         const value = thousandths / 1000;
-        expect(parseDecimal(formatEditableNumber(value, language), GRAMS_RANGE)).toEqual({ kind: 'number', value });
+        expect(parseDecimal(formatEditableNumber(value, language, GRAMS_RANGE), GRAMS_RANGE)).toEqual({
+          kind: 'number',
+          value,
+        });
       }),
     );
   });

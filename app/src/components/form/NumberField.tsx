@@ -35,13 +35,13 @@ export function NumberField<Values extends FieldValues, Output>({
   const [typedText, setTypedText] = useState('');
   const parsed = parseDecimal(typedText, range);
   const value: number | null = field.value ?? null;
-  const formattedValue = value === null || Number.isNaN(value) ? '' : formatEditableNumber(value, language);
+  const formattedValue = value === null || Number.isNaN(value) ? '' : formatEditableNumber(value, language, range);
   const isTypedValue = Object.is(toFormValue(parsed), value);
   const ambiguityError =
     isTypedValue && parsed.kind === 'ambiguous'
       ? t('common.ambiguousNumber', {
           thousands: parsed.asThousands,
-          decimal: formatEditableNumber(parsed.asDecimal, language),
+          decimal: formatEditableNumber(parsed.asDecimal, language, range),
         })
       : undefined;
 
