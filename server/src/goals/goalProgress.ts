@@ -4,45 +4,33 @@ import { sql } from 'kysely';
 
 // Subqueries correlated with a row of `goals`. Nothing is stored, so correcting a measurement reopens its goal.
 
-function selectMetricValue(measurementAlias: string) {
-  const branches = GOAL_METRICS.map(
-    (metric) => sql`when ${sql.lit(metric)} then ${sql.ref(`${measurementAlias}.${metric}`)}`,
-  );
-  return sql`(case goals.metric ${sql.join(branches, sql` `)} end)`;
-}
+const metricBranches = GOAL_METRICS.map(
+  (metric) => sql`when ${sql.lit(metric)} then ${sql.ref(`measurements.${metric}`)}`,
+);
 
-const readingValue = selectMetricValue('reading');
+const metricValue = sql`(case goals.metric ${sql.join(metricBranches, sql` `)} end)`;
 
-const meetsTarget = sql`
-  sign(goals.target_value - goals.start_value) * (${readingValue} - goals.target_value) >= 0`;
+/** `superseded_at` is when a reading that comes after this one in the series was first recorded. */
+const readings = sql`
+  select date, recorded_at, ${metricValue} as value, min(recorded_at) over later_readings as superseded_at
+  from measurements
+  where measurements.patient_id = goals.patient_id and ${metricValue} is not null
+  window later_readings as (order by date desc, entry_order desc rows between unbounded preceding and 1 preceding)`;
 
-/**
- * Admits a visit that is entered late, but not old history, whether it predates the goal or is imported later.
- * The `order by` forces an index scan; with `not exists`, PostgreSQL may scan the table once for each reading.
- */
+const meetsTarget = sql`sign(goals.target_value - goals.start_value) * (reading.value - goals.target_value) >= 0`;
+
+/** Admits a visit that is entered late, but not old history, whether it predates the goal or is imported later. */
 const wasLatestSinceGoalWasSet = sql`
-  (
-    select later.id from measurements later
-    where later.patient_id = goals.patient_id
-      and (later.date, later.entry_order) > (reading.date, reading.entry_order)
-      and ${selectMetricValue('later')} is not null
-      and later.recorded_at <= greatest(reading.recorded_at, goals.recorded_at)
-    order by later.date, later.entry_order
-    limit 1
-  ) is null`;
+  coalesce(reading.superseded_at, 'infinity') > greatest(reading.recorded_at, goals.recorded_at)`;
 
 export const latestValue = sql<number | null>`(
-  select ${readingValue} from measurements reading
-  where reading.patient_id = goals.patient_id and ${readingValue} is not null
-  order by reading.date desc, reading.entry_order desc
+  select ${metricValue} from measurements
+  where measurements.patient_id = goals.patient_id and ${metricValue} is not null
+  order by measurements.date desc, measurements.entry_order desc
   limit 1
 )`;
 
 export const achievedDate = sql<CalendarDate | null>`(
-  select reading.date from measurements reading
-  where reading.patient_id = goals.patient_id
-    and ${meetsTarget}
-    and (reading.date > goals.start_date or ${wasLatestSinceGoalWasSet})
-  order by reading.date
-  limit 1
+  select min(reading.date) from (${readings}) reading
+  where ${meetsTarget} and (reading.date > goals.start_date or ${wasLatestSinceGoalWasSet})
 )`;
