@@ -8,7 +8,7 @@ function getChart(page, name) {
 
 test('70 kg at 175 cm shows BMI 22.9 and one point to both people', async ({ openPage, nutritionist, patient }) => {
   const nutritionistPage = await openPage(nutritionist, `/patients/${patient.patientId}/measurements`);
-  await getButton(nutritionistPage, 'Add measurement').last().click();
+  await getButton(nutritionistPage, 'Add measurement').click();
   await fillFields(nutritionistPage, { 'Weight (kg)': '70', 'Height (cm)': '175' });
   await getButton(nutritionistPage, 'Save').click();
   await expect(getDialog(nutritionistPage)).toBeHidden();

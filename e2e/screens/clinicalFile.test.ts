@@ -34,7 +34,7 @@ test('Measurements', async ({ openPage, nutritionist, patient, language }) => {
   const page = await openPage(nutritionist, `/patients/${patient.patientId}/measurements`);
   await getText(page, measurements.matrix[language]).waitFor();
   await auditScreen(page, 'measurements');
-  await getButton(page, measurements.add[language]).last().click();
+  await getButton(page, measurements.add[language]).click();
   await auditScreen(page, 'measurement-form');
   await getButton(page, measurements.skinfolds.title[language]).click();
   await auditScreen(page, 'skinfolds');

@@ -1,4 +1,4 @@
-import { type Allergen, ALLERGEN_NAMES, ALLERGENS } from '@mesura/domain/allergens';
+import { ALLERGEN_NAMES, ALLERGENS } from '@mesura/domain/allergens';
 import {
   ACTIVITY_LEVEL_NAMES,
   ALCOHOL_FREQUENCY_NAMES,
@@ -7,14 +7,14 @@ import {
   HABIT_RANGES,
   SMOKING_STATUS_NAMES,
 } from '@mesura/domain/evaluations';
-import { type Control, useController } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Chip, ChoiceField, Columns, FieldFrame, NumberField, TextField } from '../../components';
+import { AppText, ChoiceField, Columns, NumberField, TextField } from '../../components';
+import { MultiChoiceField } from '../../components/form/MultiChoiceField';
 import { VisibleToPatientPill } from '../../components/VisibleToPatientPill';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useLanguage } from '../../i18n/useLanguage';
-import { styles } from './styles';
 
 interface FieldsProps {
   control: Control<EvaluationInput, unknown, EvaluationInput>;
@@ -37,36 +37,6 @@ function SectionHeading({ section }: { section: keyof EvaluationAnswers }) {
       </AppText>
       <VisibleToPatientPill />
     </View>
-  );
-}
-
-function AllergenChecklist({ control }: FieldsProps) {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const { field } = useController({ control, name: 'clinicalHistory.allergens' });
-  const selected = field.value ?? [];
-  const label = t('evaluations.clinicalHistory.allergens');
-
-  function toggleAllergen(allergen: Allergen) {
-    field.onChange(
-      selected.includes(allergen) ? selected.filter((other) => other !== allergen) : [...selected, allergen],
-    );
-  }
-
-  return (
-    <FieldFrame label={label}>
-      <View role="group" aria-label={label} style={styles.allergens}>
-        {ALLERGENS.map((allergen) => (
-          <Chip
-            key={allergen}
-            role="checkbox"
-            label={ALLERGEN_NAMES[allergen][language]}
-            isSelected={selected.includes(allergen)}
-            onPress={() => toggleAllergen(allergen)}
-          />
-        ))}
-      </View>
-    </FieldFrame>
   );
 }
 
@@ -104,6 +74,7 @@ export function HabitFields({ control }: FieldsProps) {
 
 export function ClinicalHistoryFields({ control }: FieldsProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
 
   function renderTextField(answer: 'conditions' | 'medications' | 'allergies' | 'notes', hint?: string) {
     const label = t(`evaluations.clinicalHistory.${answer}`);
@@ -115,7 +86,12 @@ export function ClinicalHistoryFields({ control }: FieldsProps) {
       <SectionHeading section="clinicalHistory" />
       {renderTextField('conditions')}
       {renderTextField('medications')}
-      <AllergenChecklist control={control} />
+      <MultiChoiceField
+        control={control}
+        name="clinicalHistory.allergens"
+        label={t('evaluations.clinicalHistory.allergens')}
+        options={ALLERGENS.map((value) => ({ value, label: ALLERGEN_NAMES[value][language] }))}
+      />
       {renderTextField('allergies', t('evaluations.allergiesHint'))}
       {renderTextField('notes')}
     </>

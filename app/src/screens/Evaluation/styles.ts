@@ -10,5 +10,4 @@ export const styles = StyleSheet.create({
     borderLeftWidth: 2,
     borderLeftColor: colors.divider,
   },
-  allergens: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

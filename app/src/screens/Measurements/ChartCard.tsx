@@ -1,3 +1,4 @@
+import { findChartGoal, type Goal } from '@mesura/domain/goals';
 import { listMetricValues, type Measurement, type Metric, METRICS } from '@mesura/domain/measurements';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { Card, ChipGroup, EmptyState } from '../../components';
 import { MetricChart } from './MetricChart';
 import { styles } from './styles';
 
-export function ChartCard({ measurements }: { measurements: Measurement[] }) {
+export function ChartCard({ measurements, goals }: { measurements: Measurement[]; goals: Goal[] }) {
   const { t } = useTranslation();
   const [metric, setMetric] = useState<Metric>('weightKg');
   const values = useMemo(() => listMetricValues(measurements, metric), [measurements, metric]);
@@ -27,7 +28,7 @@ export function ChartCard({ measurements }: { measurements: Measurement[] }) {
         />
       </ScrollView>
       {latest ? (
-        <MetricChart metric={metric} values={values} latest={latest} />
+        <MetricChart metric={metric} values={values} latest={latest} goal={findChartGoal(goals, metric)} />
       ) : (
         <EmptyState icon="chart-line" title={t('goals.noData')} message={t('measurements.chart.emptyMessage')} />
       )}

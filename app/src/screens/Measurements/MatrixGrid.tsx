@@ -44,7 +44,7 @@ interface MatrixGridProps {
   language: Language;
 }
 
-export const MatrixGrid = memo(function MatrixGrid({ matrix, minWidth, fontScale, language }: MatrixGridProps) {
+export const MatrixGrid = memo(({ matrix, minWidth, fontScale, language }: MatrixGridProps) => {
   const { dates, rows } = matrix;
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, minWidth / fontScale / dates.length);
   const width = columnWidth * dates.length;

@@ -1,15 +1,15 @@
 import type { Measurement } from '@mesura/domain/measurements';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryView, ScrollContent } from '../../components';
+import { Button, EmptyState, QueryView, ScrollContent } from '../../components';
 import { TabToolbar } from '../../components/TabToolbar';
+import { useGoals } from '../../hooks/useGoals';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { ImportScaleButton } from '../Import';
 import { PrintMatrixButton } from '../Reports/PrintMatrixButton';
-import { AddMeasurementButton } from './AddMeasurementButton';
 import { ChartCard } from './ChartCard';
 import { IndicatorsCard } from './IndicatorsCard';
 import { MatrixCard } from './MatrixCard';
@@ -19,56 +19,59 @@ import { MetricTiles } from './MetricTiles';
 
 export function Measurements() {
   const { t } = useTranslation();
+  const patientId = usePatientId();
   const isWide = useIsWide();
   const guardWrite = useWriteGuard();
-  const measurementsQuery = useMeasurements(usePatientId());
-  const [editedMeasurement, setEditedMeasurement] = useState<Measurement>();
+  const measurementsQuery = useMeasurements(patientId);
+  const { data: goals = [] } = useGoals(patientId);
+  const [editor, setEditor] = useState<{ measurement?: Measurement }>();
+  const addButton = <Button icon="plus" label={t('measurements.add')} {...guardWrite(() => setEditor({}))} />;
+
+  function renderMeasurements(measurements: Measurement[]) {
+    if (measurements.length === 0) {
+      return (
+        <EmptyState icon="scale-bathroom" title={t('measurements.emptyTitle')} message={t('measurements.emptyMessage')}>
+          {addButton}
+          <ImportScaleButton />
+        </EmptyState>
+      );
+    }
+    return (
+      <>
+        {isWide && (
+          <TabToolbar
+            action={
+              <>
+                <ImportScaleButton />
+                {addButton}
+              </>
+            }
+          />
+        )}
+        <MetricTiles measurements={measurements} />
+        <ChartCard measurements={measurements} goals={goals} />
+        {!isWide && addButton}
+        <MatrixCard action={<PrintMatrixButton />} />
+        <IndicatorsCard measurements={measurements} />
+        <MeasurementHistoryCard
+          measurements={measurements}
+          getRowAction={(measurement) => guardWrite(() => setEditor({ measurement }))}
+        />
+        {!isWide && <ImportScaleButton />}
+      </>
+    );
+  }
+
   return (
     <ScrollContent>
-      <QueryView query={measurementsQuery}>
-        {(measurements) =>
-          measurements.length === 0 ? (
-            <EmptyState
-              icon="scale-bathroom"
-              title={t('measurements.emptyTitle')}
-              message={t('measurements.emptyMessage')}
-            >
-              <AddMeasurementButton />
-              <ImportScaleButton />
-            </EmptyState>
-          ) : (
-            <>
-              {isWide && (
-                <TabToolbar
-                  action={
-                    <>
-                      <ImportScaleButton />
-                      <AddMeasurementButton />
-                    </>
-                  }
-                />
-              )}
-              <MetricTiles measurements={measurements} />
-              <ChartCard measurements={measurements} />
-              {!isWide && <AddMeasurementButton />}
-              <MatrixCard action={<PrintMatrixButton />} />
-              <IndicatorsCard measurements={measurements} />
-              <MeasurementHistoryCard
-                measurements={measurements}
-                getRowAction={(measurement) => guardWrite(() => setEditedMeasurement(measurement))}
-              />
-              {!isWide && <ImportScaleButton />}
-              {editedMeasurement && (
-                <MeasurementSheet
-                  measurement={editedMeasurement}
-                  measurements={measurements}
-                  onClose={() => setEditedMeasurement(undefined)}
-                />
-              )}
-            </>
-          )
-        }
-      </QueryView>
+      <QueryView query={measurementsQuery}>{renderMeasurements}</QueryView>
+      {editor && measurementsQuery.data && (
+        <MeasurementSheet
+          measurement={editor.measurement}
+          measurements={measurementsQuery.data}
+          onClose={() => setEditor(undefined)}
+        />
+      )}
     </ScrollContent>
   );
 }

@@ -1,5 +1,5 @@
 import { addCalendarDays, formatDate } from '@mesura/domain/dates';
-import { findChartGoal } from '@mesura/domain/goals';
+import type { Goal } from '@mesura/domain/goals';
 import {
   type DatedValue,
   formatMetricLabel,
@@ -11,8 +11,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components';
 import { LineChart } from '../../components/chart/LineChart';
-import { useGoals } from '../../hooks/useGoals';
-import { usePatientId } from '../../hooks/usePatientId';
 import { useLanguage } from '../../i18n/useLanguage';
 
 const PERIODS = ['all', 'year', 'quarter'] as const;
@@ -23,6 +21,7 @@ interface MetricChartProps {
   metric: Metric;
   values: DatedValue[];
   latest: DatedValue;
+  goal: Goal | undefined;
 }
 
 function groupValuesByPeriod(values: DatedValue[], latest: DatedValue): Record<Period, DatedValue[]> {
@@ -33,10 +32,9 @@ function groupValuesByPeriod(values: DatedValue[], latest: DatedValue): Record<P
   return { all: values, year: listRecentValues(365), quarter: listRecentValues(91) };
 }
 
-export function MetricChart({ metric, values, latest }: MetricChartProps) {
+export function MetricChart({ metric, values, latest, goal }: MetricChartProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const goal = findChartGoal(useGoals(usePatientId()).data ?? [], metric);
   const [period, setPeriod] = useState<Period>('all');
   const valuesByPeriod = useMemo(() => groupValuesByPeriod(values, latest), [values, latest]);
   const spansOverOneYear = valuesByPeriod.year.length < values.length;

@@ -1,4 +1,3 @@
-export { AddMeasurementButton } from './AddMeasurementButton';
 export { MatrixCard } from './MatrixCard';
 export { MeasurementFields } from './MeasurementFields';
 export { Measurements } from './Measurements';

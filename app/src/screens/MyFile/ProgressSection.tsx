@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, QueryView } from '../../components';
+import { useGoals } from '../../hooks/useGoals';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { usePatientId } from '../../hooks/usePatientId';
 import { ChartCard } from '../Measurements/ChartCard';
@@ -11,7 +12,9 @@ import { PrintMatrixButton } from '../Reports/PrintMatrixButton';
 
 export function ProgressSection() {
   const { t } = useTranslation();
-  const measurementsQuery = useMeasurements(usePatientId());
+  const patientId = usePatientId();
+  const measurementsQuery = useMeasurements(patientId);
+  const { data: goals = [] } = useGoals(patientId);
   return (
     <QueryView query={measurementsQuery}>
       {(measurements) =>
@@ -22,7 +25,7 @@ export function ProgressSection() {
         ) : (
           <>
             <MetricTiles measurements={measurements} />
-            <ChartCard measurements={measurements} />
+            <ChartCard measurements={measurements} goals={goals} />
             <MatrixCard action={<PrintMatrixButton />} />
             <IndicatorsCard measurements={measurements} />
             <MeasurementHistoryCard measurements={measurements} />
