@@ -59,6 +59,15 @@ test('a searched food is logged with exact grams in 5 actions', async ({ openPag
   await expectStoredEntries(patient, [{ grams: 150, kcal: 195 }]);
 });
 
+test('a glass of water is stored as a diary entry', async ({ openPage, patient }) => {
+  const page = await openPage(patient, MARCH_2);
+
+  await getButton(page, 'Add a glass of water').click();
+
+  await expect(getText(page, '0.25 L')).toBeVisible();
+  await expectStoredEntries(patient, [{ sourceId: 'water', grams: 250, kcal: 0 }]);
+});
+
 test('a food table that fails to load offers manual entry', async ({ openPage, patient }) => {
   const page = await openPage(patient, MARCH_2);
   await page.route(/foodTable/, (route) => route.abort());

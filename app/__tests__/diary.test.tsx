@@ -56,6 +56,16 @@ test('a pending entry is still shown after a restart in airplane mode', async ()
   expect(await screen.findByText('rice')).toBeOnTheScreen();
 });
 
+test('a day that was never fetched takes an entry in airplane mode', async () => {
+  await quitApp();
+  await launchApp({ url: `${DIARY_URL}?date=2024-03-01` });
+  await screen.findByText('This day could not be loaded. You can still add to it.');
+
+  await addFreeTextFood('rice');
+
+  expect(await screen.findByText('rice')).toBeOnTheScreen();
+});
+
 test('three entries added offline sync once after the session expires and the patient signs in again', async () => {
   const foodNames = ['rice', 'beans', 'salad'];
   for (const foodName of foodNames) {

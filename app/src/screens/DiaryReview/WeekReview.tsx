@@ -1,5 +1,6 @@
-import { addCalendarDays, formatDate, listWeekDates } from '@mesura/domain/dates';
+import { addCalendarDays, type CalendarDate, formatDate, listWeekDates } from '@mesura/domain/dates';
 import { averageLoggedDays, findTargetOnDate, listLoggedDays, summarizeDay } from '@mesura/domain/diary';
+import type { Language } from '@mesura/domain/language';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +19,14 @@ import { EnergyChart } from './EnergyChart';
 import { styles } from './styles';
 import { TargetCard } from './TargetCard';
 
+function formatWeekRange(date: CalendarDate, language: Language): string {
+  const [monday = date] = listWeekDates(date);
+  const sunday = addCalendarDays(monday, 6);
+  const isWithinMonth = monday.slice(0, 7) === sunday.slice(0, 7);
+  const start = isWithinMonth ? Number(monday.slice(8)) : formatDate(monday, language, 'dayMonth');
+  return `${start} – ${formatDate(sunday, language)}`;
+}
+
 export function WeekReview() {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -30,7 +39,6 @@ export function WeekReview() {
   const targets = targetsQuery.data ?? [];
   const loggedDays = useMemo(() => listLoggedDays(weekQuery.data ?? []), [weekQuery.data]);
   const averages = averageLoggedDays(loggedDays);
-  const [monday = date] = listWeekDates(date);
 
   const weekButtons = (
     <View style={styles.weekButtons}>
@@ -58,10 +66,7 @@ export function WeekReview() {
       <>
         <PlanAllergyAlert />
         <TargetCard targetsQuery={targetsQuery} today={today} />
-        <Card
-          title={`${formatDate(monday, language, 'dayMonth')} – ${formatDate(addCalendarDays(monday, 6), language)}`}
-          action={weekButtons}
-        >
+        <Card title={formatWeekRange(date, language)} action={weekButtons}>
           <QueryView query={weekQuery}>
             {() => <EnergyChart loggedDays={loggedDays} targets={targets} selectedDate={date} onSelect={setDate} />}
           </QueryView>
