@@ -11,6 +11,7 @@ export const SHARED_SECTIONS = [
   'matrix',
   'goals',
   'diary',
+  'plan',
   'recommendations',
   'appointments',
 ] as const;
@@ -25,9 +26,10 @@ export const SECTION_NAMES: Record<ReportSection, LocalizedText> = {
   matrix: { en: 'Progress matrix', es: 'Matriz de progreso' },
   goals: { en: 'Goals', es: 'Metas' },
   diary: { en: 'Food diary', es: 'Diario de comidas' },
+  plan: { en: 'Meal plan', es: 'Plan de comidas' },
   recommendations: { en: 'Recommendations', es: 'Recomendaciones' },
   appointments: { en: 'Appointments', es: 'Citas' },
-  visitNotes: { en: 'Private visit notes', es: 'Notas privadas de las citas' },
+  visitNotes: { en: 'Private notes', es: 'Notas privadas' },
 };
 
 const END_BEFORE_START = attachMessage(

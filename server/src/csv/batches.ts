@@ -1,6 +1,7 @@
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 
-export const BATCH_ROW_COUNT = 500;
+/** Small enough that formatting a batch does not delay other requests or grow the heap. */
+export const BATCH_ROW_COUNT = 100;
 
 const BATCH_PATIENT_COUNT = 50;
 
@@ -23,6 +24,7 @@ export async function* readInBatches<Schema, Table extends keyof Schema, Row ext
   query: SelectQueryBuilder<Schema, Table, Row>,
   patientIds: string[],
   orderColumns: (keyof Row & string)[],
+  batchRowCount = BATCH_ROW_COUNT,
 ): AsyncGenerator<Row[]> {
   const keyColumns = ['patientId' as const, ...orderColumns];
   const key = sql.join(keyColumns.map((column) => sql.ref(column)));
@@ -33,7 +35,7 @@ export async function* readInBatches<Schema, Table extends keyof Schema, Row ext
     return query
       .where(sql<SqlBool>`patient_id = any(${remainingIds}) and ${isAfterLastRow}`)
       .orderBy(key)
-      .limit(BATCH_ROW_COUNT)
+      .limit(batchRowCount)
       .execute();
   }
 
@@ -43,6 +45,6 @@ export async function* readInBatches<Schema, Table extends keyof Schema, Row ext
     do {
       rows = await readBatch(ids, rows.at(-1));
       yield rows;
-    } while (rows.length === BATCH_ROW_COUNT);
+    } while (rows.length === batchRowCount);
   }
 }

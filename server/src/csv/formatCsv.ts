@@ -10,8 +10,8 @@ const DIALECTS = {
   semicolon: { delimiter: ';', decimalMark: ',' },
 };
 
-/** Any character that Excel takes for the end of a cell in some region. */
-const CELL_TERMINATOR = /[,;\t\r\n]/;
+/** Text, but not a decimal number, with a character that Excel takes for a separator in some region. */
+const TEXT_WITH_SEPARATOR = /^(?!-?\d+,\d+$).*[,;\t]/;
 
 /** Formats `rows` for Excel. A string that could start a formula gets a leading apostrophe; a number never does. */
 export function formatCsv(rows: CsvRow[], separator: CsvSeparator): string {
@@ -20,9 +20,8 @@ export function formatCsv(rows: CsvRow[], separator: CsvSeparator): string {
     delimiter,
     record_delimiter: 'windows',
     escape_formulas: true,
-    cast: {
-      number: (value) => String(value).replace('.', decimalMark),
-      string: (value) => (CELL_TERMINATOR.test(value) ? { value, quoted: true } : value),
-    },
+    quoted_match: TEXT_WITH_SEPARATOR,
+    quote_record_delimiter: true,
+    cast: { number: (value) => String(value).replace('.', decimalMark) },
   });
 }

@@ -1,21 +1,14 @@
-import { addCalendarDays, formatDate, formatTime, getCalendarDate } from '@mesura/domain/dates';
+import { formatTime, getCalendarDate } from '@mesura/domain/dates';
 import type { PlanTarget } from '@mesura/domain/diary';
-import type { LocalizedText } from '@mesura/domain/language';
 import { MACRONUTRIENTS } from '@mesura/domain/nutrients';
 import { SEX_NAMES } from '@mesura/domain/patients';
+import { formatWeekday } from '@mesura/domain/plans';
 import { type Practice, WEEKDAYS } from '@mesura/domain/practices';
 import type { Selectable } from 'kysely';
 import type { AuditTables } from '../audit/tables';
 import { createFieldColumn, type CsvColumn } from '../csv/csvTable';
 import { getNutrientHeader, LABELS } from '../reports/labels';
 import type { ExportedPatient } from './queries';
-
-const ANY_MONDAY = '2024-01-01';
-
-function getWeekdayHeader(dayIndex: number): LocalizedText {
-  const date = addCalendarDays(ANY_MONDAY, dayIndex);
-  return { en: formatDate(date, 'en', 'weekday'), es: formatDate(date, 'es', 'weekday') };
-}
 
 function formatRanges(ranges: readonly (readonly string[])[]): string {
   return ranges.map((range) => range.join(' – ')).join(', ');
@@ -36,12 +29,17 @@ export const PATIENT_COLUMNS: CsvColumn<ExportedPatient>[] = [
   { header: { en: 'Sex', es: 'Sexo' }, getValue: ({ sex }) => sex && SEX_NAMES[sex] },
 ];
 
+export const ARCHIVED_COLUMN: CsvColumn<ExportedPatient> = {
+  header: { en: 'Archived', es: 'Archivado' },
+  getValue: ({ archivedAt }, { timeZone }) => archivedAt && getCalendarDate(archivedAt, timeZone),
+};
+
 export const PRACTICE_COLUMNS: CsvColumn<Practice>[] = [
   createFieldColumn(LABELS.practice, 'practiceName'),
   createFieldColumn(LABELS.timeZone, 'timeZone'),
   createFieldColumn({ en: 'Slot length (min)', es: 'Intervalo entre huecos (min)' }, 'slotMinutes'),
-  ...WEEKDAYS.map((weekday, dayIndex) => ({
-    header: getWeekdayHeader(dayIndex),
+  ...WEEKDAYS.map((weekday) => ({
+    header: { en: formatWeekday(weekday, 'en'), es: formatWeekday(weekday, 'es') },
     getValue: ({ workHours }: Practice) => formatRanges([workHours[weekday] ?? []]),
   })),
   { header: { en: 'Breaks', es: 'Descansos' }, getValue: ({ breaks }) => formatRanges(breaks) },

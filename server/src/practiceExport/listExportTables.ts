@@ -14,8 +14,10 @@ import {
   RECOMMENDATION_COLUMNS,
 } from '../reports/csv/columns';
 import { readDiaryEntries } from '../reports/diaryQueries';
-import { AUDIT_COLUMNS, PATIENT_COLUMNS, PATIENT_KEY_COLUMNS, PRACTICE_COLUMNS, TARGET_COLUMNS } from './columns';
-import { findCurrentPatientIds, listExportedPatients } from './queries';
+import { ARCHIVED_COLUMN, AUDIT_COLUMNS, PATIENT_COLUMNS, PRACTICE_COLUMNS, TARGET_COLUMNS } from './columns';
+import { listPlanTables } from './listPlanTables';
+import { listExportedPatients } from './queries';
+import { buildRecordTable } from './recordTable';
 
 interface ExportScope {
   nutritionistId: string;
@@ -28,68 +30,57 @@ export async function listExportTables(
   db: Database,
   { nutritionistId, practice, language }: ExportScope,
 ): Promise<Record<string, CsvTable>> {
-  const context = { language, timeZone: practice.timeZone };
   const patients = await listExportedPatients(db, nutritionistId);
   const patientsById = new Map(patients.map((patient) => [patient.id, patient]));
   const patientIds = [...patientsById.keys()];
+  const context = { db, nutritionistId, patientsById, language, timeZone: practice.timeZone };
 
-  /** Builds a table whose rows start with their patient. It leaves out a patient who transfers during the download. */
-  function buildRecordTable<Item extends { patientId: string }>(
+  function buildTable<Item extends { patientId: string }>(
     columns: CsvColumn<NoInfer<Item>>[],
     batches: Batches<Item>,
-    patientColumns = PATIENT_KEY_COLUMNS,
+    patientColumns?: typeof PATIENT_COLUMNS,
   ): CsvTable {
-    async function* generateRowBatches() {
-      for await (const items of batches) {
-        const batchIds = items.map(({ patientId }) => patientId);
-        const currentIds = await findCurrentPatientIds(db, nutritionistId, batchIds);
-        yield items.flatMap((item) => {
-          const patient = currentIds.has(item.patientId) && patientsById.get(item.patientId);
-          return patient
-            ? [buildCsvRow(patientColumns, patient, context).concat(buildCsvRow(columns, item, context))]
-            : [];
-        });
-      }
-    }
-    return { header: getCsvHeader([...patientColumns, ...columns], context), rowBatches: generateRowBatches() };
+    const buildRows = (item: Item) => [buildCsvRow(columns, item, context)];
+    return buildRecordTable(context, { header: getCsvHeader(columns, context), batches, buildRows, patientColumns });
   }
 
   return {
     'practice.csv': buildCsvTable(PRACTICE_COLUMNS, [[practice]], context),
-    'patients.csv': buildCsvTable(PATIENT_COLUMNS, [patients], context),
+    'patients.csv': buildCsvTable([...PATIENT_COLUMNS, ARCHIVED_COLUMN], [patients], context),
     // It has every detail of the patient, so that it can be imported without patients.csv.
-    'measurements.csv': buildRecordTable(
+    'measurements.csv': buildTable(
       MEASUREMENT_COLUMNS,
       readInBatches(db.selectFrom('measurements').selectAll(), patientIds, ['date', 'entryOrder']),
       PATIENT_COLUMNS,
     ),
-    'evaluations.csv': buildRecordTable(
+    'evaluations.csv': buildTable(
       EVALUATION_COLUMNS,
       readInBatches(db.selectFrom('evaluations').selectAll(), patientIds, ['date', 'entryOrder']),
     ),
-    'goals.csv': buildRecordTable(GOAL_COLUMNS, [await listPracticeGoals(db, nutritionistId)]),
-    'diary.csv': buildRecordTable(DIARY_ENTRY_COLUMNS, readDiaryEntries(db, patientIds)),
-    'diary-comments.csv': buildRecordTable(
+    'goals.csv': buildTable(GOAL_COLUMNS, [await listPracticeGoals(db, nutritionistId)]),
+    'diary.csv': buildTable(DIARY_ENTRY_COLUMNS, readDiaryEntries(db, patientIds)),
+    'diary-comments.csv': buildTable(
       DATED_TEXT_COLUMNS,
       readInBatches(db.selectFrom('diaryComments').selectAll(), patientIds, ['date', 'entryOrder']),
     ),
-    'targets.csv': buildRecordTable(
+    'targets.csv': buildTable(
       TARGET_COLUMNS,
       readInBatches(db.selectFrom('planTargets').selectAll(), patientIds, ['startDate', 'entryOrder']),
     ),
-    'recommendations.csv': buildRecordTable(
+    'recommendations.csv': buildTable(
       RECOMMENDATION_COLUMNS,
       readInBatches(db.selectFrom('recommendations').selectAll(), patientIds, ['entryOrder']),
     ),
-    'appointments.csv': buildRecordTable(
+    'appointments.csv': buildTable(
       APPOINTMENT_COLUMNS,
       readInBatches(db.selectFrom('appointments').selectAll(), patientIds, ['startsAt', 'id']),
     ),
-    'visit-notes.csv': buildRecordTable(
+    'visit-notes.csv': buildTable(
       DATED_TEXT_COLUMNS,
       readInBatches(db.selectFrom('visitNotes').selectAll(), patientIds, ['date', 'entryOrder']),
     ),
-    'audit-log.csv': buildRecordTable(
+    ...(await listPlanTables(context)),
+    'audit-log.csv': buildTable(
       AUDIT_COLUMNS,
       readInBatches(db.selectFrom('auditEntries').selectAll(), patientIds, ['entryOrder']),
     ),

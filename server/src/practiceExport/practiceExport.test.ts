@@ -9,6 +9,7 @@ import { addTarget, buildEntry, syncEntries } from '../diary/testing/diaryFixtur
 import { addEvaluation } from '../evaluations/testing/addEvaluation';
 import { addGoal } from '../goals/testing/addGoal';
 import { addMeasurement, VALID_MEASUREMENT } from '../measurements/testing/addMeasurement';
+import { addDraft, addOwnFood, addPlan, addTemplate } from '../plans/testing/planFixtures';
 import { getPractice } from '../practices/queries';
 import { addRecommendation, VALID_RECOMMENDATION } from '../recommendations/testing/addRecommendation';
 import { addComment, addVisitNote, VALID_COMMENT, VALID_NOTE } from '../visits/testing/fixtures';
@@ -19,6 +20,8 @@ let nutritionist;
 let patient;
 
 const RECORD_CASES = [
+  ['meal-plans.csv', addPlan, { Author: 'Laura Vega', Menu: 'Everyday' }],
+  ['plan-drafts.csv', addDraft, { Menu: 'Everyday', Meal: 'Breakfast' }],
   ['measurements.csv', addMeasurement, { 'Weight (kg)': '70', Source: 'Visit' }],
   ['evaluations.csv', addEvaluation, { Conditions: 'Hypothyroidism', 'Water a day (L)': '1.5' }],
   ['goals.csv', addGoal, { Metric: 'Weight (kg)', Goal: '70' }],
@@ -45,7 +48,7 @@ async function fetchExport(query = {}, delimiter = ',') {
 
 test("practice.csv has the practice's settings", async () => {
   expect((await fetchExport())['practice.csv']).toMatchObject([
-    { Practice: 'Vega Nutrition', Monday: '09:00 – 18:00', Sunday: '' },
+    { Practice: 'Vega Nutrition', Mon: '09:00 – 18:00', Sun: '' },
   ]);
 });
 
@@ -58,6 +61,14 @@ test("patients.csv has each patient's details", async () => {
 test.each(RECORD_CASES)('%s has each record under its patient', async (fileName, addRecord, expectedCells) => {
   await addRecord(nutritionist, patient.patientId);
   expect((await fetchExport())[fileName][0]).toMatchObject({ 'Patient ID': patient.patientId, ...expectedCells });
+});
+
+test.each([
+  ['plan-templates.csv', addTemplate, { Template: 'Balanced day', Menu: 'Everyday' }],
+  ['own-foods.csv', addOwnFood, { Food: 'Skyr', 'Amount (g)': '100', 'Energy (kcal)': '63', Allergens: 'Milk' }],
+])("%s has the practice's own records", async (fileName, addRecord, expectedCells) => {
+  await addRecord(nutritionist);
+  expect((await fetchExport())[fileName][0]).toMatchObject(expectedCells);
 });
 
 test('the language and the separator apply, and no value is rounded', async () => {

@@ -1,9 +1,12 @@
+import type { Instant } from '@mesura/domain/dates';
 import type { Patient } from '@mesura/domain/patients';
 import { sql } from 'kysely';
 import type { Actor } from '../audit/auditEntries';
 import type { Database } from '../db/database';
 
-export type ExportedPatient = Pick<Patient, 'id' | 'name' | 'email' | 'phone' | 'birthDate' | 'sex'>;
+export interface ExportedPatient extends Pick<Patient, 'id' | 'name' | 'email' | 'phone' | 'birthDate' | 'sex'> {
+  archivedAt: Instant | null;
+}
 
 function selectCurrentPatients(db: Database, nutritionistId: string) {
   return db.selectFrom('patients').where('nutritionistId', '=', nutritionistId);
@@ -11,7 +14,8 @@ function selectCurrentPatients(db: Database, nutritionistId: string) {
 
 export function listExportedPatients(db: Database, nutritionistId: string): Promise<ExportedPatient[]> {
   return selectCurrentPatients(db, nutritionistId)
-    .select(['id', 'name', 'email', 'phone', 'birthDate', 'sex'])
+    .leftJoin('archivedPatients', 'patientId', 'id')
+    .select(['id', 'name', 'email', 'phone', 'birthDate', 'sex', 'archivedAt'])
     .orderBy('name')
     .orderBy('id')
     .execute();

@@ -23,7 +23,10 @@ function selectEntriesInRange(db: Database, { from, to }: ReportRange) {
 /** Reads the entries of `patientIds` in batches, each entry with all its nutrients. */
 export function readDiaryEntries(db: Database, patientIds: string[], range: ReportRange = {}) {
   const batches = readInBatches(selectEntriesInRange(db, range).selectAll(), patientIds, ['date', 'id']);
-  return mapBatches(batches, (entries) => entries.map((entry) => ({ ...entry, ...getEntryNutrients(entry) })));
+  // Copying each row with a spread is measurably slower in a large export.
+  return mapBatches(batches, (entries) =>
+    entries.map((entry) => Object.assign(entry, { nutrients: getEntryNutrients(entry) })),
+  );
 }
 
 /** Totals each day that has a food, oldest first. PostgreSQL does the sums, so that years of entries are not loaded. */

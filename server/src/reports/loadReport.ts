@@ -11,6 +11,7 @@ import { listGoals } from '../goals/queries';
 import { listMeasurements } from '../measurements/queries';
 import { getPatient } from '../patients/queries';
 import { type Letterhead, loadLetterhead } from '../pdf/letterhead';
+import { findPlanInForce } from '../plans/publishedPlans';
 import { listRecommendations } from '../recommendations/queries';
 import { listDiaryComments } from '../visits/diaryComments';
 import { listVisitNotes } from '../visits/visitNotes';
@@ -95,6 +96,7 @@ const SECTION_LOADERS = {
   matrix: async (scope) => buildProgressMatrix(await loadMeasurements(scope)),
   goals: loadGoals,
   diary: loadDiary,
+  plan: ({ db, patientId, range }) => findPlanInForce(db, patientId, range.to ?? undefined),
   recommendations: loadRecommendations,
   appointments: loadAppointments,
   visitNotes: loadVisitNotes,

@@ -14,6 +14,7 @@ import { addEvaluation } from '../evaluations/testing/addEvaluation';
 import { addGoal } from '../goals/testing/addGoal';
 import { addMeasurement, VALID_MEASUREMENT } from '../measurements/testing/addMeasurement';
 import { readPdfLayout, readPdfPages, readPdfText } from '../pdf/testing/readPdf';
+import { addDraft, addPlan, VALID_PLAN } from '../plans/testing/planFixtures';
 import { addRecommendation, VALID_RECOMMENDATION } from '../recommendations/testing/addRecommendation';
 import { addVisitNote, VALID_NOTE } from '../visits/testing/fixtures';
 
@@ -93,7 +94,7 @@ describe('the PDF', () => {
     await addTarget(nutritionist, patientId, { startDate: '2024-03-01', dailyKcal: 2000 });
     await addTarget(nutritionist, patientId, { startDate: '2024-03-15', dailyKcal: 1700 });
     await syncEntries(patient, [buildEntry({ date: '2024-03-10' })]);
-    expect(await fetchText({ sections: 'diary' })).toContain('10 Mar 2024 Target 2,000 kcal');
+    expect(await fetchText({ sections: 'diary' })).toContain('10 Mar 2024 Sunday · Target 2,000 kcal');
   });
 
   test('says when it lists only the latest diary days', async () => {
@@ -205,6 +206,16 @@ describe.each(FORMATS)('a %s report', (format) => {
   ])('with the sections %s has the recommendation: %s', async (sections, isExpected) => {
     await addRecommendation(nutritionist, patientId);
     expect((await fetchText({ format, sections })).includes(VALID_RECOMMENDATION.body)).toBe(isExpected);
+  });
+
+  test('includes the current meal plan', async () => {
+    await addPlan(nutritionist, patientId);
+    expect(await fetchText({ format })).toContain(VALID_PLAN.notes);
+  });
+
+  test('leaves out a draft of a meal plan', async () => {
+    await addDraft(nutritionist, patientId);
+    expect(await fetchText({ format })).not.toContain(VALID_PLAN.notes);
   });
 
   test('has an ASCII file name', async () => {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { Banner, Button, Card, ListRow } from '../../components';
+import { useIsWide } from '../../hooks/useIsWide';
 import { FormatSheet } from './FormatSheet';
 import { styles } from './styles';
 import type { ReportFormProps } from './useReportForm';
@@ -13,6 +14,7 @@ import type { ReportFormProps } from './useReportForm';
 export function OutputCard({ form }: ReportFormProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isWide = useIsWide();
   const [isEditingFormat, setIsEditingFormat] = useState(false);
   const [language, paper, separator] = useWatch({ control: form.control, name: ['language', 'paper', 'separator'] });
   const formatSummary = [
@@ -34,19 +36,19 @@ export function OutputCard({ form }: ReportFormProps) {
 
   return (
     <Card>
-      <View style={styles.outputRow}>
-        <View style={styles.format}>
+      <View style={styles.controls}>
+        <Button icon="file-document-outline" label={t('reports.exportPdf')} {...getButtonProps('pdf')} />
+        <View style={[styles.controls, styles.secondaryButtons]}>
+          <Button variant="secondary" icon="table" label={t('reports.exportCsv')} {...getButtonProps('csv')} />
+          <Button variant="secondary" icon="printer" label={t('reports.print')} {...getButtonProps('print')} />
+        </View>
+        <View style={[styles.format, isWide && styles.wideFormat]}>
           <ListRow
             icon="tune-variant"
             title={t('reports.format')}
             subtitle={formatSummary}
             onPress={() => setIsEditingFormat(true)}
           />
-        </View>
-        <View style={styles.buttons}>
-          <Button variant="secondary" icon="printer" label={t('reports.print')} {...getButtonProps('print')} />
-          <Button variant="secondary" icon="table" label={t('reports.exportCsv')} {...getButtonProps('csv')} />
-          <Button icon="file-document-outline" label={t('reports.exportPdf')} {...getButtonProps('pdf')} />
         </View>
       </View>
       {form.errorMessage !== undefined && <Banner tone="danger" message={form.errorMessage} />}

@@ -30,7 +30,7 @@ export function PeriodCard({ form: { control, setValue } }: ReportFormProps) {
         value={RANGE_PRESETS.find(matchesDates)}
         onChange={applyPreset}
       />
-      <Columns minWidth={190}>
+      <Columns minWidth={180}>
         <DateTimeField control={control} name="from" label={t('reports.from')} isClearable />
         <DateTimeField control={control} name="to" label={t('reports.to')} isClearable />
       </Columns>

@@ -2,7 +2,7 @@ import { REPORT_SECTIONS, type ReportSection, SECTION_NAMES, SHARED_SECTIONS } f
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../auth/useAccount';
-import { Banner, Card, Checkbox } from '../../components';
+import { Banner, Card, Chip } from '../../components';
 import { useField } from '../../components/form/useField';
 import { useLanguage } from '../../i18n/useLanguage';
 import { styles } from './styles';
@@ -15,22 +15,22 @@ export function SectionsCard({ form }: ReportFormProps) {
   const { field, error } = useField(form.control, 'sections');
   const selectedSections = field.value as ReportSection[];
 
-  function setSectionSelected(section: ReportSection, isSelected: boolean): void {
+  function toggleSection(section: ReportSection): void {
     const otherSections = selectedSections.filter((selectedSection) => selectedSection !== section);
-    field.onChange(isSelected ? [...otherSections, section] : otherSections);
+    field.onChange(selectedSections.includes(section) ? otherSections : [...otherSections, section]);
   }
 
   return (
     <Card title={t('reports.sections')} style={styles.card}>
       <View role="group" aria-label={t('reports.sections')} style={styles.sections}>
         {availableSections.map((section) => (
-          <View key={section} style={styles.section}>
-            <Checkbox
-              label={SECTION_NAMES[section][language]}
-              isChecked={selectedSections.includes(section)}
-              onChange={(isChecked) => setSectionSelected(section, isChecked)}
-            />
-          </View>
+          <Chip
+            key={section}
+            role="checkbox"
+            label={SECTION_NAMES[section][language]}
+            isSelected={selectedSections.includes(section)}
+            onPress={() => toggleSection(section)}
+          />
         ))}
       </View>
       {error !== undefined && <Banner tone="danger" message={error} />}

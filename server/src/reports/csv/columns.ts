@@ -27,8 +27,8 @@ const DATE_COLUMN = createFieldColumn(LABELS.date, 'date');
 
 const AUTHOR_COLUMN = createFieldColumn(LABELS.author, 'authorName');
 
-export const NUTRIENT_COLUMNS: CsvColumn<Nutrients>[] = (['kcal', ...OPTIONAL_NUTRIENTS] as const).map((nutrient) =>
-  createFieldColumn(getNutrientHeader(nutrient), nutrient),
+export const NUTRIENT_COLUMNS: CsvColumn<{ nutrients: Nutrients }>[] = (['kcal', ...OPTIONAL_NUTRIENTS] as const).map(
+  (nutrient) => ({ header: getNutrientHeader(nutrient), getValue: ({ nutrients }) => nutrients[nutrient] }),
 );
 
 export const EVALUATION_COLUMNS: CsvColumn<Evaluation>[] = [
@@ -73,7 +73,7 @@ export const GOAL_COLUMNS: CsvColumn<Goal>[] = [
   { header: LABELS.status, getValue: ({ status }) => GOAL_STATUS_NAMES[status] },
 ];
 
-export const DIARY_ENTRY_COLUMNS: CsvColumn<NewDiaryEntry & Nutrients>[] = [
+export const DIARY_ENTRY_COLUMNS: CsvColumn<NewDiaryEntry & { nutrients: Nutrients }>[] = [
   DATE_COLUMN,
   { header: LABELS.meal, getValue: ({ meal }) => MEAL_NAMES[meal] },
   createFieldColumn(LABELS.food, 'foodName'),

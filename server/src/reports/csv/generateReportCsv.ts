@@ -4,6 +4,7 @@ import { type CsvSeparator, type ReportSection, SECTION_NAMES } from '@mesura/do
 import { buildCsvTable, type CsvContext, type CsvRow, type CsvTable } from '../../csv/csvTable';
 import { BYTE_ORDER_MARK, formatCsv } from '../../csv/formatCsv';
 import type { Database } from '../../db/database';
+import { buildPlanCsvHeader, buildPlanCsvRows } from '../../plans/planCsv';
 import { describePeriod } from '../describeReport';
 import { readDiaryEntries } from '../diaryQueries';
 import { LABELS } from '../labels';
@@ -55,6 +56,9 @@ const TABLE_BUILDERS: { [Name in ReportSection]: TableBuilder<SectionData[Name]>
   matrix: (matrix, context) => [buildMatrixTable(matrix, context)],
   goals: (goals, context) => [buildCsvTable(GOAL_COLUMNS, [goals], context)],
   diary: buildDiaryTables,
+  plan: (plan, { language }) => [
+    { header: buildPlanCsvHeader(language), rowBatches: plan ? [buildPlanCsvRows(plan.content, language)] : [] },
+  ],
   recommendations: (recommendations, context) => [buildCsvTable(RECOMMENDATION_COLUMNS, [recommendations], context)],
   appointments: (appointments, context) => [buildCsvTable(APPOINTMENT_COLUMNS, [appointments], context)],
   visitNotes: (notes, context) => [buildCsvTable(DATED_TEXT_COLUMNS, [notes], context)],

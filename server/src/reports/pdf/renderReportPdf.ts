@@ -2,6 +2,7 @@ import { formatDate } from '@mesura/domain/dates';
 import { SEX_NAMES } from '@mesura/domain/patients';
 import { type PaperSize, type ReportSection, SECTION_NAMES } from '@mesura/domain/reports';
 import { addGap, drawHeading, drawParagraph, type Pdf, renderPdf } from '../../pdf';
+import { drawPlan } from '../../plans/drawPlan';
 import { describePeriod, getReportTitle } from '../describeReport';
 import { LABELS } from '../labels';
 import type { LoadedSection, Report, SectionData } from '../loadReport';
@@ -30,6 +31,7 @@ const SECTION_RENDERERS: { [Name in ReportSection]: SectionRenderer<SectionData[
   matrix: { isEmpty: ({ dates }) => isEmptyList(dates), draw: drawMatrix, unbrokenHeight: 240 },
   goals: { isEmpty: isEmptyList, draw: drawGoals, unbrokenHeight: 50 },
   diary: { isEmpty: ({ days }) => isEmptyList(days), draw: drawDiary },
+  plan: { isEmpty: (plan) => !plan, draw: (pdf, plan) => plan && drawPlan(pdf, plan), unbrokenHeight: 420 },
   recommendations: { isEmpty: isEmptyList, draw: drawRecommendations },
   appointments: { isEmpty: isEmptyList, draw: drawAppointments },
   // On pages of their own, private notes can be taken out of a printed copy.
