@@ -12,7 +12,8 @@ test.each([
   [234, 'en', '1½ cups · 234 g'],
   [156, 'es', '1 taza · 156 g'],
   [39, 'en', '¼ cup · 39 g'],
-  [150, 'en', '150 g'],
+  [234.5, 'en', '1½ cups · 235 g'],
+  [150.5, 'en', '150.5 g'],
   [1.5, 'es', '1,5 g'],
 ])('%d g of a food with a 156 g cup reads in %s as "%s"', (grams, language, expectedText) => {
   expect(formatServingSize({ grams, portion: CUP }, language)).toBe(expectedText);

@@ -79,7 +79,8 @@ export function formatHouseholdQuantity({ grams, portion }: ServingSize, languag
 /** Formats "1½ cups · 234 g", or "150 g" when the weight is not a household quantity. */
 export function formatServingSize(size: ServingSize, language: Language): string {
   const quantity = formatHouseholdQuantity(size, language);
-  const weight = `${formatShortNumber(size.grams, language)} g`;
+  const maxDecimalCount = quantity && size.grams >= 10 ? 0 : 1;
+  const weight = `${formatShortNumber(size.grams, language, maxDecimalCount)} g`;
   return quantity ? `${quantity} · ${weight}` : weight;
 }
 

@@ -13,19 +13,20 @@ interface FoodResultRowProps {
   serving: Serving;
   /** Replaces the add button with a check mark, so that a double tap adds once. */
   isAdded: boolean;
+  badge: ReactNode;
   accessory: ReactNode;
   onOpen(): void;
   onAdd(): unknown;
 }
 
-export function FoodResultRow({ serving, isAdded, accessory, onOpen, onAdd }: FoodResultRowProps) {
+export function FoodResultRow({ serving, isAdded, badge, accessory, onOpen, onAdd }: FoodResultRowProps) {
   const { t } = useTranslation();
   const name = serving.food.name[useLanguage()];
   const { kcal } = scaleNutrients(serving.food.per100g, serving.grams);
   return (
     <View style={styles.resultRow}>
       <View style={styles.resultDetails}>
-        <ServingRow name={name} size={serving} kcal={kcal} onPress={onOpen} />
+        <ServingRow name={name} size={serving} kcal={kcal} badge={badge} onPress={onOpen} />
       </View>
       {accessory}
       {isAdded ? (

@@ -41,6 +41,9 @@ interface FoodSearchSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'c
   /** The sheet stays open, so that several foods can be added. */
   onAdd(serving: Serving): unknown;
   onEnterManually?(query: string): void;
+  /** Renders a pill under the name of a result. */
+  renderBadge?(serving: Serving): ReactNode;
+  /** Renders a control beside the add button of a result. */
   renderAccessory?(serving: Serving): ReactNode;
 }
 
@@ -50,6 +53,7 @@ export function FoodSearchSheet({
   summary,
   onAdd,
   onEnterManually,
+  renderBadge,
   renderAccessory,
   children,
   ...sheetProps
@@ -124,6 +128,7 @@ export function FoodSearchSheet({
               key={serving.food.id}
               serving={serving}
               isAdded={addedFoodIds.includes(serving.food.id)}
+              badge={renderBadge?.(serving)}
               accessory={renderAccessory?.(serving)}
               onOpen={() => setOpenServing(serving)}
               onAdd={() => addServing(serving)}
