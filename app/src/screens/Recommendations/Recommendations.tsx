@@ -1,12 +1,12 @@
 import type { Recommendation } from '@mesura/domain/recommendations';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, PagedList, QueryView, ScrollContent, useOverlay } from '../../components';
-import { TabToolbar } from '../../components/TabToolbar';
+import { Button, ScrollContent, useOverlay } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
-import { useRecommendations, useWithdrawRecommendation } from '../../hooks/useRecommendations';
+import { useWithdrawRecommendation } from '../../hooks/useRecommendations';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { RecommendationCard } from './RecommendationCard';
+import { RecommendationList } from './RecommendationList';
 import { RecommendationSheet } from './RecommendationSheet';
 
 export function Recommendations() {
@@ -14,7 +14,6 @@ export function Recommendations() {
   const patientId = usePatientId();
   const guardWrite = useWriteGuard();
   const { askConfirmation } = useOverlay();
-  const recommendationsQuery = useRecommendations(patientId);
   const { mutateAsync: withdrawRecommendation } = useWithdrawRecommendation(patientId);
   const [editor, setEditor] = useState<{ recommendation?: Recommendation }>();
   const writeButton = <Button icon="plus" label={t('recommendations.write')} {...guardWrite(() => setEditor({}))} />;
@@ -52,24 +51,11 @@ export function Recommendations() {
 
   return (
     <ScrollContent>
-      <QueryView query={recommendationsQuery}>
-        {(recommendations) =>
-          recommendations.length === 0 ? (
-            <EmptyState
-              icon="lightbulb-on"
-              title={t('recommendations.emptyTitle')}
-              message={t('recommendations.emptyMessage')}
-            >
-              {writeButton}
-            </EmptyState>
-          ) : (
-            <>
-              <TabToolbar action={writeButton} />
-              <PagedList items={recommendations} initialCount={10} Container={Fragment} renderItem={renderCard} />
-            </>
-          )
-        }
-      </QueryView>
+      <RecommendationList
+        emptyMessage={t('recommendations.emptyMessage')}
+        action={writeButton}
+        renderCard={renderCard}
+      />
       {editor && <RecommendationSheet recommendation={editor.recommendation} onClose={() => setEditor(undefined)} />}
     </ScrollContent>
   );
