@@ -176,6 +176,7 @@ test.each([
     413,
     '256 columns',
   ],
+  ['megabytes of separators', () => ['Name', ','.repeat(9_000_000)], 413, '2,000,000 cells'],
   ['an empty file', () => [''], 422, 'no data'],
   ['a header alone', () => ['Name,Email'], 422, 'no data'],
   ['an unclosed quote', () => ['Name', '"Ana', 'Tom'], 422, 'Row 2'],

@@ -12,7 +12,7 @@ import {
   UNREADABLE_FILE,
 } from '../errors';
 import { findHeaderIndex } from '../parsing/headers';
-import { MAX_SHEET_ROW_COUNT, type SheetRow } from './sheet';
+import { createStringInterner, MAX_SHEET_ROW_COUNT, type SheetRow } from './sheet';
 
 const SAMPLE_LENGTH = 16 * 1024;
 
@@ -35,7 +35,7 @@ function decodeText(bytes: Uint8Array): string {
   const unicodeMatch = chardet
     .analyse(bytes.subarray(sampleStart, sampleStart + SAMPLE_LENGTH))
     .find(({ name, confidence }) => name.startsWith('UTF') && confidence > BASELINE_CONFIDENCE);
-  return iconv.decode(Buffer.from(bytes), unicodeMatch?.name ?? 'windows-1252');
+  return iconv.decode(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), unicodeMatch?.name ?? 'windows-1252');
 }
 
 /** Papa Parse is shown the header line alone: on the whole text, a title and decimal commas make it choose the comma. */
@@ -45,21 +45,35 @@ function detectDelimiter(text: string): string {
   return Papa.parse(headerLine).meta.delimiter;
 }
 
+function countSeparators(text: string, delimiter: string): number {
+  let separatorCount = 0;
+  for (const character of text) {
+    if (character === delimiter || character === '\n') {
+      separatorCount += 1;
+    }
+  }
+  return separatorCount;
+}
+
 export function readCsv(bytes: Uint8Array): SheetRow[] {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
   if (BINARY_CONTENT.test(text)) {
     throw new ApiError(UNREADABLE_FILE);
   }
+  const delimiter = detectDelimiter(text);
+  if (countSeparators(text, delimiter) > MAX_CELL_COUNT) {
+    throw new ApiError(TOO_MANY_CELLS);
+  }
+
   const rows: SheetRow[] = [];
+  const internString = createStringInterner();
   let rowNumber = 0;
-  let cellCount = 0;
   Papa.parse<string[]>(text, {
-    delimiter: detectDelimiter(text),
+    delimiter,
     // The fast mode splits the whole text into lines before `step` can refuse it.
     fastMode: false,
     step({ data, errors }) {
       rowNumber += 1;
-      cellCount += data.length;
       if (errors.length > 0) {
         throw new ApiError(defineQuoteError(rowNumber));
       }
@@ -69,10 +83,7 @@ export function readCsv(bytes: Uint8Array): SheetRow[] {
       if (rows.length > MAX_SHEET_ROW_COUNT) {
         throw new ApiError(TOO_MANY_ROWS);
       }
-      if (cellCount > MAX_CELL_COUNT) {
-        throw new ApiError(TOO_MANY_CELLS);
-      }
-      const cells = data.map((cell) => cell.trim().replace(FORMULA_ESCAPE, ''));
+      const cells = data.map((cell) => internString(cell.trim().replace(FORMULA_ESCAPE, '')));
       if (cells.some(Boolean)) {
         rows.push({ number: rowNumber, cells });
       }

@@ -8,7 +8,7 @@ import {
   TOO_MANY_ROWS,
   UNREADABLE_FILE,
 } from '../errors';
-import { MAX_SHEET_ROW_COUNT, type Sheet } from './sheet';
+import { createStringInterner, MAX_SHEET_ROW_COUNT, type Sheet } from './sheet';
 import { unzipEntries } from './unzipEntries';
 
 const EXCEL_SIGNIFICANT_DIGITS = 15;
@@ -64,10 +64,11 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   const worksheets = await readExcelFile(bytes).catch(() => {
     throw new ApiError(UNREADABLE_FILE);
   });
+  const internString = createStringInterner();
   return worksheets.map(({ sheet, data = [] }) => ({
     name: sheet,
     rows: data
-      .map((values, index) => ({ number: index + 1, cells: values.map(formatCell) }))
+      .map((values, index) => ({ number: index + 1, cells: values.map((value) => internString(formatCell(value))) }))
       .filter(({ cells }) => cells.some(Boolean)),
   }));
 }

@@ -17,3 +17,13 @@ export interface Sheet {
   /** The non-empty rows, with trimmed cells. */
   rows: SheetRow[];
 }
+
+/** Returns a function that maps equal strings to one instance. Most cells of a large sheet repeat another. */
+export function createStringInterner(): (text: string) => string {
+  const instances = new Map<string, string>();
+  return (text) => {
+    const instance = instances.get(text) ?? text;
+    instances.set(instance, instance);
+    return instance;
+  };
+}
