@@ -1,7 +1,7 @@
 import { addCalendarDays, formatDate } from '../dates';
 import { formatHouseholdQuantity, formatServingSize, type Serving } from '../diary';
 import type { Language } from '../language';
-import { formatNutrient, MACRONUTRIENTS, NUTRIENT_NAMES } from '../nutrients';
+import { formatNutrient, type Macronutrient, MACRONUTRIENTS, NUTRIENT_NAMES, type Nutrients } from '../nutrients';
 import { type Weekday, WEEKDAYS } from '../practices';
 import type { TargetComparison } from './fitMenu';
 import { sumServings } from './menus';
@@ -51,11 +51,17 @@ export function describeTargetMiss({ nutrient, amount, targetAmount }: TargetCom
   return `${NUTRIENT_NAMES[nutrient][language]}: ${difference} ${TEXTS[amount < targetAmount ? 'short' : 'over'][language]}`;
 }
 
-/** Formats "1,700 kcal · Protein 105 g · Carbs 190 g · Fat 57 g". */
+/** Formats "Protein 105 g · Carbs 190 g · Fat 57 g". A line can break only between two macros. */
+export function describeMacros(grams: Pick<Nutrients, Macronutrient>, language: Language): string {
+  return MACRONUTRIENTS.map(
+    (name) => `${NUTRIENT_NAMES[name][language]} ${formatNutrient(name, grams[name], language)}`,
+  )
+    .map((text) => text.replace(/ /g, '\u00a0'))
+    .join(' · ');
+}
+
+/** Formats the energy of `servings`, then their macros. */
 export function describeTotals(servings: Serving[], language: Language): string {
   const totals = sumServings(servings);
-  const macros = MACRONUTRIENTS.map(
-    (name) => `${NUTRIENT_NAMES[name][language]} ${formatNutrient(name, totals[name], language)}`,
-  );
-  return [formatNutrient('kcal', totals.kcal, language), ...macros].join(' · ');
+  return `${formatNutrient('kcal', totals.kcal, language)} · ${describeMacros(totals, language)}`;
 }

@@ -60,3 +60,15 @@ export function buildShoppingList({ menus }: PlanContent, language: Language): S
       .sort((first, second) => first.name.localeCompare(second.name, language)),
   })).filter(({ items }) => items.length > 0);
 }
+
+function countRows(sections: ShoppingSection[]): number {
+  return sections.reduce((count, { items }) => count + 1 + items.length, 0);
+}
+
+/** Splits `sections` into two columns of similar length. The first is never the shorter. */
+export function splitShoppingList(sections: ShoppingSection[]): [ShoppingSection[], ShoppingSection[]] {
+  const lastLeftIndex = sections.findIndex(
+    (_, index) => countRows(sections.slice(0, index + 1)) >= countRows(sections) / 2,
+  );
+  return [sections.slice(0, lastLeftIndex + 1), sections.slice(lastLeftIndex + 1)];
+}

@@ -9,7 +9,7 @@ import { getStepGrams, hasNegligibleEnergy } from './portionSteps';
 import type { PlanFood, PlanServing } from './schemas';
 
 /** The largest relative difference in energy between a serving and its swap. */
-export const SWAP_ENERGY_TOLERANCE = 0.15;
+const SWAP_ENERGY_TOLERANCE = 0.15;
 
 /** The largest share of energy that may come from a different macronutrient in the swap. */
 const MAX_MACRO_DISTANCE = 0.35;

@@ -16,8 +16,8 @@ import {
 } from '@mesura/domain/plans';
 import { drawParagraph, drawSubheading, drawTable, type Pdf, type TableCell } from '../pdf';
 
-/** The usual height of a table row, used to keep a menu on one page. */
-const ROW_HEIGHT = 21;
+/** The usual height of a table row, used to keep a table on one page. */
+export const ROW_HEIGHT = 21;
 
 const TEXTS = {
   meal: { en: 'Meal', es: 'Comida' },

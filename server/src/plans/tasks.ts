@@ -11,7 +11,6 @@ export function renderPlanPdf({
 }: Omit<PdfOptions, 'title'> & { plan: MealPlan }): Promise<Uint8Array> {
   return renderPdf({ ...options, title: TITLE[options.language] }, (pdf) => {
     drawPlan(pdf, plan);
-    pdf.document.addPage();
     drawShoppingList(pdf, plan.content);
   });
 }

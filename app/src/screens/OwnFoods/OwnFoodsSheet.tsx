@@ -62,7 +62,7 @@ export function OwnFoodsSheet({ onClose }: { onClose(): void }) {
   }
 
   const footer = (
-    <Columns minWidth={130}>
+    <Columns minWidth={150}>
       {[NEW_PRODUCT, NEW_RECIPE].map((definition) => (
         <Button
           key={definition.kind}

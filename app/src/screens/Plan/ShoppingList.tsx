@@ -1,4 +1,10 @@
-import { buildShoppingList, FOOD_GROUP_NAMES, type MealPlan, type ShoppingSection } from '@mesura/domain/plans';
+import {
+  buildShoppingList,
+  FOOD_GROUP_NAMES,
+  type MealPlan,
+  type ShoppingSection,
+  splitShoppingList,
+} from '@mesura/domain/plans';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, Columns, DividedList } from '../../components';
@@ -12,7 +18,7 @@ export function ShoppingList({ plan }: { plan: MealPlan }) {
   const language = useLanguage();
   const sections = useMemo(() => buildShoppingList(plan.content, language), [plan.content, language]);
   const [checkedIds, setCheckedIds] = useCheckedFoodIds(plan);
-  const middleIndex = Math.ceil(sections.length / 2);
+  const [leftSections, rightSections] = splitShoppingList(sections);
 
   function toggleFood(foodId: string) {
     setCheckedIds(checkedIds.includes(foodId) ? checkedIds.filter((id) => id !== foodId) : [...checkedIds, foodId]);
@@ -43,8 +49,8 @@ export function ShoppingList({ plan }: { plan: MealPlan }) {
         {t('plans.shoppingHint')}
       </AppText>
       <Columns minWidth={320}>
-        <>{sections.slice(0, middleIndex).map(renderSection)}</>
-        <>{sections.slice(middleIndex).map(renderSection)}</>
+        <>{leftSections.map(renderSection)}</>
+        <>{rightSections.map(renderSection)}</>
       </Columns>
       {checkedIds.length > 0 && (
         <Button variant="secondary" label={t('plans.uncheckAll')} onPress={() => setCheckedIds([])} />

@@ -8,14 +8,12 @@ import {
   upsertMenu,
 } from '@mesura/domain/plans';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import { useOverlay } from '../../components';
 import { AllergenPill } from '../../components/plan/AllergenPill';
 import { useLanguage } from '../../i18n/useLanguage';
 import { PracticeFoodSearchSheet } from '../OwnFoods';
 import { useEditor } from './editorContext';
-import { styles } from './styles';
 
 export function AddItemSheet({ menu, meal, onClose }: { menu: Menu; meal: Meal; onClose(): void }) {
   const { t } = useTranslation();
@@ -37,11 +35,7 @@ export function AddItemSheet({ menu, meal, onClose }: { menu: Menu; meal: Meal; 
       title={t('foods.addToMeal', { meal: MEAL_NAMES[meal][language] })}
       ownFoods={ownFoods}
       summary={menu.items.length > 0 ? describeTotals(menu.items, language) : undefined}
-      renderAccessory={({ food }) => (
-        <View style={styles.searchAccessory}>
-          <AllergenPill food={food} allergies={allergies} />
-        </View>
-      )}
+      renderAccessory={({ food }) => <AllergenPill food={food} allergies={allergies} />}
       onAdd={addItem}
       onClose={onClose}
     />

@@ -25,7 +25,7 @@ export function MoreActionsButton() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await store.closeDraft((revision) => revision && discardDraft(revision));
+      await store.discardDraft((revision) => revision && discardDraft(revision));
     }
   }
 

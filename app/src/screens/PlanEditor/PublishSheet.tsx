@@ -72,7 +72,7 @@ export function PublishSheet({ onClose }: { onClose(): void }) {
     schema: createConfirmationSchema(servedContent, allergies),
     defaultValues: { confirmedFoodIds: [] },
     async onSubmit(confirmation) {
-      await store.closeDraft((draftRevision) =>
+      await store.publishDraft((draftRevision) =>
         publishPlan({ ...confirmation, id, content, reviewedAllergies: allergies, draftRevision }),
       );
       showToast({ message: t('planEditor.published') });

@@ -50,6 +50,6 @@ test('a restored backup is cleared once it is saved', async () => {
 
 test('a failed publication keeps the content', async () => {
   const store = openStore({ draft: { content: FIRST_EDIT, revision: 'revision-0' } });
-  await expect(store.closeDraft(() => Promise.reject(new Error('Offline')))).rejects.toThrow('Offline');
+  await expect(store.publishDraft(() => Promise.reject(new Error('Offline')))).rejects.toThrow('Offline');
   expect(store.getState().content).toBe(FIRST_EDIT);
 });

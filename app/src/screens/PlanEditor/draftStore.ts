@@ -23,6 +23,9 @@ interface DraftStoreOptions {
   storeBackup(backup: UnsavedDraft | null): void;
 }
 
+/** A request that deletes `revision` of the draft on the server. */
+type DraftRequest = (revision: string | null) => unknown;
+
 export type DraftStore = ReturnType<typeof createDraftStore>;
 
 function createSavedState(draft: PlanDraft | null): DraftState {
@@ -66,6 +69,12 @@ export function createDraftStore({ draft, backup, loadDraft, saveDraft, storeBac
     return saveQueue;
   }
 
+  async function closeDraft(request: DraftRequest, remainingContent: PlanContent | null): Promise<void> {
+    await flush();
+    await request(state.revision);
+    setState({ content: remainingContent, revision: null, isSaved: true });
+  }
+
   return {
     flush,
     getState: () => state,
@@ -89,11 +98,8 @@ export function createDraftStore({ draft, backup, loadDraft, saveDraft, storeBac
       await flush();
       setState(createSavedState(await loadDraft()));
     },
-    /** Runs `request`, which publishes or discards the draft, after the pending save, and then empties the store. */
-    async closeDraft(request: (revision: string | null) => unknown): Promise<void> {
-      await flush();
-      await request(state.revision);
-      setState(createSavedState(null));
-    },
+    /** The published content stays in the store, so that it remains on screen while the editor closes. */
+    publishDraft: (request: DraftRequest) => closeDraft(request, state.content),
+    discardDraft: (request: DraftRequest) => closeDraft(request, null),
   };
 }

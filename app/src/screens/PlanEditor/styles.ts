@@ -12,6 +12,5 @@ export const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  searchAccessory: { maxWidth: '38%' },
   mainAction: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,9 +1,11 @@
 import { describePlanVersion } from '@mesura/domain/plans';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText, Button, Card, EmptyState, Pill, QueryView } from '../../components';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { PlanFileButtons } from '../../components/plan/PlanFileButtons';
+import { layoutStyles } from '../../constants/layoutStyles';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useCurrentPlan, useHasPlanDraft } from '../../hooks/usePlans';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
@@ -38,8 +40,10 @@ export function PlanOverview() {
                 {describePlanVersion(plan, language)}
               </AppText>
               {plan.content.notes !== '' && <AppText variant="small">{plan.content.notes}</AppText>}
-              {hasDraft && <Pill tone="warning" icon="pencil-outline" label={t('plans.hasDraft')} />}
-              {editorButton}
+              <View style={layoutStyles.wrappingRow}>
+                {editorButton}
+                {hasDraft && <Pill tone="warning" icon="pencil-outline" label={t('plans.hasDraft')} />}
+              </View>
             </Card>
             <PublishedMenus plan={plan} />
             <EarlierVersions />

@@ -1,8 +1,8 @@
 import {
-  calculateMacroGrams,
   expressMacroGrams,
   MACRO_UNIT_RANGES,
   MACRO_UNITS,
+  type MacroAmounts,
   type MacroUnit,
   NO_MACROS,
 } from '@mesura/domain/energy';
@@ -12,11 +12,10 @@ import { ChipGroup, Columns, FieldFrame, NumberField } from '../../components';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { TargetForm } from './useTargetForm';
 
-export function MacroFields({ form }: { form: TargetForm }) {
+export function MacroFields({ form, grams }: { form: TargetForm; grams: MacroAmounts | null }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const values = form.watch();
-  const grams = values.dailyKcal ? calculateMacroGrams(values.macros, values) : null;
   const unitOptions = MACRO_UNITS.map((value) => ({ value, label: t(`targets.macroUnits.${value}`) }));
 
   function changeUnit(macroUnit: MacroUnit) {

@@ -1,10 +1,12 @@
 import { type PlanTarget, TARGET_KCAL_RANGE } from '@mesura/domain/diary';
+import { describeMacros } from '@mesura/domain/plans';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, FormSheet, NumberField, Sheet, Spinner } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useSetTarget } from '../../hooks/useTargets';
+import { useLanguage } from '../../i18n/useLanguage';
 import { EnergyCalculator } from './EnergyCalculator';
 import { MacroFields } from './MacroFields';
 import { useTargetForm } from './useTargetForm';
@@ -25,9 +27,10 @@ function TargetFormSheet({
   children,
 }: TargetSheetProps & { sources: TargetSources }) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const id = useClientId();
   const { mutateAsync: setTarget } = useSetTarget(usePatientId());
-  const { form, inputs, result } = useTargetForm(sources, async (input) => {
+  const { form, inputs, result, macroGrams } = useTargetForm(sources, async (input) => {
     const target = await setTarget({ ...input, id });
     onSaved?.(target);
     onClose();
@@ -38,11 +41,11 @@ function TargetFormSheet({
         control={form.control}
         name="dailyKcal"
         label={t('targets.dailyKcal')}
-        hint={t('targets.dailyKcalHint')}
+        hint={macroGrams ? describeMacros(macroGrams, language) : t('targets.dailyKcalHint')}
         range={TARGET_KCAL_RANGE}
       />
       <EnergyCalculator form={form} inputs={inputs} result={result} measurementDate={sources.measurementDate} />
-      <MacroFields form={form} />
+      <MacroFields form={form} grams={macroGrams} />
       {!startsToday && (
         <DateTimeField
           control={form.control}

@@ -79,5 +79,6 @@ export function useTargetForm(sources: TargetSources, onSubmit: (target: TargetI
     };
   }, [setValue, getValues, clearErrors, suggestedKcal]);
 
-  return { form, inputs, result };
+  const macroGrams = values.dailyKcal ? calculateMacroGrams(values.macros, values) : null;
+  return { form, inputs, result, macroGrams };
 }
