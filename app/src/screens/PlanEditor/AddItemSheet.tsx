@@ -35,7 +35,7 @@ export function AddItemSheet({ menu, meal, onClose }: { menu: Menu; meal: Meal; 
       title={t('foods.addToMeal', { meal: MEAL_NAMES[meal][language] })}
       ownFoods={ownFoods}
       summary={menu.items.length > 0 ? describeTotals(menu.items, language) : undefined}
-      renderAccessory={({ food }) => <AllergenPill food={food} allergies={allergies} />}
+      renderBadge={({ food }) => <AllergenPill food={food} allergies={allergies} />}
       onAdd={addItem}
       onClose={onClose}
     />
