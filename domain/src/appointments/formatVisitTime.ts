@@ -11,8 +11,11 @@ export function formatVisitTime(
   return `${formatDate(getCalendarDate(instant, timeZone), language, dateStyle)} · ${formatTime(instant, timeZone)}`;
 }
 
-/** Names an IANA time zone by its city, as in "Mexico City time". */
+/** Names an IANA time zone by its city, as in "Mexico City time". A zone without one, such as UTC, keeps its id. */
 export function formatTimeZone(timeZone: string, language: Language): string {
+  if (!timeZone.includes('/')) {
+    return timeZone;
+  }
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
   return { en: `${city} time`, es: `hora de ${city}` }[language];
 }

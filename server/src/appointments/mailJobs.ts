@@ -46,10 +46,17 @@ export const enqueueDueRemindersJob: Job = {
   schedule: '* * * * *',
   run: (_payload, { db, clock }) =>
     db.transaction().execute(async (transaction) => {
+      // A visit that another transaction is changing waits for the next run; waiting for its lock could deadlock.
+      const dueIds = transaction
+        .selectFrom('appointments')
+        .select('id')
+        .where('reminderMailDueAt', '<=', clock.now().toISOString())
+        .forNoKeyUpdate()
+        .skipLocked();
       const dueVisits = await transaction
         .updateTable('appointments')
         .set({ reminderMailDueAt: null })
-        .where('reminderMailDueAt', '<=', clock.now().toISOString())
+        .where('id', 'in', dueIds)
         .returning(['id', 'revision'])
         .execute();
       for (const visit of dueVisits) {

@@ -103,6 +103,13 @@ test("an email omits the visit's note", async () => {
   expect(JSON.stringify(message)).not.toContain('insulin');
 });
 
+test("a line break in the practice's name adds no calendar property", async () => {
+  await practice.nutritionist.call(practiceRoutes.update, { body: { practiceName: 'Vega\r\nX-INJECTED:yes' } });
+  await bookVisit();
+  const [{ event }] = await listVisitMail(practice.patient.user);
+  expect(event).not.toHaveProperty('X-INJECTED');
+});
+
 test('a nutritionist is emailed from the first change that the patient makes', async () => {
   const visit = await bookVisit();
   await sendMove(practice.patient, visit, LATER_START);
