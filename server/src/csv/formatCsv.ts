@@ -11,7 +11,7 @@ const DIALECTS = {
 };
 
 /** Text, but not a decimal number, with a character that Excel takes for a separator in some region. */
-const TEXT_WITH_SEPARATOR = /^(?!-?\d+,\d+$).*[,;\t]/;
+const TEXT_WITH_SEPARATOR = /^(?!-?\d+,\d+$).*[,;\t]/s;
 
 /** Formats `rows` for Excel. A string that could start a formula gets a leading apostrophe; a number never does. */
 export function formatCsv(rows: CsvRow[], separator: CsvSeparator): string {

@@ -59,6 +59,11 @@ export const LABELS = {
   comment: { en: 'Comment', es: 'Comentario' },
   diaryComments: { en: 'Diary comments', es: 'Comentarios del diario' },
 
+  planAllergyAlert: {
+    en: 'Have this plan reviewed for a new allergy',
+    es: 'Pide que revisen este plan por una alergia nueva',
+  },
+
   time: { en: 'Time', es: 'Hora' },
   durationMin: { en: 'Length (min)', es: 'Duración (min)' },
   note: { en: 'Note', es: 'Nota' },

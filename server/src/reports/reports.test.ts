@@ -213,6 +213,12 @@ describe.each(FORMATS)('a %s report', (format) => {
     expect(await fetchText({ format })).toContain(VALID_PLAN.notes);
   });
 
+  test('warns of an allergy recorded after the meal plan', async () => {
+    await addPlan(nutritionist, patientId);
+    await addEvaluation(nutritionist, patientId, { clinicalHistory: { allergens: ['peanut'] } });
+    expect(await fetchText({ format, sections: 'plan' })).toContain('Have this plan reviewed');
+  });
+
   test('leaves out a draft of a meal plan', async () => {
     await addDraft(nutritionist, patientId);
     expect(await fetchText({ format })).not.toContain(VALID_PLAN.notes);

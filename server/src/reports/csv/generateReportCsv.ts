@@ -1,3 +1,4 @@
+import { describeAllergies } from '@mesura/domain/evaluations';
 import type { LocalizedText } from '@mesura/domain/language';
 import { formatMetricLabel, type ProgressMatrix } from '@mesura/domain/measurements';
 import { type CsvSeparator, type ReportSection, SECTION_NAMES } from '@mesura/domain/reports';
@@ -50,15 +51,21 @@ function buildDiaryTables({ days, comments }: SectionData['diary'], context: Sec
   ];
 }
 
+function buildPlanTable(plan: SectionData['plan'], { language }: CsvContext): CsvTable {
+  const planRows = plan ? buildPlanCsvRows(plan.content, language) : [];
+  const alertRows = plan?.allergyAlert
+    ? [[LABELS.planAllergyAlert[language], describeAllergies(plan.allergyAlert, language)]]
+    : [];
+  return { header: buildPlanCsvHeader(language), rowBatches: [alertRows, planRows] };
+}
+
 const TABLE_BUILDERS: { [Name in ReportSection]: TableBuilder<SectionData[Name]> } = {
   evaluation: (versions, context) => [buildCsvTable(EVALUATION_COLUMNS, [versions], context)],
   measurements: ({ measurements }, context) => [buildCsvTable(MEASUREMENT_COLUMNS, [measurements], context)],
   matrix: (matrix, context) => [buildMatrixTable(matrix, context)],
   goals: (goals, context) => [buildCsvTable(GOAL_COLUMNS, [goals], context)],
   diary: buildDiaryTables,
-  plan: (plan, { language }) => [
-    { header: buildPlanCsvHeader(language), rowBatches: plan ? [buildPlanCsvRows(plan.content, language)] : [] },
-  ],
+  plan: (plan, context) => [buildPlanTable(plan, context)],
   recommendations: (recommendations, context) => [buildCsvTable(RECOMMENDATION_COLUMNS, [recommendations], context)],
   appointments: (appointments, context) => [buildCsvTable(APPOINTMENT_COLUMNS, [appointments], context)],
   visitNotes: (notes, context) => [buildCsvTable(DATED_TEXT_COLUMNS, [notes], context)],
