@@ -1,10 +1,10 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import getPort from 'get-port';
+import packageJson from '../../package.json' with { type: 'json' };
 
-const MAIN_PATH = fileURLToPath(new URL('../../server/dist/main.js', import.meta.url));
+const [, ...START_ARGUMENTS] = packageJson.scripts.start.split(' ');
 
 export interface ServerProcess {
   url: string;
@@ -19,7 +19,8 @@ export async function startProductionServer(
 ): Promise<ServerProcess> {
   const port = environment.PORT ?? String(await getPort({ host: '127.0.0.1' }));
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [MAIN_PATH], {
+  const child = spawn(process.execPath, START_ARGUMENTS, {
+    cwd: new URL('../..', import.meta.url),
     env: {
       PORT: port,
       PUBLIC_URL: url,

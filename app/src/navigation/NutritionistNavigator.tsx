@@ -21,6 +21,13 @@ import { getSelectedTab, WideLayout } from './WideLayout';
 
 const TAB_SCREENS = { Agenda, Patients: PatientList, Notices, Settings };
 
+/** The tab that the side rail selects while a screen above the tabs is open. */
+const SECTION_TABS: Record<string, string> = {
+  Import: 'Patients',
+  PracticeSettings: 'Settings',
+  Subscription: 'Settings',
+};
+
 function NutritionistTabs() {
   return <TabNavigator tabs={NUTRITIONIST_TABS} screens={TAB_SCREENS} />;
 }
@@ -28,7 +35,8 @@ function NutritionistTabs() {
 function renderLayout({ state, children }: PropsWithChildren<{ state: NavigationState }>) {
   const route = state.routes[state.index];
   const { patientId } = (route?.params ?? {}) as { patientId?: string };
-  const selectedTab = patientId ? 'Patients' : (getSelectedTab(state) ?? 'Agenda');
+  const sectionTab = patientId ? 'Patients' : SECTION_TABS[route?.name ?? ''];
+  const selectedTab = sectionTab ?? getSelectedTab(state) ?? 'Agenda';
   const hasListPane = selectedTab === 'Patients' && route?.name !== 'PlanEditor' && route?.name !== 'Import';
   return (
     <WideLayout

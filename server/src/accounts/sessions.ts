@@ -1,6 +1,7 @@
 import { differenceInMinutes, subHours } from 'date-fns';
 import { generateToken, hashSecret } from '../crypto/secrets';
 import type { Database } from '../db/database';
+import { type BindValue, precompileQuery } from '../db/precompileQuery';
 import type { Caller } from '../http/caller';
 import type { PatientHolders } from '../patients/patientAccess';
 
@@ -30,21 +31,26 @@ export async function createSession(db: Database, userId: string, now: Date): Pr
   return token;
 }
 
+const selectSession = precompileQuery(
+  (db, bind: BindValue<{ tokenHash: Buffer; patientId: string | null; idleCutoff: string }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('practices', 'practices.nutritionistId', 'users.id')
+      .leftJoin('patients', (join) => join.on('patients.id', '=', bind('patientId')))
+      .select(['sessions.userId', 'users.role', 'users.name', 'users.email', 'users.language', 'subscriptionEndsAt'])
+      .select(['lastUsedAt', 'patients.nutritionistId', 'patients.userId as patientUserId'])
+      .where('tokenHash', '=', bind('tokenHash'))
+      .where('lastUsedAt', '>=', bind('idleCutoff')),
+);
+
 export async function findSession(
   db: Database,
   { token, patientId, now }: SessionLookup,
 ): Promise<{ caller: Caller; patientHolders: PatientHolders } | undefined> {
   const tokenHash = hashSecret(token);
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('practices', 'practices.nutritionistId', 'users.id')
-    .leftJoin('patients', (join) => join.on('patients.id', '=', patientId ?? null))
-    .select(['sessions.userId', 'users.role', 'users.name', 'users.email', 'users.language', 'subscriptionEndsAt'])
-    .select(['lastUsedAt', 'patients.nutritionistId', 'patients.userId as patientUserId'])
-    .where('tokenHash', '=', tokenHash)
-    .where('lastUsedAt', '>=', getIdleCutoff(now))
-    .executeTakeFirst();
+  const [row] = (await selectSession(db, { tokenHash, patientId: patientId ?? null, idleCutoff: getIdleCutoff(now) }))
+    .rows;
   if (!row) {
     return undefined;
   }

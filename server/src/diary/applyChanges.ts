@@ -1,6 +1,7 @@
 import { calculateEntryAmounts, type DiaryChange, type DiaryEntry } from '@mesura/domain/diary';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../db/database';
+import { type BindValue, precompileQuery } from '../db/precompileQuery';
 import { ApiError, NO_ACCESS } from '../http/errors';
 import { EDITABLE_COLUMNS } from './queries';
 
@@ -43,17 +44,15 @@ function toJsonRow(entry: DiaryEntry, { userId, patientId }: Author) {
   };
 }
 
-/** Stores the latest version of each entry that was not deleted. Returns the number of rows written. */
-async function upsertEntries(db: DatabaseTransaction, author: Author, entries: DiaryEntry[]): Promise<number> {
+const upsertRows = precompileQuery((db, bind: BindValue<{ rowsJson: string }>) => {
   const columns = ['id', 'patientId', 'authorId', ...EDITABLE_COLUMNS] as const;
-  const rowsJson = JSON.stringify(entries.map((entry) => toJsonRow(entry, author)));
   const liveRows = sql`
     select distinct on (id) ${sql.join(columns.map((column) => sql.ref(column)))}
-    from json_populate_recordset(null::diary_entries, ${rowsJson}) as incoming
+    from json_populate_recordset(null::diary_entries, ${bind('rowsJson')}) as incoming
     where not exists (select from diary_tombstones where user_id = incoming.author_id and entry_id = incoming.id)
     order by id, edited_at desc
   `;
-  const { numInsertedOrUpdatedRows } = await db
+  return db
     .insertInto('diaryEntries')
     .columns(columns)
     .expression(liveRows)
@@ -63,9 +62,13 @@ async function upsertEntries(db: DatabaseTransaction, author: Author, entries: D
         .doUpdateSet(Object.fromEntries(EDITABLE_COLUMNS.map((column) => [column, sql.ref(`excluded.${column}`)])))
         .whereRef('diaryEntries.patientId', '=', 'excluded.patientId')
         .whereRef('diaryEntries.editedAt', '<', 'excluded.editedAt'),
-    )
-    .executeTakeFirstOrThrow();
-  return Number(numInsertedOrUpdatedRows);
+    );
+});
+
+/** Stores the latest version of each entry that was not deleted. Returns the number of rows written. */
+async function upsertEntries(db: DatabaseTransaction, author: Author, entries: DiaryEntry[]): Promise<number> {
+  const rowsJson = JSON.stringify(entries.map((entry) => toJsonRow(entry, author)));
+  return Number((await upsertRows(db, { rowsJson })).numAffectedRows);
 }
 
 /** Returns the number of rows deleted. A tombstone also blocks an entry that has not arrived yet. */

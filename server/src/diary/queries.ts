@@ -1,6 +1,7 @@
 import { type DiaryEntry, type DiaryRange, WATER_SOURCE_ID } from '@mesura/domain/diary';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Database } from '../db/database';
+import { type BindValue, precompileQuery } from '../db/precompileQuery';
 
 const RECENT_SCAN_LIMIT = 500;
 
@@ -25,22 +26,25 @@ const COLUMNS = ['id', 'patientId', ...EDITABLE_COLUMNS] as const;
 
 type StoredDiaryEntry = DiaryEntry & { patientId: string };
 
-function selectEntries(db: Database, patientId: string) {
+function selectEntries(db: Database, patientId: string | Expression<string>) {
   return db.selectFrom('diaryEntries').select(COLUMNS).where('patientId', '=', patientId);
 }
 
+const selectEntriesInRange = precompileQuery((db, bind: BindValue<{ patientId: string; from: string; to: string }>) =>
+  selectEntries(db, bind('patientId'))
+    .where('date', '>=', bind('from'))
+    .where('date', '<=', bind('to'))
+    .orderBy('date')
+    .orderBy('id'),
+);
+
 /** The app generates time-ordered ids, so the entries of a date are in the order in which they were logged. */
-export function listDiaryEntries(
+export async function listDiaryEntries(
   db: Database,
   patientId: string,
   { from = '-infinity', to = 'infinity' }: DiaryRange = {},
 ): Promise<StoredDiaryEntry[]> {
-  return selectEntries(db, patientId)
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .orderBy('date')
-    .orderBy('id')
-    .execute();
+  return (await selectEntriesInRange(db, { patientId, from, to })).rows;
 }
 
 export function listRecentEntries(db: Database, patientId: string): Promise<StoredDiaryEntry[]> {
