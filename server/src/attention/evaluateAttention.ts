@@ -10,6 +10,7 @@ import type { Patient } from '@mesura/domain/patients';
 import type { Database, Tables } from '../db/database';
 import { listGoals, listPracticeGoals } from '../goals/queries';
 import { ApiError, NO_ACCESS } from '../http/errors';
+import { groupBy } from '../imports/collections';
 import { getPatient, listPatients } from '../patients/queries';
 import { getPracticeDate } from '../practices/queries';
 import { listActiveSnoozes, listMeasurementsSince, listPatientActivity } from './queries';
@@ -21,13 +22,7 @@ interface AttentionScope {
 }
 
 function groupByPatient<Row extends { patientId: string }>(rows: Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.patientId) ?? [];
-    group.push(row);
-    groups.set(row.patientId, group);
-  }
-  return groups;
+  return groupBy(rows, ({ patientId }) => patientId);
 }
 
 function applySnoozes(reasons: AttentionReason[], snoozes: Tables['attentionSnoozes'][] = []) {

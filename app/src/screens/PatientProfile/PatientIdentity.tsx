@@ -1,5 +1,6 @@
 import { calculateAge } from '@mesura/domain/dates';
 import type { Patient } from '@mesura/domain/patients';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, Avatar, ScreenHeader } from '../../components';
@@ -10,13 +11,13 @@ import { useDateTexts } from '../../hooks/useDateTexts';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
 import { AllergyPill } from '../Evaluation';
-import { ProfileMenuButton } from './ProfileMenuButton';
 import { styles } from './styles';
 
 /** In a narrower window, the name needs the avatar's space. */
 const AVATAR_MIN_WINDOW_WIDTH = 360;
 
-export function PatientIdentity({ patient }: { patient: Patient }) {
+/** `menuButton` ends the title row on a phone. A wide screen shows it with the other actions instead. */
+export function PatientIdentity({ patient, menuButton }: { patient: Patient; menuButton: ReactNode }) {
   const { id, name, birthDate, sex, lastVisit } = patient;
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -38,7 +39,7 @@ export function PatientIdentity({ patient }: { patient: Patient }) {
       <>
         <View style={styles.titleRow}>
           <ScreenHeader hasBackButton avatarName={avatarName} title={name} subtitle={subtitle}>
-            <ProfileMenuButton patient={patient} />
+            {menuButton}
           </ScreenHeader>
         </View>
         <AllergyPill />

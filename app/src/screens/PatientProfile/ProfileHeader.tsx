@@ -1,5 +1,6 @@
 import type { Patient } from '@mesura/domain/patients';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components';
@@ -9,19 +10,23 @@ import { BookVisitButton } from '../AppointmentEditor';
 import { FinishVisitButton } from '../FinishVisit';
 import { ArchivedBanner } from './ArchivedBanner';
 import { PatientIdentity } from './PatientIdentity';
-import { ProfileMenuButton } from './ProfileMenuButton';
+import { ProfileMenu } from './ProfileMenu';
 import { styles } from './styles';
 
 export function ProfileHeader({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const menuButton = (
+    <IconButton icon="dots-vertical" label={t('patients.moreActions')} onPress={() => setIsMenuOpen(true)} />
+  );
   const params = { patientId: patient.id };
   const briefButtonProps = { label: t('visits.title'), onPress: () => navigation.navigate('VisitBrief', params) };
   return (
     <>
       <View style={layoutStyles.wrappingRow}>
-        <PatientIdentity patient={patient} />
+        <PatientIdentity patient={patient} menuButton={menuButton} />
         <View style={[styles.actions, isWide && styles.wideActions]}>
           <IconButton
             icon="card-account-details-outline"
@@ -35,10 +40,11 @@ export function ProfileHeader({ patient }: { patient: Patient }) {
           )}
           <BookVisitButton />
           <FinishVisitButton />
-          {isWide && <ProfileMenuButton patient={patient} />}
+          {isWide && menuButton}
         </View>
       </View>
       <ArchivedBanner />
+      {isMenuOpen && <ProfileMenu patient={patient} onClose={() => setIsMenuOpen(false)} />}
     </>
   );
 }

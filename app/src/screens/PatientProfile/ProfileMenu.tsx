@@ -1,12 +1,11 @@
 import type { Patient } from '@mesura/domain/patients';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, IconButton, type ListRowProps } from '../../components';
+import { ActionSheet, type ListRowProps } from '../../components';
 import { usePatientAttention, useSetArchived } from '../../hooks/useAttention';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 
-function ProfileMenu({ patient: { id: patientId, name }, onClose }: { patient: Patient; onClose(): void }) {
+export function ProfileMenu({ patient: { id: patientId, name }, onClose }: { patient: Patient; onClose(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();
@@ -33,15 +32,4 @@ function ProfileMenu({ patient: { id: patientId, name }, onClose }: { patient: P
         },
   ];
   return <ActionSheet title={name} actions={actions} onClose={onClose} />;
-}
-
-export function ProfileMenuButton({ patient }: { patient: Patient }) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <IconButton icon="dots-vertical" label={t('patients.moreActions')} onPress={() => setIsOpen(true)} />
-      {isOpen && <ProfileMenu patient={patient} onClose={() => setIsOpen(false)} />}
-    </>
-  );
 }
