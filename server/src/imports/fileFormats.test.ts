@@ -32,6 +32,8 @@ const WORKSHEET_ROWS = [
   ['José Peña', 'H', new Date('2024-09-20'), 93.5, 175],
 ];
 
+const WORKSHEET_PATH = 'xl/worksheets/sheet1.xml';
+
 const server = setUpTestServer();
 let nutritionist;
 
@@ -44,10 +46,23 @@ function createWorkbook(rowsBySheet) {
   return writeExcelFile(sheets).toBuffer();
 }
 
-async function createWorkbookWithXml(extraXml) {
+async function createEditedWorkbook(xmlPattern, replacement) {
   const entries = unzipSync(await createWorkbook({ Visits: WORKSHEET_ROWS }));
-  const path = 'xl/worksheets/sheet1.xml';
-  return zipSync({ ...entries, [path]: strToU8(strFromU8(entries[path]).replace('</sheetData>', `${extraXml}$&`)) });
+  const xml = strFromU8(entries[WORKSHEET_PATH]).replace(xmlPattern, replacement);
+  return zipSync({ ...entries, [WORKSHEET_PATH]: strToU8(xml) });
+}
+
+function createWorkbookWithXml(extraXml) {
+  return createEditedWorkbook('</sheetData>', `${extraXml}$&`);
+}
+
+/** Returns a workbook that unpacks to 40 MB, while its zip headers declare 1 MB. */
+async function createUnderstatedWorkbook() {
+  const workbook = Buffer.from(await createWorkbookWithXml(' '.repeat(40_000_000)));
+  // The size is 8 bytes before the name in a local header, and 22 bytes before it in the central directory.
+  workbook.writeUInt32LE(1_000_000, workbook.indexOf(WORKSHEET_PATH) - 8);
+  workbook.writeUInt32LE(1_000_000, workbook.lastIndexOf(WORKSHEET_PATH) - 22);
+  return workbook;
 }
 
 function createPatientList(rowCount) {
@@ -73,6 +88,11 @@ describe('a CSV file gives the same preview', () => {
     const bytes = iconv.encode(SEMICOLON_LINES.join('\r\n'), encoding, { addBOM: true });
     expect(await previewFile(nutritionist, bytes)).toMatchObject(EXPECTED_PREVIEW);
   });
+
+  test('in UTF-16 without a byte-order mark', async () => {
+    const bytes = Buffer.from(SEMICOLON_LINES.join('\r\n'), 'utf16le');
+    expect(await previewFile(nutritionist, bytes)).toMatchObject(EXPECTED_PREVIEW);
+  });
 });
 
 describe('a workbook', () => {
@@ -81,6 +101,13 @@ describe('a workbook', () => {
   test('is read from the sheet with the most known headers', async () => {
     const preview = await previewFile(nutritionist, await createWorkbook(SHEETS));
     expect(preview).toMatchObject({ ...EXPECTED_PREVIEW, sheet: 'Visits', sheets: ['Contacts', 'Visits'] });
+  });
+
+  test('reports an error cell in an optional column, and keeps the rest of its measurement', async () => {
+    const workbook = await createEditedWorkbook(/<c r="G2".*?<\/c>/, '<c r="G2" t="e"><f>1/0</f><v>#DIV/0!</v></c>');
+    const { patients, problems } = await previewFile(nutritionist, workbook);
+    expect(problems).toEqual([{ row: 2, message: expect.stringContaining('Body fat “#DIV/0!”') }]);
+    expect(patients[0].measurements).toMatchObject([{ weightKg: 70.5, bodyFatPct: null }]);
   });
 
   test('is read from the chosen sheet', async () => {
@@ -93,6 +120,7 @@ describe('columns', () => {
   test.each([
     ['Weight (lb),Height (in)', '154,69', { weightKg: 69.85, heightCm: 175.26 }],
     ['Peso en libras,Estatura (m)', '154,1.755', { weightKg: 69.85, heightCm: 175.5 }],
+    ['Weight (lbs),Height (ft/in)', '154,5 ft 9 in', { weightKg: 69.85, heightCm: 175.26 }],
     ['Weight,Height', '70,1.75', { weightKg: 70, heightCm: 175 }],
     ['Weight,Height', `154 lbs,5'9"`, { weightKg: 69.85, heightCm: 175.26 }],
   ])('%s convert %s', async (headers, values, expected) => {
@@ -103,6 +131,24 @@ describe('columns', () => {
   test('without a unit are marked', async () => {
     const { columns } = await previewFile(nutritionist, ['Name,Weight,Height (cm)', 'Ana,70,175']);
     expect(columns.map(({ isUnitAssumed }) => isUnitAssumed)).toEqual([false, true, false]);
+  });
+
+  test.each([
+    ['Weight (lb),Height (in),Waist', '154,69,32', 'Waist'],
+    ['Weight,Height', `154,5'9"`, 'Weight'],
+  ])('%s give a problem for the one without a unit in %s', async (headers, values, expectedColumn) => {
+    const { problems } = await previewFile(nutritionist, [`Name,Date,${headers}`, `Ana,2024-03-01,${values}`]);
+    expect(problems).toEqual([
+      { row: 1, message: expect.stringContaining(`${expectedColumn}: This column has no unit`) },
+    ]);
+  });
+
+  test('with a repeated header give a problem', async () => {
+    const { problems } = await previewFile(nutritionist, [
+      'Name,Date,Height,Weight,Weight',
+      'Ana,2024-03-01,175,70,68',
+    ]);
+    expect(problems).toEqual([{ row: 1, message: expect.stringContaining('Weight: Several columns') }]);
   });
 
   test('of surnames join the name', async () => {
@@ -141,6 +187,8 @@ describe('a problem names its row and cause', () => {
     ['Ana,,2024-03-01,,175', 'The weight is missing.'],
     ['Ana,,2024-03-01,70,', 'No height is known'],
     ['Ana,,2024-03-01,154,69', 'impossible BMI'],
+    ['Ana,,2024-03-01,70,69', 'impossible BMI'],
+    ['#REF!,,2024-03-01,70,175', 'Name “#REF!”'],
     ['Ana,,2024-03-01,70,55,175', 'more cells than headers'],
     ['Ana,ana@,2024-03-01,70,175', 'Email “ana@”'],
     [',,2024-03-01,70,175', 'The name is missing.'],
@@ -169,6 +217,7 @@ test.each([
   ['one row too many', () => createPatientList(MAX_IMPORT_ROW_COUNT + 1), 413, '50,000 rows'],
   ['a row of separators', () => ['Name', ','.repeat(100_000)], 413, '256 columns'],
   ['a small workbook that unpacks to a huge one', () => createWorkbookWithXml(' '.repeat(40_000_000)), 413, '32 MB'],
+  ['a workbook whose headers understate its size', createUnderstatedWorkbook, 413, '32 MB'],
   ['a workbook with a distant row', () => createWorkbookWithXml('<row r="999999999"/>'), 413, 'cells'],
   [
     'a workbook with a distant cell',

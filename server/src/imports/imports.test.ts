@@ -99,6 +99,26 @@ describe('importing a file again', () => {
     expect(patients).toMatchObject([{ name: 'Tom Becker', isNew: false, measurements: [{ weightKg: 78 }] }]);
   });
 
+  test.each([
+    ['an earlier visit', [...VISITS, 'Tom Becker,,,2024-01-02,82,160']],
+    ['an email', [HEADER, 'Tom Becker,tom@mesura.test,,2024-03-02,80,160']],
+  ])('with %s for a person who had only a name creates no second record', async (_addition, lines) => {
+    await importFile(nutritionist, VISITS);
+    await importFile(nutritionist, lines);
+    expect(await listPatients(nutritionist)).toHaveLength(2);
+  });
+
+  test('adds nothing when it lists only names', async () => {
+    await importFile(nutritionist, ['Name', 'Tom Becker']);
+    expect((await importFile(nutritionist, ['Name', 'Tom Becker'])).patients).toEqual([]);
+  });
+
+  test('adds nothing after its namesakes were added to existing patients', async () => {
+    await addPatient({});
+    await importFile(nutritionist, VISITS, { namesakes: 'same' });
+    expect(await importFile(nutritionist, VISITS)).toMatchObject({ patients: [], namesakes: [] });
+  });
+
   test('adds nothing after a patient is renamed', async () => {
     const { id } = await importFirstPatient(VISITS);
     await nutritionist.call(patientRoutes.update, { params: { id }, body: { name: 'Ana Ruiz Soler' } });
@@ -141,6 +161,7 @@ describe('people in one file', () => {
     ['birth dates', 'Name,Email,DOB', 'Ana Ruiz,a@mesura.test,1960-01-20', 'Ana Ruiz,a@mesura.test,1990-01-20'],
     ['sexes', 'Name,Sex', 'Alex Ruiz,F', 'Alex Ruiz,M'],
     ['phones and nothing in common', 'Name,Phone', 'Ana Ruiz,600 000 001', 'Ana Ruiz,600 000 002'],
+    ['middle names', 'First name,Middle name,Last name', 'Ana,María,Ruiz', 'Ana,Lucía,Ruiz'],
     ['ids', 'Patient ID,Name', '1,Ana Ruiz', '2,Ana Ruiz'],
     ['names and one email', 'Name,Email', 'Ana Ruiz,home@mesura.test', 'Eva Ruiz,home@mesura.test'],
   ])('with different %s stay apart', async (_difference, ...lines) => {
@@ -166,11 +187,43 @@ describe('people in one file', () => {
     expect(problems[0]).toEqual({ row: 2, message: expect.stringContaining('Several people have this name') });
   });
 
+  test('with only a name and very different heights give a problem', async () => {
+    const lines = [HEADER, 'Ana Ruiz,,,2024-03-01,55,155', 'Ana Ruiz,,,2024-04-01,90,180'];
+    const { problems } = await previewFile(nutritionist, lines);
+    expect(problems).toEqual([{ row: 3, message: expect.stringContaining('If this is someone else') }]);
+  });
+
   test('listed twice are added once, with a problem', async () => {
     expect(await previewFile(nutritionist, ['Name', 'Ana Ruiz', 'Ana Ruiz'])).toMatchObject({
       patients: [{ name: 'Ana Ruiz' }],
       problems: [{ row: 3, message: expect.stringContaining('added once') }],
     });
+  });
+});
+
+describe('rows without a name', () => {
+  const [, ANA_VISIT, TOM_VISIT] = VISITS;
+  const UNNAMED_VISITS = [',,,2024-05-01,68,', ',,,2024-06-01,67,'];
+
+  test('belong to the person above when the file names each person once', async () => {
+    const lines = [HEADER, ANA_VISIT, ...UNNAMED_VISITS, TOM_VISIT, ',,,2024-05-02,79,'];
+    expect(await previewFile(nutritionist, lines)).toMatchObject({
+      patients: [
+        { name: 'Ana Ruiz', measurements: [{ weightKg: 70 }, { weightKg: 68 }, { weightKg: 67 }] },
+        { name: 'Tom Becker', measurements: [{ weightKg: 80 }, { weightKg: 79 }] },
+      ],
+      problems: [{ row: 3, message: expect.stringContaining('the patient above') }],
+    });
+  });
+
+  test.each([
+    ['there is only one', [ANA_VISIT, UNNAMED_VISITS[0]]],
+    ['other visits repeat the name', [ANA_VISIT, ANA_VISIT, ...UNNAMED_VISITS]],
+    ['an empty row precedes them', [ANA_VISIT, '', ...UNNAMED_VISITS]],
+    ['they have a detail of their own', [ANA_VISIT, ',eva@mesura.test,,2024-05-01,68,', ...UNNAMED_VISITS]],
+  ])('are skipped when %s', async (_condition, lines) => {
+    const { patients } = await previewFile(nutritionist, [HEADER, ...lines]);
+    expect(patients.flatMap(({ measurements }) => measurements.map(({ weightKg }) => weightKg))).not.toContain(68);
   });
 });
 
@@ -204,6 +257,14 @@ describe('a person with the name of an existing patient', () => {
     expect(await previewFile(nutritionist, ANA_VISIT, { namesakes })).toMatchObject({
       namesakes: ['Ana Ruiz'],
       patients: [{ isNew }],
+    });
+  });
+
+  test('is someone else when an earlier file gave only that name, with other visits', async () => {
+    await importFile(nutritionist, [HEADER, 'Ana Ruiz,,,2024-03-01,55,155']);
+    expect(await importFile(nutritionist, [HEADER, 'Ana Ruiz,,,2024-04-01,90,180'])).toMatchObject({
+      namesakes: ['Ana Ruiz'],
+      patients: [{ isNew: true }],
     });
   });
 

@@ -1,10 +1,11 @@
 import type { ImportOptions } from '@mesura/domain/imports';
 import { normalizeSearchText } from '@mesura/domain/text';
+import type { Database } from '../db/database';
 import { groupBy } from './collections';
 import { compareNamesakes, PATIENT_DETAILS } from './identity';
-import type { Person, ReadingSeries } from './parsedFile';
+import type { ParsedFile, Person, ReadingSeries } from './parsedFile';
 import { CAUSES, describeAttribute, describeCell, logProblem, OUTCOMES, type ProblemLog } from './problems';
-import type { PatientRecord, PracticeRecords } from './queries';
+import { listPracticeRecords, loadDatedWeights, type PatientRecord } from './queries';
 
 /** A record, existing or to be created, and the readings that the file has for it. */
 export interface ImportTarget {
@@ -54,6 +55,21 @@ function findCandidates(people: Person[], records: PatientRecord[]): Candidates[
   });
 }
 
+/** Confirms a match by name alone when the record has a measurement with the date and weight of one of the person's. */
+async function confirmByMeasurements(db: Database, candidates: Candidates[]): Promise<Candidates[]> {
+  const unconfirmedIds = candidates
+    .flatMap(({ records, isNameOnly }) => (isNameOnly ? records : []))
+    .map(({ id }) => id);
+  const hasDatedWeight = await loadDatedWeights(db, [...new Set(unconfirmedIds)]);
+  return candidates.map((candidate) => {
+    const { person, records, isNameOnly } = candidate;
+    const confirmedRecords = records.filter(
+      ({ id }) => isNameOnly && person.readings.some((reading) => hasDatedWeight(id, reading)),
+    );
+    return confirmedRecords.length > 0 ? { person, records: confirmedRecords, isNameOnly: false } : candidate;
+  });
+}
+
 function logUnchangedDetails({ identity, rowNumber }: Person, record: PatientRecord, log: ProblemLog): void {
   for (const key of PATIENT_DETAILS) {
     const value = identity[key];
@@ -63,13 +79,14 @@ function logUnchangedDetails({ identity, rowNumber }: Person, record: PatientRec
   }
 }
 
-export function matchPatients(
-  people: Person[],
-  { records, formerIds }: PracticeRecords,
+export async function matchPatients(
+  db: Database,
+  nutritionistId: string,
+  { people, log }: ParsedFile,
   namesakePolicy: ImportOptions['namesakes'],
-  log: ProblemLog,
-): MatchResult {
-  const candidates = findCandidates(people, records).map((candidate) =>
+): Promise<MatchResult> {
+  const { records, formerIds } = await listPracticeRecords(db, nutritionistId);
+  const candidates = (await confirmByMeasurements(db, findCandidates(people, records))).map((candidate) =>
     candidate.isNameOnly && namesakePolicy !== 'same' ? { ...candidate, records: [] } : candidate,
   );
   const claimsByRecord = groupBy(
@@ -78,16 +95,11 @@ export function matchPatients(
   );
 
   const targets: ImportTarget[] = [];
-  for (const {
-    person,
-    records: [record, ...otherRecords],
-    isNameOnly,
-  } of candidates) {
-    const {
-      recordId,
-      rowNumber,
-      identity: { externalId, ...details },
-    } = person;
+  for (const candidate of candidates) {
+    const { person, isNameOnly } = candidate;
+    const [record, ...otherRecords] = candidate.records;
+    const { recordId, rowNumber } = person;
+    const { externalId, ...details } = person.identity;
     const nameCell = describeCell('name', details.name);
     if (otherRecords.length > 0 || (record && claimsByRecord.get(record.id)?.length !== 1)) {
       logProblem(log, rowNumber, nameCell, CAUSES.ambiguousPerson, OUTCOMES.patientSkipped);

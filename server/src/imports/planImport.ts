@@ -5,7 +5,7 @@ import { splitIntoBatches } from './collections';
 import { matchPatients, type MatchResult } from './matchPatients';
 import type { ParsedFile } from './parsedFile';
 import { planMeasurements } from './planMeasurements';
-import { getPatientRecord, listPracticeRecords, loadMeasurementHistories } from './queries';
+import { getPatientRecord, loadMeasurementHistories } from './queries';
 
 /** Bounds the histories in memory, and the time between two turns of the event loop. */
 const PATIENT_BATCH_SIZE = 200;
@@ -23,7 +23,7 @@ async function findTargets(
   options: ImportOptions,
 ): Promise<MatchResult> {
   if (options.patientId === undefined) {
-    return matchPatients(file.people, await listPracticeRecords(db, caller.userId), options.namesakes, file.log);
+    return matchPatients(db, caller.userId, file, options.namesakes);
   }
   const record = await getPatientRecord(db, caller, options.patientId);
   return { targets: file.scaleSeries ? [{ record, isNew: false, series: file.scaleSeries }] : [], namesakes: [] };

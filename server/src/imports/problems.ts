@@ -42,6 +42,15 @@ export const CAUSES = {
     en: 'This looks like a total, a divider or a repeated header.',
     es: 'Parece un total, un separador o un encabezado repetido.',
   },
+  formulaError: { en: 'The formula in this cell gives an error.', es: 'La fórmula de esta celda da un error.' },
+  assumedMetricUnit: {
+    en: 'This column has no unit and is read as metric, but another is in pounds or inches. Check it under Columns.',
+    es: 'Esta columna no tiene unidad y se lee como métrica, pero otra está en libras o pulgadas. Revísala en Columnas.',
+  },
+  repeatedColumn: {
+    en: 'Several columns have this header, and only one is read. Give each visit its own row.',
+    es: 'Varias columnas tienen este encabezado y solo se lee una. Pon cada cita en su propia fila.',
+  },
   noName: { en: 'The name is missing.', es: 'Falta el nombre.' },
   noDate: { en: 'The date is missing.', es: 'Falta la fecha.' },
   noWeight: { en: 'The weight is missing.', es: 'Falta el peso.' },
@@ -67,6 +76,10 @@ export const CAUSES = {
     en: 'Another row has this name. If this is someone else, add an email or a birth date.',
     es: 'Otra fila tiene este nombre. Si es otra persona, añade un correo o una fecha de nacimiento.',
   },
+  conflictingHeight: {
+    en: 'The height is far from that of the previous row with this name. If this is someone else, add an email or a birth date.',
+    es: 'La estatura es muy distinta de la anterior con este nombre. Si es otra persona, añade un correo o una fecha de nacimiento.',
+  },
   conflictingDetail: {
     en: 'Another row of this patient has a different value.',
     es: 'Otra fila de este paciente tiene un valor distinto.',
@@ -91,6 +104,10 @@ export const OUTCOMES = {
   patientSkipped: { en: 'Their rows are skipped.', es: 'Se omiten sus filas.' },
   measurementSkipped: { en: 'The measurement is skipped.', es: 'Se omite la medición.' },
   valueSkipped: { en: 'This value is skipped.', es: 'Se omite este valor.' },
+  namesFilled: {
+    en: 'This row and the others like it are read as visits of the patient above them.',
+    es: 'Esta fila y las demás como ella se leen como citas del paciente que tienen encima.',
+  },
   addedOnce: { en: 'The patient is added once.', es: 'El paciente se añade una sola vez.' },
   addedSeparately: { en: 'They get separate files.', es: 'Tendrán expedientes separados.' },
 } satisfies Record<string, LocalizedText>;

@@ -12,7 +12,9 @@ export interface PatientRecord extends PersonDetails {
   id: string;
 }
 
-export interface PracticeRecords {
+type DatedWeight = Pick<KnownMeasurement, 'date' | 'weightKg'>;
+
+interface PracticeRecords {
   records: PatientRecord[];
   /** The ids of the records that were transferred out. */
   formerIds: Set<string>;
@@ -40,6 +42,21 @@ export async function listPracticeRecords(db: Database, nutritionistId: string):
     .where('nutritionistId', '=', nutritionistId)
     .execute();
   return { records, formerIds: new Set(formerRows.map(({ patientId }) => patientId)) };
+}
+
+/** Loads the weights of `patientIds`, and returns a function that tells whether a record has a weight on a date. */
+export async function loadDatedWeights(
+  db: Database,
+  patientIds: string[],
+): Promise<(patientId: string, weight: DatedWeight) => boolean> {
+  const getKey = (patientId: string, { date, weightKg }: DatedWeight) => `${patientId} ${date} ${weightKg}`;
+  const rows = await db
+    .selectFrom('measurements')
+    .select(['patientId', 'date', 'weightKg'])
+    .where('patientId', '=', sql<string>`any(${patientIds})`)
+    .execute();
+  const keys = new Set(rows.map((row) => getKey(row.patientId, row)));
+  return (patientId, weight) => keys.has(getKey(patientId, weight));
 }
 
 /** Loads the measurement histories of `patientIds`, and returns a function that looks one up. */

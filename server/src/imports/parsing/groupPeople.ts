@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
+import { findImplausibleJumps } from '@mesura/domain/measurements';
 import { normalizeSearchText } from '@mesura/domain/text';
 import { ApiError } from '../../http/errors';
 import { groupBy } from '../collections';
 import { MAX_NAMESAKE_COUNT, TOO_MANY_NAMESAKES } from '../errors';
 import { compareNamesakes, countConfirmingDetails, PATIENT_DETAILS } from '../identity';
-import type { Identity, Person } from '../parsedFile';
+import type { Identity, Person, Reading } from '../parsedFile';
 import { CAUSES, describeCell, logProblem, OUTCOMES, type ProblemLog } from '../problems';
 import { collectMeasurements, type RowMeasurement } from './parseReading';
 
@@ -21,14 +22,22 @@ interface RowGroup {
   rows: ParsedRow[];
 }
 
+function isNameOnly(identity: Identity): boolean {
+  return countConfirmingDetails(identity) === 0;
+}
+
 function serializeDetails({ externalId, email, phone, birthDate, sex }: Identity): string {
   return JSON.stringify([externalId, email, phone, birthDate, sex]);
 }
 
-/** The id is a hash, so a later import finds the record even after its details are edited or it is transferred. */
-function deriveRecordId(nutritionistId: string, nameKey: string, identity: Identity): string {
+/**
+ * The id is a hash, so a later import finds the record even after its details are edited or it is transferred.
+ * A name does not identify a person, so without a confirming detail the hash also covers the first reading.
+ */
+function deriveRecordId(nutritionistId: string, nameKey: string, identity: Identity, firstReading?: Reading): string {
+  const readingKey = firstReading && isNameOnly(identity) ? `${firstReading.date} ${firstReading.weightKg}` : '';
   const hash = createHash('sha256')
-    .update(nutritionistId + nameKey + serializeDetails(identity))
+    .update(nutritionistId + nameKey + serializeDetails(identity) + readingKey)
     .digest('hex');
   return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
 }
@@ -60,7 +69,7 @@ function separateNamesakes(namesakeRows: ParsedRow[], log: ProblemLog): RowGroup
 
   const people: RowGroup[] = [];
   for (const variant of variants) {
-    const requiredResult = countConfirmingDetails(variant.identity) > 0 ? 'same' : 'unknown';
+    const requiredResult = isNameOnly(variant.identity) ? 'unknown' : 'same';
     const [match, ...otherMatches] = people.filter(
       ({ identity }) => compareNamesakes(identity, variant.identity) === requiredResult,
     );
@@ -84,6 +93,17 @@ function separateNamesakes(namesakeRows: ParsedRow[], log: ProblemLog): RowGroup
   return people;
 }
 
+/** Logs each reading whose height suggests that the rows of one name describe two people. */
+function logHeightJumps(readings: Reading[], log: ProblemLog): void {
+  const heights = readings.flatMap(({ rowNumber, date, heightCm }) => (heightCm ? { rowNumber, date, heightCm } : []));
+  for (const [index, height] of heights.entries()) {
+    const previous = heights[index - 1];
+    if (previous && previous.heightCm !== height.heightCm && findImplausibleJumps(height, [previous]).length > 0) {
+      logProblem(log, height.rowNumber, CAUSES.conflictingHeight, OUTCOMES.addedOnce);
+    }
+  }
+}
+
 export function groupPeople(parsedRows: ParsedRow[], nutritionistId: string, log: ProblemLog): Person[] {
   const rowsByName = groupBy(parsedRows, ({ identity }) => normalizeSearchText(identity.name));
   return [...rowsByName].flatMap(([nameKey, namesakeRows]) =>
@@ -92,8 +112,12 @@ export function groupPeople(parsedRows: ParsedRow[], nutritionistId: string, log
       for (const repeatedRow of rows.filter(({ hasDate }) => !hasDate).slice(1)) {
         logProblem(log, repeatedRow.rowNumber, CAUSES.repeatedPerson, OUTCOMES.addedOnce);
       }
-      const recordId = deriveRecordId(nutritionistId, nameKey, identity);
-      return { recordId, nameKey, identity, rowNumber, ...collectMeasurements(rows) };
+      const series = collectMeasurements(rows);
+      if (isNameOnly(identity)) {
+        logHeightJumps(series.readings, log);
+      }
+      const recordId = deriveRecordId(nutritionistId, nameKey, identity, series.readings[0]);
+      return { recordId, nameKey, identity, rowNumber, ...series };
     }),
   );
 }

@@ -4,7 +4,8 @@ import { indexSynonyms, splitWords, UNITS_BY_WORD } from './keywords';
 
 const MAX_HEADER_LENGTH = 80;
 
-const STOP_WORDS = new Set(['of', 'the', 's', 'de', 'del', 'la', 'en']);
+/** "ft" is not a column's unit, because a height in feet is read only from a cell that marks them, as in 5'9". */
+const STOP_WORDS = new Set(['of', 'the', 's', 'de', 'del', 'la', 'en', 'ft']);
 
 const DATE_FORMAT_HINT = /\b(dd|mm|yyyy|aaaa)([/.-](dd|mm|y{2,4}|a{2,4})){2}\b/i;
 
@@ -12,9 +13,9 @@ const DATE_FORMAT_HINT = /\b(dd|mm|yyyy|aaaa)([/.-](dd|mm|y{2,4}|a{2,4})){2}\b/i
 const ATTRIBUTES_BY_HEADER = indexSynonyms<ImportAttribute>({
   name: `name, fullname, firstname, givenname, patient, patientname, client, clientname, nombre, nombres,
     nombrecompleto, nombreyapellido, nombreyapellidos, apellidosynombre, apellidoynombre, paciente, nombrepaciente,
-    cliente, nombrecliente`,
+    cliente, nombrecliente, primernombre, nombresyapellidos, apellidosynombres, forename`,
   lastName: `lastname, surname, familyname, apellido, apellidos, apellidopaterno, apellidomaterno, primerapellido,
-    segundoapellido, apellido1, apellido2`,
+    segundoapellido, apellido1, apellido2, middlename, segundonombre`,
   email: 'email, emailaddress, mail, patientemail, correo, correoe, correoelectronico, direccioncorreo',
   phone: `phone, phonenumber, telephone, mobile, mobilephone, mobilenumber, cell, cellphone, tel, telefono,
     numerotelefono, telefonomovil, movil, celular, whatsapp`,
@@ -24,12 +25,13 @@ const ATTRIBUTES_BY_HEADER = indexSynonyms<ImportAttribute>({
     numeroexpediente, nhc, dni, curp`,
   date: `date, datetime, visitdate, datevisit, lastvisit, measurementdate, datemeasurement, timemeasurement, measuredon,
     appointmentdate, timestamp, fecha, fechayhora, fechahora, fechavisita, fechaconsulta, fechacita, fechamedicion,
-    fechacontrol, ultimavisita, ultimaconsulta`,
+    fechacontrol, ultimavisita, ultimaconsulta, fechaevaluacion, fechamedida, datemeasured, consultationdate`,
   time: 'time, hora',
   weight: 'weight, bodyweight, currentweight, wt, peso, pesocorporal, pesoactual',
   height: 'height, ht, estatura, altura, talla',
-  waist: 'waist, waistcircumference, cintura, perimetrocintura, circunferenciacintura, contornocintura',
-  hip: 'hip, hips, hipcircumference, cadera, caderas, perimetrocadera, circunferenciacadera, contornocadera',
+  waist:
+    'waist, waistcircumference, cintura, perimetrocintura, circunferenciacintura, contornocintura, circcintura, ccintura',
+  hip: 'hip, hips, hipcircumference, cadera, caderas, perimetrocadera, circunferenciacadera, contornocadera, circcadera, ccadera',
   bodyFat: 'bodyfat, fat, pbf, bf, grasa, grasacorporal, gc',
   fatMass: 'fatmass, bodyfatmass, masagrasa, masagrasacorporal',
   source: 'source, origen',

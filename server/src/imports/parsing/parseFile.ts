@@ -5,8 +5,10 @@ import { normalizeSearchText } from '@mesura/domain/text';
 import { ApiError, type ErrorDefinition } from '../../http/errors';
 import { NAME_COLUMN_REQUIRED, READING_COLUMNS_REQUIRED, SEVERAL_PEOPLE } from '../errors';
 import type { ParsedFile, Person, ReadingSeries } from '../parsedFile';
-import { CAUSES, logProblem, OUTCOMES, type ProblemLog } from '../problems';
+import { logProblem, type ProblemLog } from '../problems';
 import { readSheets } from '../reading/readSheets';
+import { cleanRows } from './cleanRows';
+import { logColumnProblems } from './columnProblems';
 import { parseDateColumns } from './dateColumns';
 import { groupPeople, type ParsedRow } from './groupPeople';
 import { createIdentityParser } from './parseIdentity';
@@ -21,17 +23,6 @@ export interface ParseRequest {
   nutritionistId: string;
   today: CalendarDate;
   language: Language;
-}
-
-/** An unquoted separator in a value shifts the cells after it into the wrong columns. */
-function dropShiftedRows(table: Table, log: ProblemLog): Table {
-  const columnCount = table.columns.length;
-  const hasTrailingSeparators = table.rows.every(({ cells }) => cells.length === columnCount + 1 && !cells.at(-1));
-  const maxCellCount = hasTrailingSeparators ? columnCount + 1 : columnCount;
-  for (const row of table.rows.filter(({ cells }) => cells.length > maxCellCount)) {
-    logProblem(log, row.number, CAUSES.extraCells, OUTCOMES.rowSkipped);
-  }
-  return { ...table, rows: table.rows.filter(({ cells }) => cells.length <= maxCellCount) };
 }
 
 function hasReadingColumns({ columnsByAttribute }: Table): boolean {
@@ -82,7 +73,9 @@ export async function parseFile({
 }: ParseRequest): Promise<ParsedFile> {
   const log: ProblemLog = { language, problems: [], problemCount: 0 };
   const sheets = (await readSheets(bytes)).filter(({ rows }) => rows.length > 1);
-  const table = dropShiftedRows(buildTable(sheets, options), log);
+  const table = buildTable(sheets, options);
+  logColumnProblems(table, log);
+  cleanRows(table, log);
   const dates = parseDateColumns(table, { dateOrder: options.dateOrder, today, language });
   const context = { table, dates, sexes: parseSexColumn(table), log };
   const isScaleImport = options.patientId !== undefined;

@@ -1,11 +1,10 @@
-import { PATIENT_FIELDS } from '@mesura/domain/imports';
 import { patientDetailsSchema } from '@mesura/domain/patients';
 import { validateInput } from '@mesura/domain/validation';
 import type { Identity } from '../parsedFile';
 import { CAUSES, describeCell, logProblem, OUTCOMES } from '../problems';
 import type { SheetRow } from '../reading/sheet';
 import type { RowContext } from './rowContext';
-import { getCell, getFullName, type Table } from './table';
+import { FORMULA_ERROR, getCell, getFullName, listPatientCells, type Table } from './table';
 
 const SUMMARY_LABEL = /^((grand |sub)?total(s|es| general)?|sum|suma|average|mean|promedio|media):?$/i;
 
@@ -22,6 +21,10 @@ function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowContext):
   const name = getFullName(table, row);
   if (!name) {
     logProblem(log, row.number, CAUSES.noName, OUTCOMES.rowSkipped);
+    return null;
+  }
+  if (FORMULA_ERROR.test(name)) {
+    logProblem(log, row.number, describeCell('name', name), CAUSES.formulaError, OUTCOMES.rowSkipped);
     return null;
   }
   const externalId = getCell(table, row, 'externalId') || null;
@@ -57,25 +60,15 @@ function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowContext):
     logProblem(log, row.number, describeCell('sex', sexText), CAUSES.unknownSex, OUTCOMES.valueSkipped);
   }
   const { email = null, phone = null, birthDate = null } = result.data;
-  return {
-    name: result.data.name,
-    email,
-    phone,
-    birthDate,
-    sex,
-    externalId,
-  };
+  return { name: result.data.name, email, phone, birthDate, sex, externalId };
 }
 
 /** Memoizes `parseIdentity` for the rows that have no problem, since each visit of a patient repeats their details. */
 export function createIdentityParser(context: RowContext): (row: SheetRow) => Identity | null {
   const { table, log } = context;
-  const isPatientColumn = table.columns.map(({ field }) =>
-    PATIENT_FIELDS.some((patientField) => patientField === field),
-  );
   const identitiesByCells = new Map<string, Identity>();
   return (row) => {
-    const key = JSON.stringify(row.cells.filter((_, index) => isPatientColumn[index]));
+    const key = JSON.stringify(listPatientCells(table, row));
     const previousProblemCount = log.problemCount;
     const identity = identitiesByCells.get(key) ?? parseIdentity(row, context);
     if (identity && log.problemCount === previousProblemCount) {

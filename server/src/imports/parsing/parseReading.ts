@@ -13,6 +13,10 @@ import { getCell, type Table } from './table';
 
 const SCALE_SOURCE = /scale|b[aá]scula/i;
 
+/** A height in inches is below this number, which in centimetres is the height of a small child. */
+const MAX_HEIGHT_INCHES = 96;
+const SMALL_CHILD_BMI_RANGE = { ...METRIC_RANGES.bmi, max: 50 };
+
 const metricsSchema = measurementInputSchema.omit({ date: true }).extend({
   weightKg: measurementInputSchema.shape.weightKg.nullable(),
   heightCm: measurementInputSchema.shape.heightCm.nullable(),
@@ -54,7 +58,8 @@ function readMetrics(table: Table, row: SheetRow): Metrics {
 /** Pounds and inches read as kilograms and centimetres can each be in range, but their BMI is not. */
 function hasWrongUnits({ columnsByAttribute: { weight, height } }: Table, weightKg: number, heightCm: number): boolean {
   const isUnitAssumed = Boolean(weight?.isUnitAssumed || height?.isUnitAssumed);
-  return isUnitAssumed && !isInRange(calculateBmi(weightKg, heightCm), METRIC_RANGES.bmi);
+  const bmiRange = heightCm < MAX_HEIGHT_INCHES ? SMALL_CHILD_BMI_RANGE : METRIC_RANGES.bmi;
+  return isUnitAssumed && !isInRange(calculateBmi(weightKg, heightCm), bmiRange);
 }
 
 /** Returns what `row` measures, and logs why its measurement is skipped if it is. */

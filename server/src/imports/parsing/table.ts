@@ -7,6 +7,7 @@ import {
   type ImportOptions,
   type ImportUnit,
   MAX_IMPORT_ROW_COUNT,
+  PATIENT_FIELDS,
 } from '@mesura/domain/imports';
 import { ApiError } from '../../http/errors';
 import { EMPTY_FILE, TOO_MANY_ROWS, UNKNOWN_SHEET } from '../errors';
@@ -18,7 +19,10 @@ import { normalizeKeyword, UNITS_BY_WORD } from './keywords';
 /** What scales and people write in place of a value. */
 const MISSING_VALUE = /^([-–—]+|n\/?[ad]|s\/d|null|none|no|no tiene|sin (datos?|correo))$/i;
 
-export interface MappedColumn extends ImportColumn {
+/** The result of a failed formula in an English or Spanish spreadsheet, such as "#DIV/0!" or "#¿NOMBRE?". */
+export const FORMULA_ERROR = /#(N\/[AD]|[¡¿]?[A-Z/0]{3,12}[!?])/;
+
+interface MappedColumn extends ImportColumn {
   index: number;
   unit?: ImportUnit;
 }
@@ -57,11 +61,12 @@ function describeColumns(headers: string[], rows: SheetRow[], mapping: ColumnMap
     const isTaken = fields.slice(0, index).some((earlierField) => areFieldsExclusive(earlierField, requestedField));
     const field = isTaken ? null : requestedField;
     const match = matches[index];
+    const hasBareNumber = ({ cells }: SheetRow) => /^[\d.,]+$/.test(cells[index] ?? '');
     return {
       header: truncateText(header),
       example: truncateText(rows.find(({ cells }) => cells[index])?.cells[index] ?? ''),
       field,
-      isUnitAssumed: match?.field === field && match.isUnitAssumed,
+      isUnitAssumed: match?.field === field && match.isUnitAssumed && rows.some(hasBareNumber),
     };
   });
 }
@@ -106,6 +111,14 @@ export function getFullName({ columns }: Table, { cells }: SheetRow): string {
   const listCells = (field: 'name' | 'lastName') =>
     cells.filter((cell, index) => cell && columns[index]?.field === field);
   return [...listCells('name'), ...listCells('lastName')].join(' ');
+}
+
+export function isPatientColumn(column: ImportColumn | undefined): boolean {
+  return PATIENT_FIELDS.some((field) => field === column?.field);
+}
+
+export function listPatientCells({ columns }: Table, { cells }: SheetRow): string[] {
+  return cells.filter((_, index) => isPatientColumn(columns[index]));
 }
 
 export function listDistinctCells(table: Table, attribute: ImportAttribute): string[] {

@@ -1,4 +1,4 @@
-import chardet from 'chardet';
+import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { ApiError } from '../../http/errors';
@@ -16,26 +16,18 @@ import { createStringInterner, MAX_SHEET_ROW_COUNT, type SheetRow } from './shee
 
 const SAMPLE_LENGTH = 16 * 1024;
 
-/** chardet gives UTF-8 this confidence when the sample has no complete multi-byte sequence. */
-const BASELINE_CONFIDENCE = 10;
-
 /** A PDF, or a control character other than a tab in the first line. */
 const BINARY_CONTENT = /^%PDF|^.{0,200}[^\P{Cc}\t\n]/u;
 
 /** The apostrophe with which an export keeps a spreadsheet from evaluating a cell. */
 const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
 
-function decodeText(bytes: Uint8Array): string {
-  // chardet takes seconds on a whole file, and the encodings differ only from the first non-ASCII byte.
-  const sampleStart = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > 0x7f),
-  );
-  // It tells single-byte encodings apart by prose statistics, which a table of names lacks: "ñ" would become "ń".
-  const unicodeMatch = chardet
-    .analyse(bytes.subarray(sampleStart, sampleStart + SAMPLE_LENGTH))
-    .find(({ name, confidence }) => name.startsWith('UTF') && confidence > BASELINE_CONFIDENCE);
-  return iconv.decode(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), unicodeMatch?.name ?? 'windows-1252');
+/** Selects among the three encodings that spreadsheets save. A statistical detector misreads a short list of names. */
+function selectEncoding(bytes: Uint8Array): string {
+  if (bytes.subarray(0, 8).includes(0)) {
+    return 'utf-16';
+  }
+  return isUtf8(bytes) ? 'utf-8' : 'windows-1252';
 }
 
 /** Papa Parse is shown the header line alone: on the whole text, a title and decimal commas make it choose the comma. */
@@ -56,7 +48,7 @@ function countSeparators(text: string, delimiter: string): number {
 }
 
 export function readCsv(bytes: Uint8Array): SheetRow[] {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = iconv.decode(Buffer.from(bytes), selectEncoding(bytes)).replace(/\r\n?/g, '\n');
   if (BINARY_CONTENT.test(text)) {
     throw new ApiError(UNREADABLE_FILE);
   }

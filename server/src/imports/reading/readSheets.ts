@@ -5,8 +5,8 @@ import { unzipEntries } from './unzipEntries';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
-const PATIENTS_ENTRY = 'patients.csv';
-const MEASUREMENTS_ENTRY = 'measurements.csv';
+/** The XML parts of a workbook, and the two importable files of a practice export. */
+const IMPORTED_ENTRY = /\.(xml|rels)$|^(patients|measurements)\.csv$/;
 
 /** Both files of a practice export begin with the patient's id, name, email, phone, birth date and sex. */
 const SHARED_COLUMN_COUNT = 6;
@@ -26,9 +26,10 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   if (!ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
     return [{ name: '', rows: readCsv(bytes) }];
   }
-  const entries = unzipEntries(bytes, (name) => name === PATIENTS_ENTRY || name === MEASUREMENTS_ENTRY);
-  const { [PATIENTS_ENTRY]: patients, [MEASUREMENTS_ENTRY]: measurements } = entries;
+  const entries = unzipEntries(bytes, IMPORTED_ENTRY);
+  const patients = entries.get('patients.csv');
+  const measurements = entries.get('measurements.csv');
   return patients && measurements
     ? [{ name: '', rows: joinExportRows(readCsv(patients), readCsv(measurements)) }]
-    : readWorkbook(bytes);
+    : readWorkbook(entries);
 }

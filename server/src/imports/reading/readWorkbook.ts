@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { ApiError } from '../../http/errors';
 import {
@@ -9,7 +10,6 @@ import {
   UNREADABLE_FILE,
 } from '../errors';
 import { createStringInterner, MAX_SHEET_ROW_COUNT, type Sheet } from './sheet';
-import { unzipEntries } from './unzipEntries';
 
 const EXCEL_SIGNIFICANT_DIGITS = 15;
 
@@ -24,10 +24,10 @@ function parseColumnLetters(letters: string): number {
 }
 
 /** Returns the size of the grid that read-excel-file allocates for `xml`, which one distant cell can make huge. */
-function measureGrid(xml: Uint8Array): number {
+function measureGrid(xml: Buffer): number {
   let rowCount = 0;
   let columnCount = MIN_ROW_WIDTH;
-  for (const [, letters = '', digits, emptyMarker] of new TextDecoder().decode(xml).matchAll(ADDRESSED_TAG)) {
+  for (const [, letters = '', digits, emptyMarker] of xml.toString().matchAll(ADDRESSED_TAG)) {
     const rowNumber = Number(digits) || 0;
     rowCount = Math.max(rowCount, rowNumber);
     if (letters && !emptyMarker) {
@@ -43,12 +43,9 @@ function measureGrid(xml: Uint8Array): number {
   return rowCount * columnCount;
 }
 
-function assertWorkbookSize(bytes: Uint8Array): void {
-  // read-excel-file unpacks every entry, so images count too.
-  const entries = Object.values(unzipEntries(bytes, () => true));
-  if (entries.reduce((cellCount, xml) => cellCount + measureGrid(xml), 0) > MAX_CELL_COUNT) {
-    throw new ApiError(TOO_MANY_CELLS);
-  }
+/** read-excel-file returns an error cell as empty. Typed as a string, the cell keeps its text, such as "#REF!". */
+function retypeErrorCells(xml: Buffer): Buffer {
+  return xml.includes(' t="e"') ? Buffer.from(xml.toString().replaceAll(' t="e"', ' t="str"')) : xml;
 }
 
 function formatCell(value: unknown): string {
@@ -59,9 +56,14 @@ function formatCell(value: unknown): string {
   return String(typeof value === 'number' ? Number(value.toPrecision(EXCEL_SIGNIFICANT_DIGITS)) : (value ?? ''));
 }
 
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  assertWorkbookSize(bytes);
-  const worksheets = await readExcelFile(bytes).catch(() => {
+/** Reads the worksheets of a workbook from its unpacked `entries`. */
+export async function readWorkbook(entries: Map<string, Buffer>): Promise<Sheet[]> {
+  if ([...entries.values()].reduce((cellCount, xml) => cellCount + measureGrid(xml), 0) > MAX_CELL_COUNT) {
+    throw new ApiError(TOO_MANY_CELLS);
+  }
+  // read-excel-file takes only a zip, and would unpack the uploaded one without a size limit.
+  const checkedEntries = Object.fromEntries([...entries].map(([name, xml]) => [name, retypeErrorCells(xml)]));
+  const worksheets = await readExcelFile(zipSync(checkedEntries, { level: 0 })).catch(() => {
     throw new ApiError(UNREADABLE_FILE);
   });
   const internString = createStringInterner();

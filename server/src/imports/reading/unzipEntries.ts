@@ -1,30 +1,45 @@
-import { type UnzipFileInfo, type Unzipped, unzipSync } from 'fflate';
+import { Unzip, UnzipInflate } from 'fflate';
 import { ApiError } from '../../http/errors';
 import { MAX_UNPACKED_MEGABYTES, UNPACKED_TOO_LARGE, UNREADABLE_FILE } from '../errors';
 
-/** Deflate barely expands any input, so such an entry understates its size. */
-function hasUnderstatedSize({ size, originalSize }: UnzipFileInfo): boolean {
-  return size > originalSize * 1.1 + 64;
-}
+const MAX_UNPACKED_BYTES = MAX_UNPACKED_MEGABYTES * 1024 * 1024;
 
-/** Unpacks the entries whose name `isIncluded` accepts. fflate allocates no more than the size that an entry declares. */
-export function unzipEntries(bytes: Uint8Array, isIncluded: (name: string) => boolean): Unzipped {
+/** Deflate expands at most 1,032 times, so a chunk unpacks to under 17 MB. */
+const CHUNK_BYTES = 16 * 1024;
+
+/** Unpacks the entries whose name matches `namePattern`. It counts the output, because zip headers can understate it. */
+export function unzipEntries(bytes: Uint8Array, namePattern: RegExp): Map<string, Buffer> {
+  const entries = new Map<string, Buffer>();
   let unpackedBytes = 0;
-
-  function filterEntry(entry: UnzipFileInfo): boolean {
-    if (!isIncluded(entry.name)) {
-      return false;
+  const unzip = new Unzip((entry) => {
+    if (!namePattern.test(entry.name)) {
+      return;
     }
-    unpackedBytes += entry.originalSize;
-    if (unpackedBytes > MAX_UNPACKED_MEGABYTES * 1024 * 1024 || hasUnderstatedSize(entry)) {
-      throw new ApiError(UNPACKED_TOO_LARGE);
-    }
-    return true;
-  }
+    const chunks: Uint8Array[] = [];
+    entry.ondata = (error, chunk, isFinal) => {
+      if (error) {
+        throw error;
+      }
+      unpackedBytes += chunk.length;
+      if (unpackedBytes > MAX_UNPACKED_BYTES) {
+        throw new ApiError(UNPACKED_TOO_LARGE);
+      }
+      chunks.push(chunk);
+      if (isFinal) {
+        entries.set(entry.name, Buffer.concat(chunks));
+      }
+    };
+    entry.start();
+  });
+  unzip.register(UnzipInflate);
 
   try {
-    return unzipSync(bytes, { filter: filterEntry });
+    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+      const end = start + CHUNK_BYTES;
+      unzip.push(bytes.subarray(start, end), end >= bytes.length);
+    }
   } catch (error) {
     throw error instanceof ApiError ? error : new ApiError(UNREADABLE_FILE);
   }
+  return entries;
 }
