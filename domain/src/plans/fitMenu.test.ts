@@ -38,6 +38,10 @@ function findItem({ items }, foodId) {
   return items.find(({ food }) => food.id === foodId);
 }
 
+function getMealShare(menu, meal) {
+  return sumServingAmounts(listMealItems(menu, meal), 'kcal') / sumServingAmounts(menu.items, 'kcal');
+}
+
 describe('on seeded random menus', () => {
   const cases = generateFitCases(everydayFoods, 300).map(({ menu, target }) => ({
     originalMenu: menu,
@@ -72,9 +76,12 @@ test('an increase is spread over several foods', () => {
 });
 
 test.each(MEALS)('%s keeps its share of the energy', (meal) => {
-  const getShare = (menu) =>
-    sumServingAmounts(listMealItems(menu, meal), 'kcal') / sumServingAmounts(menu.items, 'kcal');
-  expect(getShare(fitMenu(DAY, { dailyKcal: DAY_KCAL * 0.75 }))).toBeCloseTo(getShare(DAY), 1);
+  expect(getMealShare(fitMenu(DAY, { dailyKcal: DAY_KCAL * 0.75 }), meal)).toBeCloseTo(getMealShare(DAY, meal), 1);
+});
+
+test('an unreachable macro does not override the balance of meals', () => {
+  const menu = fitMenu(DAY, { dailyKcal: DAY_KCAL, proteinG: 300 });
+  expect(getMealShare(DAY, 'breakfast') - getMealShare(menu, 'breakfast')).toBeLessThan(0.06);
 });
 
 test('a swap follows the fitted amount of its item', () => {

@@ -5,17 +5,17 @@ import { resizeItem } from './editing';
 import { listMealItems, sumServingAmounts } from './menus';
 import { getStepGrams, hasNegligibleEnergy } from './portionSteps';
 import type { Menu, PlanContent, PlanItem } from './schemas';
-import { INITIAL_WEIGHT, solveSteps, type StepVariable } from './solveSteps';
+import { solveSteps, type StepVariable } from './solveSteps';
 
 const ENERGY_TOLERANCE = 0.03;
 const MACRO_TOLERANCE = 0.1;
 const MIN_MACRO_TOLERANCE_GRAMS = 1;
 
-/** The unit in which a meal's distance from its share of the day's energy is measured, as a fraction of that energy. */
+/** How far a meal may move from its share of the day's energy, as a fraction of that energy. */
 const MEAL_SHARE_TOLERANCE = 0.05;
 
-/** When not every goal can be met, energy comes before the macros, and the macros before the balance of meals. */
-const MAX_WEIGHTS = { kcal: 10_000, proteinG: 10, carbsG: 10, fatG: 10 };
+/** When not every goal can be met, energy comes first, then the balance of meals, then the macros. */
+const MAX_WEIGHTS = { kcal: 10_000, mealShare: 40, proteinG: 10, carbsG: 10, fatG: 10 };
 
 /** A fit multiplies or divides a portion by at most this factor. */
 const MAX_PORTION_FACTOR = 2.5;
@@ -113,7 +113,7 @@ export function fitMenu(menu: Menu, target: DailyTarget): Menu {
     adjustableItems.map((item) => createVariable(item, goals)),
     goals.map(({ meal, nutrient, amount, targetAmount, tolerance }) => ({
       initialError: (amount - targetAmount) / tolerance,
-      maxWeight: meal ? INITIAL_WEIGHT : MAX_WEIGHTS[nutrient],
+      maxWeight: MAX_WEIGHTS[meal ? 'mealShare' : nutrient],
     })),
   );
   const items = menu.items.map((item) => {

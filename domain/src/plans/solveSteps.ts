@@ -26,7 +26,7 @@ interface Move {
 }
 
 /** The initial cost of an error of one tolerance. Doubling one food costs 0.5. */
-export const INITIAL_WEIGHT = 0.15;
+const INITIAL_WEIGHT = 0.15;
 
 const WEIGHT_MULTIPLIER = 4;
 const MIN_COST_REDUCTION = 1e-9;
