@@ -11,7 +11,15 @@ function sendVisitMail(mail: VisitMail, context: JobContext): Promise<void> {
   return sendMailJob.run(renderVisitMail(mail, context), context);
 }
 
-export const sendChangeMailJob: Job<VisitMail> = { name: 'sendChangeMail', run: sendVisitMail };
+/** After an SMTP outage the oldest message has the longest backoff, so a booking can arrive after its cancellation. */
+export const sendChangeMailJob: Job<VisitMail> = {
+  name: 'sendChangeMail',
+  async run(mail, context) {
+    const current = await findAppointment(context.db, mail.visit.id);
+    const isStillBooked = current?.startsAt === mail.visit.startsAt && current.status !== 'cancelled';
+    await sendVisitMail({ ...mail, isOutdated: mail.kind !== 'appointmentCancelled' && !isStillBooked }, context);
+  },
+};
 
 /** Does nothing for a `recipient` without an email address. */
 export async function enqueueChangeMail(

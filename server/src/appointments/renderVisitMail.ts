@@ -13,11 +13,23 @@ export interface VisitMail {
   to: string;
   recipient: Participant;
   visit: Pick<VisitParticipants['visit'], 'id' | 'revision' | 'startsAt' | 'durationMin' | 'practiceName' | 'timeZone'>;
+  /** The visit was moved or cancelled while this message was queued. */
+  isOutdated?: boolean;
 }
 
 const LABELS = {
-  en: { visitWith: 'Visit with', timeZone: 'time zone', link: 'Open in Mesura' },
-  es: { visitWith: 'Cita con', timeZone: 'zona horaria', link: 'Abrir en Mesura' },
+  en: {
+    visitWith: 'Visit with',
+    timeZone: 'time zone',
+    link: 'Open in Mesura',
+    outdated: 'This email was delayed, and the visit has since been moved or cancelled. See our other email about it.',
+  },
+  es: {
+    visitWith: 'Cita con',
+    timeZone: 'zona horaria',
+    link: 'Abrir en Mesura',
+    outdated: 'Este correo llega con retraso y la cita ya se ha movido o cancelado. Consulta nuestro otro correo.',
+  },
 };
 
 /** Every message about a visit has the same UID and a growing SEQUENCE, so a calendar updates one event. */
@@ -57,6 +69,7 @@ export function renderVisitMail(mail: VisitMail, { publicUrl, supportEmail }: Se
   const message = renderMail(mail.to, {
     subject: `${headline}: ${formatVisitTime(startsAt, timeZone, language)}`,
     paragraphs: [
+      ...(mail.isOutdated ? [labels.outdated] : []),
       `${headline}: ${formatVisitTime(startsAt, timeZone, language, 'full')} (${labels.timeZone} ${timeZone}).`,
       `${summary} · ${durationMin} min · ${practiceName}`,
     ],

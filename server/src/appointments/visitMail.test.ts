@@ -135,6 +135,18 @@ test('with SMTP down a booking succeeds, and its email arrives when SMTP returns
 });
 
 test.each([
+  ['cancelled', sendCancellation],
+  ['moved', sendMove],
+])('a booking email that an SMTP outage delays says so when its visit was %s', async (_change, sendChange) => {
+  await runDuringOutage(async () => sendChange(practice.nutritionist, await bookVisit(), LATER_START));
+
+  await server.inbox.restart();
+
+  const messages = await listVisitMail(practice.patient.user);
+  expect(messages.map(({ text }) => text.includes('This email was delayed'))).toEqual([true, false]);
+});
+
+test.each([
   ['a transfer', 'nutritionist', async () => transferPatient(practice.patient, await createNutritionist(server.url))],
   ["the patient's deletion", 'nutritionist', () => deleteAccount(practice.patient)],
   ["the nutritionist's deletion", 'patient', () => deleteAccount(practice.nutritionist)],
