@@ -1,4 +1,4 @@
-import type { Inbox, Notice } from '@mesura/domain/notices';
+import { type Inbox, listDeviceReminders, type Notice } from '@mesura/domain/notices';
 import { useEffect } from 'react';
 import { useSession } from '../auth/SessionProvider';
 import { useAccount } from '../auth/useAccount';
@@ -38,7 +38,9 @@ export function useNotificationSync(inbox: Inbox | undefined): void {
       }
       const options = { language, deviceTimeZone: getDeviceTimeZone() };
       await Promise.all([
-        notifications.replaceScheduled(latestInbox.reminders.map((notice) => toLocalNotification(notice, options))),
+        notifications.replaceScheduled(
+          listDeviceReminders(latestInbox).map((notice) => toLocalNotification(notice, options)),
+        ),
         ...newNotices
           .slice(0, MAX_BATCH_SIZE)
           .map((notice) => notifications.show(toLocalNotification(notice, options))),

@@ -1,2 +1,3 @@
+export * from './deviceReminders';
 export * from './routes';
 export * from './schemas';
