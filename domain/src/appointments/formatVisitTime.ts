@@ -13,8 +13,8 @@ export function formatVisitTime(
 
 /** Names an IANA time zone by its city, as in "Mexico City time". A zone without one, such as UTC, keeps its id. */
 export function formatTimeZone(timeZone: string, language: Language): string {
-  if (!timeZone.includes('/')) {
-    return timeZone;
+  if (!timeZone.includes('/') || timeZone.startsWith('Etc/')) {
+    return timeZone.replace('Etc/UTC', 'UTC');
   }
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
   return { en: `${city} time`, es: `hora de ${city}` }[language];
