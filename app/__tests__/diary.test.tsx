@@ -8,6 +8,7 @@ import {
   fillFields,
   launchApp,
   pressButton,
+  pressControl,
   quitApp,
   SERVER_URL,
   setAirplaneMode,
@@ -35,7 +36,7 @@ async function addFreeTextFood(foodName) {
   await pressButton('Done');
 }
 
-test('acceptance 9: an entry added in airplane mode is pending, then reaches the nutritionist', async () => {
+test('an entry added in airplane mode is pending, then reaches the nutritionist', async () => {
   await addFreeTextFood('rice');
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
 
@@ -83,4 +84,47 @@ test('three entries added offline sync once after the session expires and the pa
     const entries = await fetchEntries(nutritionist, patient.patientId);
     expect(entries.map(({ foodName }) => foodName)).toEqual(foodNames);
   });
+});
+
+test('closing an entry after changing only its meal asks first', async () => {
+  await addFreeTextFood('rice');
+  await pressButton(/^rice/);
+  await pressControl('radio', 'Dinner');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a glass of water is stored as a diary entry', async () => {
+  await pressButton('Add a glass of water');
+  await setAirplaneMode(false);
+  await waitFor(async () => {
+    expect(await fetchEntries(patient)).toMatchObject([{ sourceId: 'water', grams: 250, kcal: 0 }]);
+  });
+});
+
+test('undo restores a deleted entry', async () => {
+  await addFreeTextFood('rice');
+  await pressButton(/^rice/);
+  await pressButton('Delete');
+
+  await pressButton('Undo');
+
+  await setAirplaneMode(false);
+  await waitFor(async () => expect(await fetchEntries(patient)).toMatchObject([{ foodName: 'rice', kcal: 195 }]));
+});
+
+test('a favourite is still offered after a restart', async () => {
+  await addFreeTextFood('rice');
+  await pressButton('Add to Dinner');
+  await pressButton('Mark rice as a favourite');
+  await screen.findByRole('button', { name: 'Remove rice from favourites' });
+  await quitApp();
+
+  await launchApp({ url: DIARY_URL });
+  await pressButton('Add to Dinner');
+  await pressControl('radio', 'Favourites');
+
+  expect(await screen.findByRole('button', { name: 'Add rice' })).toBeOnTheScreen();
 });

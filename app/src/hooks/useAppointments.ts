@@ -9,6 +9,7 @@ import {
   type StatusChange,
 } from '@mesura/domain/appointments';
 import { addCalendarDays, type CalendarDate, type Instant } from '@mesura/domain/dates';
+import { isEqual } from 'date-fns';
 import { useApiMutation } from '../api/useApiMutation';
 import { selectItems, useApiQuery } from '../api/useApiQuery';
 import { useNow } from './useClock';
@@ -49,7 +50,16 @@ export function useRescheduleSlots(appointmentId: string) {
 }
 
 export function useBookAppointment() {
-  return useApiMutation((api, body: Booking) => api.call(appointmentRoutes.create, { body }));
+  return useApiMutation(async (api, body: Booking) => {
+    const booked = await api.call(appointmentRoutes.create, { body });
+    // After a lost response, a retry returns the first attempt's visit, although the form may have changed since.
+    const { startsAt, durationMin, note = null } = body;
+    const matchesRequest =
+      isEqual(booked.startsAt, startsAt) && booked.durationMin === durationMin && booked.note === note;
+    return matchesRequest
+      ? booked
+      : api.call(appointmentRoutes.update, { params: { id: booked.id }, body: { startsAt, durationMin, note } });
+  });
 }
 
 export function useUpdateAppointment(id: string) {

@@ -17,12 +17,14 @@ const amountSchema = servingSchema.pick({ grams: true });
 interface PortionSheetProps extends Pick<SheetProps, 'onClose' | 'footer' | 'children'> {
   serving: Serving;
   submitLabel?: string;
+  /** Whether a field in `children` has an unsaved change. */
+  hasDirtyChildren?: boolean;
   /** The sheet closes once this resolves. */
   onSubmit(serving: Serving): unknown;
 }
 
 /** Edits the size of a serving, in a household portion or in grams. */
-export function PortionSheet({ serving, onSubmit, children, ...sheetProps }: PortionSheetProps) {
+export function PortionSheet({ serving, hasDirtyChildren, onSubmit, children, ...sheetProps }: PortionSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { food } = serving;
@@ -44,7 +46,12 @@ export function PortionSheet({ serving, onSubmit, children, ...sheetProps }: Por
   }
 
   return (
-    <FormSheet {...sheetProps} form={form} title={food.name[language]} worksOffline>
+    <FormSheet
+      {...sheetProps}
+      form={{ ...form, isDirty: hasDirtyChildren || form.isDirty }}
+      title={food.name[language]}
+      worksOffline
+    >
       <View style={layoutStyles.spacedRow}>
         {PREVIEW_NUTRIENTS.map((nutrient) => (
           <View key={nutrient} style={layoutStyles.shrink}>

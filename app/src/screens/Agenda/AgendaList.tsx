@@ -4,7 +4,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, EmptyState, LongList, QueryView, useBottomPadding, WeekSelector } from '../../components';
+import { DaySwipeArea } from '../../components/DaySwipeArea';
 import { APPOINTMENT_TONES } from '../../constants/appointmentTones';
+import { layoutStyles } from '../../constants/layoutStyles';
 import { tones } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -61,7 +63,7 @@ export function AgendaList({ date, today, selectDate, onOpenSheet }: AgendaDate 
     />
   );
   return (
-    <>
+    <DaySwipeArea date={date} onSelect={selectDate} style={layoutStyles.fill}>
       <WeekSelector selectedDate={date} today={today} getMarker={getMarker} onSelect={selectDate} />
       <LongList
         key={date}
@@ -73,6 +75,6 @@ export function AgendaList({ date, today, selectDate, onOpenSheet }: AgendaDate 
         ListEmptyComponent={<QueryView query={agendaQuery}>{() => emptyState}</QueryView>}
         contentContainerStyle={bottomPadding}
       />
-    </>
+    </DaySwipeArea>
   );
 }

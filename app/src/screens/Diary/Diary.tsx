@@ -3,15 +3,15 @@ import { type DiaryEntry, type EntrySlot, isWaterEntry, MEALS } from '@mesura/do
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns, Screen, ScrollContent, WeekSelector } from '../../components';
+import { DaySwipeArea } from '../../components/DaySwipeArea';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { colors } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
+import { useDateParam } from '../../hooks/useDateParam';
 import { useDiaryDay } from '../../hooks/useDiary';
-import { useDiaryDate } from '../../hooks/useDiaryDate';
 import { useIsWide } from '../../hooks/useIsWide';
 import { DiaryCommentCard } from '../DiaryComment';
 import { DaySummary } from './DaySummary';
-import { DaySwipeArea } from './DaySwipeArea';
 import { DiaryHeader } from './DiaryHeader';
 import { DiaryMeal } from './DiaryMeal';
 import { EditEntrySheet } from './EditEntrySheet';
@@ -23,7 +23,7 @@ export function Diary() {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const today = useToday();
-  const [date, setDate] = useDiaryDate(today);
+  const [date, setDate] = useDateParam(today);
   const { day, knownEntries, weekQuery } = useDiaryDay(date);
   const { day: previousDay } = useDiaryDay(addCalendarDays(date, -1));
   const [openSlot, setOpenSlot] = useState<EntrySlot | null>(null);
@@ -39,7 +39,7 @@ export function Diary() {
     <Screen header={<DiaryHeader date={date} today={today} onSelect={setDate} />}>
       <ScrollContent>
         <RefusedEntryBanner onOpenEntry={setOpenEntry} />
-        <DaySwipeArea onSwipe={(dayOffset) => setDate(addCalendarDays(date, dayOffset))}>
+        <DaySwipeArea date={date} onSelect={setDate}>
           <Columns minWidth={320}>
             <>
               <WeekSelector selectedDate={date} today={today} onSelect={setDate} getMarker={getDayMarker} />

@@ -32,6 +32,7 @@ export function EditEntrySheet({ entry, onClose }: { entry: DiaryEntry; onClose(
     onClose,
     footer: <Button variant="danger" icon="delete-outline" label={t('common.delete')} onPress={deleteEntry} />,
     children: <SlotFields slot={slot} onChange={setSlot} />,
+    hasDirtyChildren: slot.date !== entry.date || slot.meal !== entry.meal,
   };
   if (!entry.per100g) {
     return (

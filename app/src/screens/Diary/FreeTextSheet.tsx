@@ -13,11 +13,19 @@ import { useLanguage } from '../../i18n/useLanguage';
 interface FreeTextSheetProps extends Omit<SheetProps, 'isFullHeight'> {
   defaultValues: Partial<FreeTextFood>;
   submitLabel?: string;
+  /** Whether a field in `children` has an unsaved change. */
+  hasDirtyChildren?: boolean;
   /** The sheet closes once this resolves. */
   onSubmit(food: FreeTextFood): Promise<unknown>;
 }
 
-export function FreeTextSheet({ defaultValues, onSubmit, children, ...sheetProps }: FreeTextSheetProps) {
+export function FreeTextSheet({
+  defaultValues,
+  hasDirtyChildren,
+  onSubmit,
+  children,
+  ...sheetProps
+}: FreeTextSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const form = useSchemaForm({
@@ -27,7 +35,7 @@ export function FreeTextSheet({ defaultValues, onSubmit, children, ...sheetProps
   });
   const { control } = form;
   return (
-    <FormSheet {...sheetProps} form={form} worksOffline>
+    <FormSheet {...sheetProps} form={{ ...form, isDirty: hasDirtyChildren || form.isDirty }} worksOffline>
       <TextField control={control} name="foodName" autoFocus={!defaultValues.foodName} label={t('diary.food')} />
       <Columns minWidth={120}>
         <NumberField

@@ -4,12 +4,13 @@ import type { Language } from '@mesura/domain/language';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Card, Columns, IconButton, Pill, QueryView } from '../../components';
+import { Banner, Card, Columns, Pill, QueryView } from '../../components';
 import { NutrientGrid } from '../../components/food/NutrientGrid';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
+import { WeekButtons } from '../../components/WeekButtons';
 import { usePracticeToday } from '../../hooks/useClock';
+import { useDateParam } from '../../hooks/useDateParam';
 import { useDiaryWeek } from '../../hooks/useDiary';
-import { useDiaryDate } from '../../hooks/useDiaryDate';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useTargets } from '../../hooks/useTargets';
@@ -33,7 +34,7 @@ export function WeekReview() {
   const isWide = useIsWide();
   const patientId = usePatientId();
   const today = usePracticeToday();
-  const [date, setDate] = useDiaryDate(today);
+  const [date, setDate] = useDateParam(today);
   const weekQuery = useDiaryWeek(patientId, date);
   const targetsQuery = useTargets(patientId);
   const targets = targetsQuery.data ?? [];
@@ -42,12 +43,7 @@ export function WeekReview() {
 
   const weekButtons = (
     <View style={styles.weekButtons}>
-      <IconButton
-        icon="chevron-left"
-        label={t('common.previousWeek')}
-        onPress={() => setDate(addCalendarDays(date, -7))}
-      />
-      <IconButton icon="chevron-right" label={t('common.nextWeek')} onPress={() => setDate(addCalendarDays(date, 7))} />
+      <WeekButtons date={date} onSelect={setDate} />
     </View>
   );
   const averagesCard = averages && (

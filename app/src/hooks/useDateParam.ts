@@ -5,7 +5,7 @@ import { type NavigationProp, type RouteProp, useNavigation, useRoute } from '@r
 type DatedScreenParams = Record<string, { date?: CalendarDate } | undefined>;
 
 /** Holds the day on screen in the `date` route param. Without a valid one it is `today`, also after midnight. */
-export function useDiaryDate(today: CalendarDate): [CalendarDate, (date: CalendarDate) => void] {
+export function useDateParam(today: CalendarDate): [CalendarDate, (date: CalendarDate) => void] {
   const navigation = useNavigation<NavigationProp<DatedScreenParams>>();
   const { params } = useRoute<RouteProp<DatedScreenParams>>();
   return [
