@@ -1,10 +1,17 @@
 import { extractText } from 'unpdf';
 import { DEV_PASSWORD, expect, fillFields, getButton, getDialog, getText, openTab } from '../support';
+import { expectPrintPreview, PRINTING_BROWSER } from '../support/printing';
 import { grantSubscription, test } from './support';
 
 const EMAIL = 'laura@mesura.test';
 
-test('the production build takes a new practice from sign-up to a printed report', async ({ server, openPage }) => {
+test.use(PRINTING_BROWSER);
+
+test('the production build takes a new practice from sign-up to a printed report', async ({
+  browser,
+  server,
+  openPage,
+}) => {
   const page = await openPage(null, '/join');
   await page.getByRole('radio', { name: 'I am a nutritionist' }).click();
   await fillFields(page, { 'Full name': 'Laura Vega', Email: EMAIL, Password: DEV_PASSWORD });
@@ -26,7 +33,7 @@ test('the production build takes a new practice from sign-up to a printed report
   const reportRequest = page.waitForRequest(/\/report\?/);
   await getButton(page, 'Print').first().click();
 
-  await expect(page.locator('iframe[src^="blob:"][title$=".pdf"]')).toBeAttached();
+  await expectPrintPreview(browser);
   const report = await page.request.fetch(await reportRequest);
   const { text } = await extractText(new Uint8Array(await report.body()), { mergePages: true });
   expect(text).toMatch(/Ana Ruiz.*22\.9/s);

@@ -51,8 +51,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
     () => ({
       async startSession({ token, user }, { staySignedIn, entryPath = '/' } = {}) {
         const credentials = { userId: user.id, role: user.role, token };
-        await services.credentialStore.save(credentials, staySignedIn);
         latestCredentials.current = credentials;
+        await services.credentialStore.save(credentials, staySignedIn);
         setState({ credentials, entryPath });
       },
       async endSession(endMessage) {

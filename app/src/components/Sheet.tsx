@@ -28,7 +28,7 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isScreenFocused = useIsScreenFocused();
-  const { overlays, isCovered } = useOverlayHost();
+  const { overlays, isCovered } = useOverlayHost(isScreenFocused);
   const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
 
   // The modal itself is not animated: iOS cannot present one sheet while another is being dismissed.

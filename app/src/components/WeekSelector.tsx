@@ -11,7 +11,6 @@ export interface DayMarker {
   dotColors: string[];
   /** What the dots mean, for the day's accessible name. */
   description?: string;
-  disabled?: boolean;
 }
 
 interface WeekSelectorProps {
@@ -27,14 +26,13 @@ export function WeekSelector({ selectedDate, today, onSelect, getMarker }: WeekS
   return (
     <View role="radiogroup" style={styles.week}>
       {listWeekDates(selectedDate).map((date) => {
-        const { dotColors, description, disabled } = getMarker(date);
+        const { dotColors, description } = getMarker(date);
         return (
           <Touchable
             key={date}
             role="radio"
             aria-checked={date === selectedDate}
             aria-label={[formatDate(date, language, 'full'), description].filter(Boolean).join(', ')}
-            disabled={disabled}
             onPress={() => onSelect(date)}
             style={[styles.day, date === selectedDate && styles.selectedDay]}
           >

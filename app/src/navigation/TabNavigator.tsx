@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
+import { type ComponentType, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, type ViewStyle } from 'react-native';
 import { TabBarInsetContext } from '../components';
 import { sizes, spacing } from '../constants/theme';
 import { useIsWide } from '../hooks/useIsWide';
@@ -9,6 +10,22 @@ import { renderScreenLayout } from './RootStack';
 import type { TabListProps, TabName } from './tabs';
 
 const Tab = createBottomTabNavigator();
+
+const PRELOAD_INTERVAL_MS = 400;
+
+/** A browser only covers an unselected tab. This also takes it out of the keyboard's reach, and keeps its layout. */
+const HIDDEN_SCENE_STYLE = Platform.select({ web: { contentVisibility: 'hidden' } as ViewStyle });
+
+/** Mounts the tabs one at a time, so that each opens at once and has its data before the device goes offline. */
+function usePreloadedTabCount(tabCount: number): number {
+  const [preloadedTabCount, setPreloadedTabCount] = useState(0);
+  useEffect(() => {
+    const preloadNextTab = () => startTransition(() => setPreloadedTabCount(Math.min(preloadedTabCount + 1, tabCount)));
+    const timer = setTimeout(preloadNextTab, PRELOAD_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [preloadedTabCount, tabCount]);
+  return preloadedTabCount;
+}
 
 interface TabNavigatorProps<Name extends TabName> {
   tabs: readonly Name[];
@@ -28,6 +45,7 @@ export function TabNavigator<Name extends TabName>({
 }: TabNavigatorProps<Name>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const preloadedTabCount = usePreloadedTabCount(tabs.length);
   const TabBar = isWide ? WideTabBar : CapsuleTabBar;
 
   function renderTabBar({ state, navigation }: BottomTabBarProps) {
@@ -45,7 +63,15 @@ export function TabNavigator<Name extends TabName>({
         backBehavior={backBehavior}
         tabBar={renderTabBar}
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'top' : 'bottom' }}
+        screenOptions={({ navigation, route }) => {
+          const { index, routeNames } = navigation.getState();
+          return {
+            headerShown: false,
+            tabBarPosition: isWide ? 'top' : 'bottom',
+            lazy: routeNames.indexOf(route.name) >= preloadedTabCount,
+            sceneStyle: route.name === routeNames[index] ? undefined : HIDDEN_SCENE_STYLE,
+          };
+        }}
       >
         {tabs.map((tab: TabName) => (
           <Tab.Screen

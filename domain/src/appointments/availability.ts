@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
 import { addHours, addMinutes, getISODay, subHours, subMinutes } from 'date-fns';
 import { daysInYear, millisecondsInMinute } from 'date-fns/constants';
 import {
@@ -8,6 +7,7 @@ import {
   getCalendarDate,
   type Instant,
   parseCalendarDate,
+  getTimeZoneOffset,
 } from '../dates';
 import { type ClockTime, type PracticeSettings, type TimeRange, WEEKDAYS } from '../practices';
 import type { DateRange } from './rules';
@@ -31,10 +31,10 @@ export function getMinuteOfDay(time: ClockTime): number {
  */
 export function resolveClockTime(date: CalendarDate, time: ClockTime, timeZone: string): Date {
   const wallClock = addMinutes(new Date(date), getMinuteOfDay(time));
-  const earlierOffset = tzOffset(timeZone, subHours(wallClock, 24));
-  const laterOffset = tzOffset(timeZone, addHours(wallClock, 24));
+  const earlierOffset = getTimeZoneOffset(timeZone, subHours(wallClock, 24));
+  const laterOffset = getTimeZoneOffset(timeZone, addHours(wallClock, 24));
   const validOffset = [earlierOffset, laterOffset].find(
-    (offset) => tzOffset(timeZone, subMinutes(wallClock, offset)) === offset,
+    (offset) => getTimeZoneOffset(timeZone, subMinutes(wallClock, offset)) === offset,
   );
   return subMinutes(wallClock, validOffset ?? earlierOffset);
 }

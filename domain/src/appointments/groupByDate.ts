@@ -1,6 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
-import { addMinutes } from 'date-fns';
-import type { CalendarDate, Instant } from '../dates';
+import { type CalendarDate, getTimeZoneOffset, type Instant } from '../dates';
+import type { CalendarDate, Instant, getTimeZoneOffset } from '../dates';
 import type { ClockTime } from '../practices';
 
 export type WithClockTime<Item> = Item & { time: ClockTime };
@@ -13,7 +12,7 @@ export function groupByDate<Item extends { startsAt: Instant }>(
   const groups = new Map<CalendarDate, WithClockTime<Item>[]>();
   for (const item of items) {
     // One offset lookup for each item; constructing a TZDate takes several.
-    const wallClock = addMinutes(item.startsAt, tzOffset(timeZone, new Date(item.startsAt))).toISOString();
+    const wallClock = addMinutes(item.startsAt, getTimeZoneOffset(timeZone, new Date(item.startsAt))).toISOString();
     const date = wallClock.slice(0, 10);
     const group = groups.get(date) ?? [];
     group.push({ ...item, time: wallClock.slice(11, 16) });

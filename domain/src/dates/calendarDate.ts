@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, differenceInYears, lightFormat, startOfWeek } from 'date-fns';
+import { addDays, differenceInCalendarDays, differenceInYears, formatISO, startOfWeek } from 'date-fns';
+import { getWallClockTime } from './timeZones';
 
 /** A day without a time zone, as `YYYY-MM-DD`. String order equals chronological order. */
 export type CalendarDate = string;
@@ -15,7 +15,7 @@ export function parseCalendarDate(date: CalendarDate): Date {
 /** Returns the day on which `instant` falls in `timeZone`, or in the device's time zone when it is omitted. */
 export function getCalendarDate(instant: Date | Instant, timeZone?: string): CalendarDate {
   const date = new Date(instant);
-  return lightFormat(timeZone ? new TZDate(date, timeZone) : date, 'yyyy-MM-dd');
+  return timeZone ? getWallClockTime(date, timeZone).slice(0, 10) : formatISO(date, { representation: 'date' });
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

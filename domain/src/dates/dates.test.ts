@@ -1,6 +1,15 @@
+import { tzOffset } from '@date-fns/tz';
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { addCalendarDays, calculateAge, countDaysBetween, formatDate, getCalendarDate, listWeekDates } from '.';
+import {
+  addCalendarDays,
+  calculateAge,
+  countDaysBetween,
+  formatDate,
+  getCalendarDate,
+  getTimeZoneOffset,
+  listWeekDates,
+} from '.';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -19,6 +28,16 @@ test('countDaysBetween inverts addCalendarDays where daylight saving starts at m
     fc.property(fc.integer({ min: 1, max: 4000 }), (dayCount) => {
       expect(countDaysBetween('2020-01-01', addCalendarDays('2020-01-01', dayCount))).toBe(dayCount);
     }),
+  );
+});
+
+test('getTimeZoneOffset agrees with date-fns in every time zone', () => {
+  const dates = fc.date({ min: new Date('2000-01-01'), max: new Date('2040-01-01'), noInvalidDate: true });
+  fc.assert(
+    fc.property(fc.constantFrom(...Intl.supportedValuesOf('timeZone')), dates, (timeZone, date) => {
+      expect(getTimeZoneOffset(timeZone, date)).toBeCloseTo(tzOffset(timeZone, date));
+    }),
+    { numRuns: 500 },
   );
 });
 

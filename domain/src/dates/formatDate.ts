@@ -1,9 +1,9 @@
-import { TZDate } from '@date-fns/tz';
-import { format, lightFormat } from 'date-fns';
+import { format } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import type { Language, LocalizedText } from '../language';
 import { type CalendarDate, type Instant, parseCalendarDate } from './calendarDate';
+import { getWallClockTime } from './timeZones';
 
 const LOCALES = { en: enUS, es };
 
@@ -28,5 +28,5 @@ export function formatDate(date: CalendarDate, language: Language, style: DateSt
 
 /** Formats the wall-clock time of `instant` in `timeZone` as `HH:mm`. */
 export function formatTime(instant: Date | Instant, timeZone: string): string {
-  return lightFormat(new TZDate(new Date(instant), timeZone), 'HH:mm');
+  return getWallClockTime(new Date(instant), timeZone).slice(11);
 }

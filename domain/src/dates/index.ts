@@ -1,2 +1,3 @@
 export * from './calendarDate';
 export * from './formatDate';
+export * from './timeZones';

@@ -1,4 +1,5 @@
 import { authRoutes } from '@mesura/domain/accounts';
+import { appointmentRoutes } from '@mesura/domain/appointments';
 import { inviteRoutes } from '@mesura/domain/invites';
 import { patientRoutes } from '@mesura/domain/patients';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -128,6 +129,13 @@ test('the nutritionist is told when an empty record links to another address', a
     .where('userId', '=', nutritionist.user.id)
     .execute();
   expect(notices).toMatchObject([{ content: { kind: 'patientLinked', accountEmail: email, isInvitedEmail: false } }]);
+});
+
+test('a record whose only data is the note of a visit refuses another address', async () => {
+  const { id, inviteCode } = await invitePatient(nutritionist);
+  const visit = { patientId: id, startsAt: '2027-03-22T10:00:00Z', durationMin: 30, note: 'Review insulin dose' };
+  await nutritionist.call(appointmentRoutes.create, { body: visit });
+  expect((await sendSignUp({ inviteCode })).body.code).toBe('invite_email_mismatch');
 });
 
 describe('a record with clinical data and a birth date', () => {

@@ -32,16 +32,11 @@ export const PRACTICE_ONLY_TABLES = [
 ] as const satisfies (keyof Tables)[];
 
 export async function hasClinicalData(db: Database, patientId: string): Promise<boolean> {
+  const selectRows = (table: (typeof CLINICAL_TABLES)[number] | 'appointments') =>
+    db.selectFrom(table).select('patientId').where('patientId', '=', patientId);
+  const subqueries = [...CLINICAL_TABLES.map(selectRows), selectRows('appointments').where('note', 'is not', null)];
   const { hasRows } = await db
-    .selectNoFrom((eb) =>
-      eb
-        .or(
-          CLINICAL_TABLES.map((table) =>
-            eb.exists(db.selectFrom(table).select('patientId').where('patientId', '=', patientId)),
-          ),
-        )
-        .as('hasRows'),
-    )
+    .selectNoFrom((eb) => eb.or(subqueries.map((rows) => eb.exists(rows))).as('hasRows'))
     .executeTakeFirstOrThrow();
   return Boolean(hasRows);
 }

@@ -6,7 +6,7 @@ import { deletePatientNotices } from '../notices/deleteNotices';
 import { TRANSFERRED_FILE } from './errors';
 import type { LockedPatient } from './patientAccess';
 
-/** Moves the entries that `userId` wrote to a record of their own, so that the next linked account cannot read them. */
+/** Moves the entries of `userId`, and the comments on them, to a record that the next linked account cannot read. */
 async function detachDiary(db: DatabaseTransaction, patientId: string, userId: string, now: Date): Promise<void> {
   const entry = await db
     .selectFrom('diaryEntries')
@@ -29,6 +29,12 @@ async function detachDiary(db: DatabaseTransaction, patientId: string, userId: s
     .set({ patientId: ownRecord.id })
     .where('patientId', '=', patientId)
     .where('authorId', '=', userId)
+    .execute();
+  await db
+    .updateTable('diaryComments')
+    .set({ patientId: ownRecord.id })
+    .where('patientId', '=', patientId)
+    .where('date', 'in', db.selectFrom('diaryEntries').select('date').where('patientId', '=', ownRecord.id))
     .execute();
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -19,6 +19,24 @@ export function ConfirmationDialog({
   onAnswer,
 }: ConfirmationDialogProps) {
   const { t } = useTranslation();
+  const dialog = (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        <AppText color="secondary">{message}</AppText>
+        <Columns minWidth={140}>
+          <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={() => onAnswer(false)} />
+          <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => onAnswer(true)} />
+        </Columns>
+      </ScrollView>
+    </View>
+  );
+  // iOS fails to dismiss a modal together with the sheet that presents it, so there the dialog is a plain overlay.
+  if (Platform.OS === 'ios') {
+    return dialog;
+  }
   return (
     <Modal
       transparent
@@ -27,29 +45,13 @@ export function ConfirmationDialog({
       aria-label={title}
       onRequestClose={() => onAnswer(false)}
     >
-      <View style={styles.backdrop}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          <AppText color="secondary">{message}</AppText>
-          <Columns minWidth={140}>
-            <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={() => onAnswer(false)} />
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
-            />
-          </Columns>
-        </ScrollView>
-      </View>
+      {dialog}
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.lg,

@@ -23,10 +23,10 @@ interface OverlayState {
 const OverlayStateContext = createContext<OverlayState | null>(null);
 
 /** Gives the dialog and the toast to the topmost modal to render, because iOS presents a modal only from that one. */
-export function useOverlayHost(): { overlays: ReactNode; isCovered: boolean } {
+export function useOverlayHost(isVisible: boolean): { overlays: ReactNode; isCovered: boolean } {
   const hostId = useId();
   const { overlays, hasDialog, hostIds, registerHost } = useRequiredContext(OverlayStateContext, 'OverlayProvider');
-  useEffect(() => registerHost(hostId), [hostId, registerHost]);
+  useEffect(() => (isVisible ? registerHost(hostId) : undefined), [isVisible, hostId, registerHost]);
   const isTopHost = hostIds.at(-1) === hostId;
   return { overlays: isTopHost ? overlays : null, isCovered: hasDialog || (hostIds.includes(hostId) && !isTopHost) };
 }

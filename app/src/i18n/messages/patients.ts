@@ -94,7 +94,7 @@ export const patients = {
   unlink: { en: 'Unlink account', es: 'Desvincular cuenta' },
   unlinkTitle: { en: 'Unlink this account?', es: '¿Desvincular esta cuenta?' },
   unlinkMessage: {
-    en: '{{email}} loses access to this file and takes the diary entries they wrote. Everything you entered stays.',
-    es: '{{email}} perderá el acceso a este expediente y se llevará lo que anotó en el diario. Todo lo que registraste tú se conserva.',
+    en: '{{email}} loses access to this file and takes the diary entries they wrote, with your comments on them. The rest stays.',
+    es: '{{email}} perderá el acceso a este expediente y se llevará lo que anotó en el diario, con tus comentarios. Lo demás se conserva.',
   },
 };
