@@ -107,9 +107,10 @@ describe('allergens', () => {
   const HARMLESS_PHRASES = [
     /.*gluten-free.*/,
     /(peanut|nut|almond|cashew|sesame|seed) butter|dairy-free ice cream|butter beans|cream of wheat/,
-    /(soy|almond|oat|rice|coconut) (milk latte|milk|latte|yogurt)/,
+    /salad cream|vegan cheese|peanut marzipan|cream style|no broth/,
+    /(soy|almond|cashew|oat|rice|coconut) (milk latte|milk|latte|yogurt)/,
     /rice (cake|noodle)s?|corn cakes?|pancake syrup|blends, pancake|burrito bowl|almond flour bread|bread \(pandebono\)|root beer/,
-    /spaghetti squash|winter, spaghetti|sauce, pasta, spaghetti/,
+    /chickpea pasta|spaghetti squash|winter, spaghetti|sauce, pasta, spaghetti/,
     /oyster mushrooms|mushrooms, oyster|includes oyster|without peanuts|no cheese/,
   ];
   const HARMLESS_PATTERN = new RegExp(HARMLESS_PHRASES.map(({ source }) => source).join('|'), 'g');

@@ -1,11 +1,14 @@
 import type { Food, FoodCatalog } from './food';
 import { decodeFoodRow, readFoodId, type FoodTable } from './foodTable';
 import { buildNameIndex, type NameIndex } from './search/nameIndex';
-import { parseQuery } from './search/parseQuery';
-import { rankFoods } from './search/rankFoods';
+import { parseQuery, splitPhrases } from './search/parseQuery';
+import { findComponents, rankFoods } from './search/rankFoods';
+import { repairSpacing } from './search/repairSpacing';
 import { findCommonDocuments, hasPrefix, hasToken } from './search/tokenIndex';
+import { splitWords, type Word } from './search/tokenize';
 
 const DEFAULT_LIMIT = 20;
+const MAX_QUERY_LENGTH = 200;
 
 /** Partial everyday matches fill this many positions ahead of USDA rows, which are often obscure branded products. */
 const LEADING_RESULT_COUNT = 2;
@@ -55,11 +58,10 @@ export function createFoodCatalog({ everydayRows, everydayIndex, usdaRows, usdaI
 
     searchFoods(query, { language, ownFoods = NO_FOODS, limit = DEFAULT_LIMIT }) {
       const ownIndex = getOwnIndex(ownFoods);
-      const terms = parseQuery(
-        query,
-        language,
-        (word) => hasPrefix(everydayIndex, word) || hasPrefix(ownIndex, word) || hasToken(usdaIndex, word),
-      );
+      const isKnownWord = (word: Word) =>
+        hasPrefix(everydayIndex, word) || hasPrefix(ownIndex, word) || hasToken(usdaIndex, word);
+      const texts = repairSpacing(splitWords(query.slice(0, MAX_QUERY_LENGTH)), everydayIndex, isKnownWord);
+      const terms = parseQuery(texts, language, isKnownWord);
       const ownMatches = pickItems(ownFoods, rankFoods(ownIndex, terms, language).complete);
       const results = new Map(ownMatches.map((food) => [food.id, food]));
 
@@ -74,11 +76,14 @@ export function createFoodCatalog({ everydayRows, everydayIndex, usdaRows, usdaI
       const { complete, partial } = rankFoods(everydayIndex, terms, language);
       const completeRows = pickItems(everydayRows, complete.slice(0, limit));
       const partialRows = pickItems(everydayRows, partial.slice(0, limit));
+      const bestRows = completeRows.length > 0 ? completeRows : partialRows.slice(0, 1);
+      const phrases = splitPhrases(texts).map((phrase) => parseQuery(phrase, language, isKnownWord));
+      const componentRows = pickItems(everydayRows, findComponents(everydayIndex, phrases, language));
       const ownIds = new Set(ownFoods.map((food) => food.id));
       // An own food carries only its displayed name; the table knows its aliases.
       const ownRows = completeRows.filter((row) => ownIds.has(readFoodId(row)));
 
-      fillResults([...ownRows, ...completeRows], limit);
+      fillResults([...ownRows, ...bestRows, ...componentRows], limit);
       fillResults(partialRows, LEADING_RESULT_COUNT);
       if (results.size < limit) fillResults(pickItems(usdaRows, findCommonDocuments(usdaIndex, terms)), limit);
       fillResults(partialRows, limit);

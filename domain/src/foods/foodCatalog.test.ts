@@ -59,6 +59,10 @@ describe('searchFoods', () => {
     ['a wrong letter', 'en', 'avacado', 'avocado'],
     ['swapped letters', 'en', 'mlik', 'whole-milk'],
     ['a phonetic spelling', 'es', 'sanaoria', 'carrot'],
+    ['a final s for z', 'es', 'arros blanco', 'rice-white-cooked'],
+    ['a diminutive', 'es', 'juguito de naranja', 'orange-juice'],
+    ['an extra space', 'en', 'pine apple', 'pineapple'],
+    ['a missing space', 'en', 'chickenbreast', 'grilled-chicken-breast'],
     ['a regional word', 'es', 'zumo de manzana', 'apple-juice'],
     ['a quantity', 'en', '2 eggs', 'boiled-egg'],
     ['filler words', 'es', 'un vaso de leche', 'whole-milk'],
@@ -83,6 +87,16 @@ describe('searchFoods', () => {
 
   test('offers each food of a combination that the list lacks', () => {
     expect(searchIds('en', 'mango and cashews').slice(0, 2).sort()).toEqual(['cashews', 'mango']);
+  });
+
+  test('keeps the words of each food of a combination together', () => {
+    expect(searchIds('en', 'sweet potato and black beans', { limit: 3 })).toEqual(
+      expect.arrayContaining(['baked-sweet-potato', 'black-beans-cooked']),
+    );
+  });
+
+  test('does not offer a food that shares only an adjective with the query', () => {
+    expect(searchIds('en', 'red wine')).not.toContain('grapes');
   });
 
   test('ranks USDA rows after everyday foods', () => {

@@ -3,6 +3,8 @@ import { buildTokenIndex, type TokenIndex } from './tokenIndex';
 import { listTokens, splitWords } from './tokenize';
 import { findHeadToken } from './wordRoles';
 
+const DISPLAYED_NAME_BONUS = 3;
+
 export interface NamedFood {
   /** The displayed name, then its aliases. */
   names: Record<Language, string[]>;
@@ -14,7 +16,7 @@ export type IndexedName = [
   language: Language,
   tokenCount: number,
   headToken: string,
-  /** The food's commonness, plus one for its displayed name. */
+  /** The food's commonness, plus `DISPLAYED_NAME_BONUS` for its displayed name. */
   priority: number,
 ];
 
@@ -30,7 +32,7 @@ export function buildNameIndex(foods: NamedFood[]): NameIndex {
     for (const language of LANGUAGES) {
       food.names[language].forEach((name, index) => {
         const tokens = listTokens(name);
-        const priority = food.commonness + (index === 0 ? 1 : 0);
+        const priority = food.commonness + (index === 0 ? DISPLAYED_NAME_BONUS : 0);
         names.push([foodPosition, language, tokens.length, findHeadToken(splitWords(name), language), priority]);
         documents.push(tokens);
       });

@@ -1,8 +1,8 @@
 import type { Language } from '../../language';
-import { splitWords, stemWord, tokenizeWords, type Word } from './tokenize';
+import { createWord, tokenizeWords, type Word } from './tokenize';
+import { FOOD_SEPARATORS } from './wordLists';
 import { findHeadToken, getWordRole } from './wordRoles';
 
-const MAX_QUERY_LENGTH = 200;
 const WEIGHTS = { head: 1.3, noun: 1, modifier: 0.6, quantity: 0.15 };
 
 export interface QueryTerm extends Word {
@@ -16,10 +16,9 @@ export interface QueryTerm extends Word {
 }
 
 /** Only a word that `isKnownWord` rejects is treated as a possible typo, so "beet" never matches "beef". */
-export function parseQuery(query: string, language: Language, isKnownWord: (word: Word) => boolean): QueryTerm[] {
-  const texts = splitWords(query.slice(0, MAX_QUERY_LENGTH));
+export function parseQuery(texts: string[], language: Language, isKnownWord: (word: Word) => boolean): QueryTerm[] {
   // A lone stop word is the start of a longer word: "la" while typing "lasaña".
-  const words = texts.length === 1 ? texts.map((text) => ({ text, token: stemWord(text) })) : tokenizeWords(texts);
+  const words = texts.length === 1 ? texts.map(createWord) : tokenizeWords(texts);
   const headToken = findHeadToken(texts, language);
   const hasNoun = words.some((word) => getWordRole(word) === 'noun');
 
@@ -36,4 +35,14 @@ export function parseQuery(query: string, language: Language, isKnownWord: (word
       allowsTypos: isRequired && !isKnownWord(word),
     };
   });
+}
+
+/** Splits the words of "sweet potato and black beans" into one phrase for each food. */
+export function splitPhrases(texts: string[]): string[][] {
+  const phrases: string[][] = [[]];
+  for (const text of texts) {
+    if (FOOD_SEPARATORS.has(text)) phrases.push([]);
+    else phrases[phrases.length - 1]?.push(text);
+  }
+  return phrases.filter((phrase) => phrase.length > 0);
 }

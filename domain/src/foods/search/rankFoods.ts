@@ -7,7 +7,7 @@ const SCORE_WEIGHTS = {
   queryCoverage: 10,
   nameCoverage: 4,
   head: 0.8,
-  language: 1,
+  language: 2,
   priority: 0.3,
   termInOtherName: 2.5,
 };
@@ -24,7 +24,7 @@ interface NameMatch {
   foodPosition: number;
   terms: QueryTerm[];
   requiredCount: number;
-  /** Whether a required term matches as a whole word, rather than as a prefix or a guessed typo. */
+  /** Whether a required term is the name's head noun, so that "red wine" never offers "red grapes". */
   isConfident: boolean;
   score: number;
 }
@@ -46,7 +46,7 @@ function matchNames(index: NameIndex, terms: QueryTerm[], language: Language): N
     if (match.terms.includes(term)) return;
     match.terms.push(term);
     match.requiredCount += term.isRequired ? 1 : 0;
-    match.isConfident ||= term.isRequired && quality >= MIN_CONFIDENT_QUALITY;
+    match.isConfident ||= term.isRequired && token === headToken && quality >= MIN_CONFIDENT_QUALITY;
     match.score +=
       (SCORE_WEIGHTS.queryCoverage * term.weight * quality) / totalWeight +
       SCORE_WEIGHTS.nameCoverage / tokenCount +
@@ -99,4 +99,13 @@ export function rankFoods(index: NameIndex, terms: QueryTerm[], language: Langua
     complete: rankByFood(completeMatches).map((match) => match.foodPosition),
     partial: promoteTermLeaders(rankByFood(partialMatches), requiredTerms).map((match) => match.foodPosition),
   };
+}
+
+/** For a query that names several foods, returns the position of the best match of each. */
+export function findComponents(index: NameIndex, phrases: QueryTerm[][], language: Language): number[] {
+  if (phrases.length < 2) return [];
+  return phrases.flatMap((terms) => {
+    const { complete, partial } = rankFoods(index, terms, language);
+    return complete[0] ?? partial[0] ?? [];
+  });
 }

@@ -6,20 +6,22 @@ const SYNONYM_GROUPS = `
   yogurt yoghurt yogur yogourt, omelet omelette, donut doughnut dona, chili chilli, soy soya soja, leaf leaves,
   mince minced ground, skim skimmed skinny nonfat, veg veggie vegetable, mayo mayonnaise,
   bbq barbecue, burger hamburger, sandwich sanduche sanguche emparedado sarnie butty panini, cookie biscuit, choc chocolate,
-  tinned canned, roast roasted baked, grilled griddled broiled seared, boiled steamed cooked, light lite diet,
+  tinned canned, roast roasted baked, grilled griddled broiled seared, boiled steamed cooked, light lite diet zero cero dieta ligero ligera,
+  broccoli brocoli, flavored flavoured, wholemeal wheat, decaf decaffeinated, unsweetened unsweet, kebab kabob,
   spaghetti espagueti pasta penne fusilli macarrones tallarines, porridge oatmeal, vegan vegetarian, ice iced,
   jugo zumo, papa patata, aguacate palta, fresa frutilla, durazno melocoton, pina anana, banana banano platano cambur guineo,
   frijol frejol alubia poroto habichuela caraota judia, mani cacahuete cacahuate, guisante chicharo arveja alverja,
   maiz elote choclo, tomate jitomate, camaron gamba langostino, cerdo puerco chancho cochino, res ternera vaca vacuno,
   calabacin calabacita zapallito, calabaza zapallo auyama ahuyama ayote, batata camote boniato, col repollo,
   remolacha betabel betarraga, champinon hongo seta, pimiento morron, papaya lechosa, maracuya parchita chinola,
-  pastel tarta torta, bizcocho queque keke ponque, batido licuado, bocadillo bocata, refresco gaseosa, tocino tocineta beicon bacon,
+  pastel tarta torta, bizcocho queque keke ponque, batido batida licuado, bocadillo bocata, refresco gaseosa, tocino tocineta beicon bacon,
   verdura vegetal hortaliza, desnatado desnatada descremado descremada, semidesnatada semidescremada semi,
   cocido cocida hervido hervida sancochado sancochada cocinado cocinada vapor, asado asada horno horneado horneada rostizado,
   plancha parrilla grille grillado, frito frita, crudo cruda, guisado guisada estofado estofada guiso, salteado salteada,
   empanado empanizado empanizada apanado apanada rebozado rebozada, molido molida picada, relleno rellena, ahumado ahumada,
   blanco blanca, negro negra, rojo roja, seco seca, entero entera, tostado tostada, rallado rallada, lata enlatado enlatada conserva,
-  vegano vegana vegetariano vegetariana, mixto mixta, gratinado gratinada
+  vegano vegana vegetariano vegetariana, mixto mixta, gratinado gratinada,
+  galleta galletita, barra barrita, deslactosado deslactosada, azucarado azucarada
 `;
 
 const SYNONYMS_BY_TOKEN = new Map(

@@ -1,12 +1,13 @@
 import type { QueryTerm } from './parseQuery';
 import { listSynonyms } from './synonyms';
 import { NEGATION_SUFFIX, stemWord, type Word } from './tokenize';
-import { buildSpellingIndex, findTypoMatches, listTranspositions, type SpellingIndex } from './typos';
+import { buildSpellingIndex, findTypoMatches, type SpellingIndex } from './typos';
+import { listWordVariants } from './wordVariants';
 
-const QUALITY = { exact: 1, synonym: 0.93, soundAlike: 0.9, transposition: 0.85, minPrefix: 0.55, maxPrefix: 0.75 };
+const QUALITY = { exact: 1, synonym: 0.93, soundAlike: 0.9, variant: 0.85, minPrefix: 0.55, maxPrefix: 0.75 };
 const QUALITY_LOSS_PER_ERROR = 0.15;
 
-export const MIN_CONFIDENT_QUALITY = QUALITY.transposition;
+export const MIN_CONFIDENT_QUALITY = QUALITY.variant;
 
 /** An inverted index. A document is identified by its position in the list that the index was built from. */
 export interface TokenIndex extends SpellingIndex {
@@ -74,9 +75,14 @@ function matchPrefix(index: TokenIndex, word: Word): TokenMatch[] {
   });
 }
 
+function listEquivalentTokens(text: string): string[] {
+  const token = stemWord(text);
+  return [token, ...listSynonyms(token)];
+}
+
 function matchTypos(index: TokenIndex, { text, token }: Word): TokenMatch[] {
   return [
-    ...matchTokens(index, listTranspositions(text).map(stemWord), QUALITY.transposition),
+    ...matchTokens(index, listWordVariants(text).flatMap(listEquivalentTokens), QUALITY.variant),
     ...findTypoMatches(index, token).map(({ position, errorCount }) =>
       createMatch(index, position, QUALITY.soundAlike - QUALITY_LOSS_PER_ERROR * errorCount),
     ),
@@ -85,6 +91,13 @@ function matchTypos(index: TokenIndex, { text, token }: Word): TokenMatch[] {
 
 export function hasToken(index: TokenIndex, word: Word): boolean {
   return matchWholeWord(index, word).length > 0;
+}
+
+export function hasDocumentWithWords(index: TokenIndex, words: Word[]): boolean {
+  const [firstDocuments = [], ...otherDocuments] = words.map((word) =>
+    matchWholeWord(index, word).flatMap((match) => match.documents),
+  );
+  return firstDocuments.some((document) => otherDocuments.every((documents) => documents.includes(document)));
 }
 
 export function hasPrefix(index: TokenIndex, word: Word): boolean {

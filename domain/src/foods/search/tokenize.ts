@@ -27,6 +27,10 @@ export function stemWord(word: string): string {
   return replaceEnding(replaceEnding(singular, /y$/, 'i'), /z$/, 'c');
 }
 
+export function createWord(text: string): Word {
+  return { text, token: stemWord(text) };
+}
+
 /** Splits `text` into normalized words. Numbers are dropped, except percentages as in "2% milk". */
 export function splitWords(text: string): string[] {
   const words =

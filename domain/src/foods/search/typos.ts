@@ -5,7 +5,6 @@ const MIN_LENGTH_FOR_TWO_ERRORS = 8;
 const MIN_LENGTH_FOR_WRONG_INITIAL = 6;
 
 const SOUND_ALIKE_SPELLINGS: [RegExp, string][] = [
-  [/ph/g, 'f'],
   [/c(?=[ei])|z/g, 's'],
   [/qu|k/g, 'c'],
   [/g(?=[ei])/g, 'j'],
@@ -51,11 +50,6 @@ function getMaxErrorCount(text: string): number {
 export function buildSpellingIndex(tokens: string[]): SpellingIndex {
   const spellings = tokens.map(simplifySpelling);
   return { spellings, letterMasks: spellings.map(getLetterMask) };
-}
-
-/** Lists `text` with each pair of adjacent letters swapped. Fuse would count such a swap as two errors. */
-export function listTranspositions(text: string): string[] {
-  return [...text.slice(1)].map((letter, index) => text.slice(0, index) + letter + text[index] + text.slice(index + 2));
 }
 
 /** Runs Fuse over the few tokens whose length and letters are close to those of `token`. */

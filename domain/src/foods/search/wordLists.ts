@@ -7,6 +7,9 @@ export const NEGATIONS = createWordSet('no non sin without');
 /** Words that end the main part of a name: "toast with butter". */
 export const CONNECTORS = createWordSet('in on with con en');
 
+/** Words between two foods: "salmon and rice". */
+export const FOOD_SEPARATORS = createWordSet('and n on w with con e y');
+
 export const STOP_WORDS = new Set([
   ...NEGATIONS,
   ...CONNECTORS,
@@ -35,10 +38,12 @@ export const QUANTITY_WORDS = createWordSet(`
 
 /** Preparations and adjectives. A food that lacks one still matches, but ranks below a food that has it. */
 export const MODIFIER_WORDS = createWordSet(`
-  baked boiled braised broiled canned chopped cold cooked diced fillet fresh fried frozen grated griddled grilled
+  baked blackened boiled braised broiled canned chopped cold cooked diced fillet fresh fried frozen grated griddled grilled
   homemade lean leftover low microwave organic plain poached raw ripe roast roasted salted sauteed seared shredded skinless boneless
   sliced steamed stewed tinned toasted unsalted unsweetened warm
+  chargrilled marinated melted peeled seasoned seedless takeaway takeout
   asado asada bajo baja brasa casero casera cocido cocida cocinado cocinada congelado congelada crudo cruda ecologico ecologica
   enlatado enlatada filete fresco fresca frito frita guisado guisada hervido hervida horneado horneada horno magro magra
   natural organico organica parrilla picado picada plancha rallado rallada salteado salteada sancochado sancochada vapor
+  adobado adobada marinado marinada pelado pelada rehogado rehogada
 `);
