@@ -1,22 +1,9 @@
 import type { NumberRange } from '../numbers';
 
-export const SKINFOLD_SITES = [
-  'chest',
-  'midaxillary',
-  'biceps',
-  'triceps',
-  'subscapular',
-  'abdomen',
-  'suprailiac',
-  'thigh',
-] as const;
-
-export const SKINFOLD_METHODS = ['durninWomersley', 'jacksonPollock3', 'jacksonPollock7'] as const;
-
-export type SkinfoldSite = (typeof SKINFOLD_SITES)[number];
+type SkinfoldSite = 'chest' | 'midaxillary' | 'biceps' | 'triceps' | 'subscapular' | 'abdomen' | 'suprailiac' | 'thigh';
 
 export interface DensityEquation {
-  method: (typeof SKINFOLD_METHODS)[number];
+  method: 'durninWomersley' | 'jacksonPollock3' | 'jacksonPollock7';
   sex: 'female' | 'male';
   /** The ages of the people from whom the equation was derived. */
   ageRange: NumberRange;

@@ -11,9 +11,9 @@ import {
 
 export const ACTIVITY_LEVELS = ['inactive', 'lowActive', 'active', 'veryActive'] as const;
 
-export const ALCOHOL_FREQUENCIES = ['never', 'occasional', 'weekly', 'daily'] as const;
+const ALCOHOL_FREQUENCIES = ['never', 'occasional', 'weekly', 'daily'] as const;
 
-export const SMOKING_STATUSES = ['never', 'former', 'occasional', 'daily'] as const;
+const SMOKING_STATUSES = ['never', 'former', 'occasional', 'daily'] as const;
 
 export const HABIT_RANGES = {
   mealsPerDay: { min: 1, max: 12 },

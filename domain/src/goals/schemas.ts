@@ -6,7 +6,7 @@ import { attachMessage, calendarDateSchema, describeRange, idSchema } from '../v
 
 export const GOAL_METRICS = ['weightKg', 'waistCm', 'bodyFatPct', 'bmi'] as const;
 
-export const GOAL_STATUSES = ['active', 'achieved', 'dropped'] as const;
+const GOAL_STATUSES = ['active', 'achieved', 'dropped'] as const;
 
 export const GOAL_STATUS_NAMES: Record<Goal['status'], LocalizedText> = {
   active: { en: 'Active', es: 'Activa' },

@@ -4,7 +4,7 @@ import { formatNumber, formatSignedNumber } from '../numbers';
 import { type Metric, METRICS } from './metrics';
 import { calculateChange, listMetricValues, type MeasurementSeries } from './metricValues';
 
-export const MATRIX_DATE_COUNT = 10;
+const MATRIX_DATE_COUNT = 10;
 
 export interface MatrixCell {
   date: CalendarDate;

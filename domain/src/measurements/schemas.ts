@@ -3,7 +3,7 @@ import { calendarDateSchema, createNumberSchema, idSchema } from '../validation'
 import { METRIC_RANGES } from './metrics';
 
 /** `scale` marks a reading imported from a home scale, which does not count as a visit. */
-export const MEASUREMENT_SOURCES = ['visit', 'scale'] as const;
+const MEASUREMENT_SOURCES = ['visit', 'scale'] as const;
 
 export const measurementInputSchema = z.object({
   date: calendarDateSchema,

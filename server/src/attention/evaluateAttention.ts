@@ -7,10 +7,10 @@ import {
 import { addCalendarDays } from '@mesura/domain/dates';
 import type { Goal } from '@mesura/domain/goals';
 import type { Patient } from '@mesura/domain/patients';
+import { groupBy } from '../collections';
 import type { Database, Tables } from '../db/database';
 import { listGoals, listPracticeGoals } from '../goals/queries';
 import { ApiError, NO_ACCESS } from '../http/errors';
-import { groupBy } from '../imports/collections';
 import { getPatient, listPatients } from '../patients/queries';
 import { getPracticeDate } from '../practices/queries';
 import { listActiveSnoozes, listMeasurementsSince, listPatientActivity } from './queries';

@@ -4,6 +4,7 @@ import { patientRoutes } from '@mesura/domain/patients';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { createNutritionist, generateEmail, setUpTestServer, signUpUser, transferPatient } from '../../../dev/testing';
+import { addEvaluation } from '../evaluations/testing/addEvaluation';
 import { importFile, listMeasurements, listPatients, previewFile, sendImport } from './testing/importFile';
 
 const HEADER = 'Name,Email,Birth date,Date,Weight (kg),Height (cm)';
@@ -106,6 +107,12 @@ describe('importing a file again', () => {
     await importFile(nutritionist, VISITS);
     await importFile(nutritionist, lines);
     expect(await listPatients(nutritionist)).toHaveLength(2);
+  });
+
+  test('with a corrected weight adds it to the record that was created without it', async () => {
+    await importFile(nutritionist, [HEADER, 'Tom Becker,,,2024-03-02,800,160']);
+    const { patients } = await importFile(nutritionist, [HEADER, 'Tom Becker,,,2024-03-02,80,160']);
+    expect(patients).toMatchObject([{ isNew: false, measurements: [{ weightKg: 80 }] }]);
   });
 
   test('adds nothing when it lists only names', async () => {
@@ -266,6 +273,13 @@ describe('a person with the name of an existing patient', () => {
       namesakes: ['Ana Ruiz'],
       patients: [{ isNew: true }],
     });
+  });
+
+  test('is someone else when a record imported by that name alone has gained an evaluation', async () => {
+    const { id } = await importFirstPatient(['Name', 'Ana Ruiz']);
+    await addEvaluation(nutritionist, id);
+    const { patients } = await previewFile(nutritionist, [HEADER, 'Ana Ruiz,,,2024-04-01,90,180']);
+    expect(patients).toMatchObject([{ isNew: true }]);
   });
 
   test('is skipped when two records match', async () => {

@@ -1,11 +1,11 @@
 import type { ImportOptions } from '@mesura/domain/imports';
 import { normalizeSearchText } from '@mesura/domain/text';
+import { groupBy } from '../collections';
 import type { Database } from '../db/database';
-import { groupBy } from './collections';
 import { compareNamesakes, PATIENT_DETAILS } from './identity';
 import type { ParsedFile, Person, ReadingSeries } from './parsedFile';
 import { CAUSES, describeAttribute, describeCell, logProblem, OUTCOMES, type ProblemLog } from './problems';
-import { listPracticeRecords, loadDatedWeights, type PatientRecord } from './queries';
+import { findEmptyRecordIds, listPracticeRecords, loadDatedWeights, type PatientRecord } from './queries';
 
 /** A record, existing or to be created, and the readings that the file has for it. */
 export interface ImportTarget {
@@ -55,17 +55,21 @@ function findCandidates(people: Person[], records: PatientRecord[]): Candidates[
   });
 }
 
-/** Confirms a match by name alone when the record has a measurement with the date and weight of one of the person's. */
-async function confirmByMeasurements(db: Database, candidates: Candidates[]): Promise<Candidates[]> {
-  const unconfirmedIds = candidates
-    .flatMap(({ records, isNameOnly }) => (isNameOnly ? records : []))
-    .map(({ id }) => id);
-  const hasDatedWeight = await loadDatedWeights(db, [...new Set(unconfirmedIds)]);
+/**
+ * Confirms a match by name alone when the record has the date and weight of one of the person's readings, or when an
+ * import created it from the same details and it is still empty.
+ */
+async function confirmNameMatches(db: Database, candidates: Candidates[]): Promise<Candidates[]> {
+  const unconfirmedRecords = new Set(candidates.flatMap(({ records, isNameOnly }) => (isNameOnly ? records : [])));
+  const unconfirmedIds = [...unconfirmedRecords].map(({ id }) => id);
+  const hasDatedWeight = await loadDatedWeights(db, unconfirmedIds);
+  const emptyIds = await findEmptyRecordIds(db, unconfirmedIds);
+  const isOwnRecord = ({ readings, emptyRecordId }: Person, { id }: PatientRecord) =>
+    readings.some((reading) => hasDatedWeight(id, reading)) || (id === emptyRecordId && emptyIds.has(id));
+
   return candidates.map((candidate) => {
     const { person, records, isNameOnly } = candidate;
-    const confirmedRecords = records.filter(
-      ({ id }) => isNameOnly && person.readings.some((reading) => hasDatedWeight(id, reading)),
-    );
+    const confirmedRecords = isNameOnly ? records.filter((record) => isOwnRecord(person, record)) : [];
     return confirmedRecords.length > 0 ? { person, records: confirmedRecords, isNameOnly: false } : candidate;
   });
 }
@@ -86,7 +90,7 @@ export async function matchPatients(
   namesakePolicy: ImportOptions['namesakes'],
 ): Promise<MatchResult> {
   const { records, formerIds } = await listPracticeRecords(db, nutritionistId);
-  const candidates = (await confirmByMeasurements(db, findCandidates(people, records))).map((candidate) =>
+  const candidates = (await confirmNameMatches(db, findCandidates(people, records))).map((candidate) =>
     candidate.isNameOnly && namesakePolicy !== 'same' ? { ...candidate, records: [] } : candidate,
   );
   const claimsByRecord = groupBy(

@@ -27,6 +27,8 @@ export interface ReadingSeries {
 export interface Person extends ReadingSeries {
   /** The id that the person's record has if an import creates it. */
   recordId: string;
+  /** The id of the record if an import created it without readings, as happens when they all had problems. */
+  emptyRecordId: string;
   /** The name as `normalizeSearchText` returns it. */
   nameKey: string;
   identity: Identity;

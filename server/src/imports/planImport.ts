@@ -1,7 +1,7 @@
 import type { ImportedPatient, ImportOptions, ImportSummary } from '@mesura/domain/imports';
+import { splitIntoBatches } from '../collections';
 import type { Database } from '../db/database';
 import type { Caller } from '../http/caller';
-import { splitIntoBatches } from './collections';
 import { matchPatients, type MatchResult } from './matchPatients';
 import type { ParsedFile } from './parsedFile';
 import { planMeasurements } from './planMeasurements';

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@mesura/domain/dates';
 import type { ImportedMeasurement } from '@mesura/domain/imports';
 import { calculateBmi } from '@mesura/domain/measurements';
-import { groupBy } from './collections';
+import { groupBy } from '../collections';
 import type { Reading, ReadingSeries } from './parsedFile';
 import { CAUSES, logProblem, OUTCOMES, type ProblemLog } from './problems';
 
@@ -70,9 +70,11 @@ export function planMeasurements(
     const knownHeightCm = reading.heightCm ?? findNearestHeight(date) ?? undatedHeightCm;
     const heightCm = knownHeightCm ?? enteredHeightCm;
     plan.needsHeight ||= knownHeightCm === null;
+    // A reading that was removed for a wrong height can be imported again, but only with an explicit new height.
+    const isHeightInferred = reading.heightCm === null && knownHeightCm !== null;
     if (heightCm === undefined) {
       logProblem(log, rowNumber, CAUSES.noHeight, OUTCOMES.measurementSkipped);
-    } else if (revisedByKey.get(key)?.some((revised) => revised.heightCm === heightCm)) {
+    } else if (revisedByKey.get(key)?.some((revised) => isHeightInferred || revised.heightCm === heightCm)) {
       logProblem(log, rowNumber, CAUSES.revisedMeasurement, OUTCOMES.measurementSkipped);
     } else {
       const bmi = calculateBmi(weightKg, heightCm);

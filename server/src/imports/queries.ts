@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
+import { groupBy } from '../collections';
 import type { Database } from '../db/database';
 import type { Caller } from '../http/caller';
 import { assertPatientAccess } from '../patients/patientAccess';
-import { groupBy } from './collections';
+import { CLINICAL_TABLES } from '../patients/patientTables';
 import type { PersonDetails } from './parsedFile';
 import type { KnownMeasurement, MeasurementHistory } from './planMeasurements';
 
@@ -42,6 +43,25 @@ export async function listPracticeRecords(db: Database, nutritionistId: string):
     .where('nutritionistId', '=', nutritionistId)
     .execute();
   return { records, formerIds: new Set(formerRows.map(({ patientId }) => patientId)) };
+}
+
+/** Returns those of `patientIds` that have no email, account or clinical data. */
+export async function findEmptyRecordIds(db: Database, patientIds: string[]): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('patients')
+    .select('id')
+    .where('id', '=', sql<string>`any(${patientIds})`)
+    .where('email', 'is', null)
+    .where('userId', 'is', null)
+    .where((eb) =>
+      eb.and(
+        CLINICAL_TABLES.map(
+          (table) => sql<boolean>`not exists (select from ${sql.table(table)} where patient_id = patients.id)`,
+        ),
+      ),
+    )
+    .execute();
+  return new Set(rows.map(({ id }) => id));
 }
 
 /** Loads the weights of `patientIds`, and returns a function that tells whether a record has a weight on a date. */

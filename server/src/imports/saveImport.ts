@@ -1,9 +1,9 @@
 import type { ImportedMeasurement, ImportOptions, ImportSummary } from '@mesura/domain/imports';
 import { sql } from 'kysely';
+import { splitIntoBatches } from '../collections';
 import type { DatabaseTransaction } from '../db/database';
 import type { Caller } from '../http/caller';
 import { ApiError, CONCURRENT_CHANGE } from '../http/errors';
-import { splitIntoBatches } from './collections';
 import { DATE_ORDER_REQUIRED, HEIGHT_REQUIRED } from './errors';
 import type { ParsedFile } from './parsedFile';
 import { type ImportPlan, planImport } from './planImport';

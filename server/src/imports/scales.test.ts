@@ -1,3 +1,4 @@
+import { measurementRoutes } from '@mesura/domain/measurements';
 import { beforeEach, expect, test } from 'vitest';
 import { createNutritionist, invitePatient, setUpTestServer } from '../../../dev/testing';
 import { addMeasurement } from '../measurements/testing/addMeasurement';
@@ -81,6 +82,13 @@ test('readings cannot be saved without a height', async () => {
 
 test('importing again adds nothing, even after a new height is recorded', async () => {
   await importReadings(READINGS);
+  await addMeasurement(nutritionist, patientId, { date: '2024-11-01', heightCm: 161 });
+  expect((await importFile(nutritionist, READINGS, { patientId })).patients).toEqual([]);
+});
+
+test('a removed reading is not added back after a new height is recorded', async () => {
+  const [, { id: measurementId }] = await importReadings(READINGS);
+  await nutritionist.call(measurementRoutes.delete, { params: { id: patientId, measurementId } });
   await addMeasurement(nutritionist, patientId, { date: '2024-11-01', heightCm: 161 });
   expect((await importFile(nutritionist, READINGS, { patientId })).patients).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { findImplausibleJumps } from '@mesura/domain/measurements';
 import { normalizeSearchText } from '@mesura/domain/text';
+import { groupBy } from '../../collections';
 import { ApiError } from '../../http/errors';
-import { groupBy } from '../collections';
 import { MAX_NAMESAKE_COUNT, TOO_MANY_NAMESAKES } from '../errors';
 import { compareNamesakes, countConfirmingDetails, PATIENT_DETAILS } from '../identity';
 import type { Identity, Person, Reading } from '../parsedFile';
@@ -117,7 +117,8 @@ export function groupPeople(parsedRows: ParsedRow[], nutritionistId: string, log
         logHeightJumps(series.readings, log);
       }
       const recordId = deriveRecordId(nutritionistId, nameKey, identity, series.readings[0]);
-      return { recordId, nameKey, identity, rowNumber, ...series };
+      const emptyRecordId = deriveRecordId(nutritionistId, nameKey, identity);
+      return { recordId, emptyRecordId, nameKey, identity, rowNumber, ...series };
     }),
   );
 }
