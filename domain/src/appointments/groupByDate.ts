@@ -1,5 +1,5 @@
+import { addMinutes } from 'date-fns';
 import { type CalendarDate, getTimeZoneOffset, type Instant } from '../dates';
-import type { CalendarDate, Instant, getTimeZoneOffset } from '../dates';
 import type { ClockTime } from '../practices';
 
 export type WithClockTime<Item> = Item & { time: ClockTime };
