@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ChipGroup, FormSheet, NumberField, TextField } from '../../components';
 import { useField } from '../../components/form/useField';
 import { PatientField } from './PatientField';
-import { StartPicker } from './StartPicker';
+import { StartField } from './StartField';
 import { styles } from './styles';
 import { type AppointmentEditorProps, type AppointmentFormControl, useAppointmentForm } from './useAppointmentForm';
 
@@ -33,29 +33,12 @@ function LengthField({ control }: { control: AppointmentFormControl }) {
   );
 }
 
-function StartField({ control, movedVisitId }: { control: AppointmentFormControl; movedVisitId?: string }) {
-  const date = useField(control, 'date');
-  const time = useField(control, 'time');
-  const [dateValue, timeValue, durationMin] = useWatch({ control, name: ['date', 'time', 'durationMin'] });
-  return (
-    <StartPicker
-      value={{ date: dateValue, time: timeValue || null }}
-      errors={{ date: date.error, time: time.error }}
-      durationMin={durationSchema.safeParse(durationMin).data ?? DEFAULT_DURATION_MIN}
-      movedVisitId={movedVisitId}
-      onChange={(start) => {
-        date.field.onChange(start.date);
-        time.field.onChange(start.time ?? '');
-      }}
-    />
-  );
-}
-
 export function AppointmentEditor(props: AppointmentEditorProps) {
   const { appointment, patientId, onClose } = props;
   const { t } = useTranslation();
   const form = useAppointmentForm(props);
   const { control, formState } = form;
+  const durationMin = durationSchema.safeParse(useWatch({ control, name: 'durationMin' })).data ?? DEFAULT_DURATION_MIN;
   // The patient field may be scrolled out of view, and it has no input that could take the focus.
   const errorMessage = formState.errors.patientId ? t('appointments.choosePatient') : form.errorMessage;
   return (
@@ -66,7 +49,7 @@ export function AppointmentEditor(props: AppointmentEditorProps) {
     >
       <PatientField control={control} isFixed={Boolean(appointment ?? patientId)} />
       <LengthField control={control} />
-      <StartField control={control} movedVisitId={appointment?.id} />
+      <StartField control={control} durationMin={durationMin} movedVisitId={appointment?.id} />
       <TextField control={control} name="note" label={t('appointments.note')} hint={t('common.visibleToPatient')} />
     </FormSheet>
   );

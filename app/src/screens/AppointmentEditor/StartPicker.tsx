@@ -20,7 +20,7 @@ import { useServices } from '../../platform/useServices';
 const FOLLOW_UP_WEEK_COUNTS = [1, 2, 4];
 
 /** A wall-clock start in the practice's time zone. Either part is invalid while the user is typing it. */
-export interface VisitStart {
+interface VisitStart {
   date: CalendarDate;
   time: ClockTime | null;
 }

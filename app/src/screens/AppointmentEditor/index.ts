@@ -1,3 +1,3 @@
 export { AppointmentEditor } from './AppointmentEditor';
 export { BookVisitButton } from './BookVisitButton';
-export { StartPicker, type VisitStart } from './StartPicker';
+export { StartField } from './StartField';

@@ -10,9 +10,9 @@ import { useNow } from '../../hooks/useClock';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { PatientIdContext } from '../../hooks/usePatientId';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
+import { StartField } from '../AppointmentEditor';
 import { MeasurementFields } from '../Measurements';
 import { NoteField } from '../VisitBrief/NoteField';
-import { NextStartField } from './NextStartField';
 import { OptionalSection } from './OptionalSection';
 import { useFinishVisitForm } from './useFinishVisitForm';
 
@@ -58,7 +58,7 @@ function FinishVisitForm({
         <TextField control={control} name="body" label={t('recommendations.body')} multiline />
       </OptionalSection>
       <OptionalSection control={control} name="hasNextVisit" label={t('visits.finish.bookNextVisit')}>
-        <NextStartField control={control} durationMin={appointment.durationMin} />
+        <StartField control={control} durationMin={appointment.durationMin} />
       </OptionalSection>
       {bookedVisit && (
         <Pill
