@@ -28,8 +28,16 @@ test('a patient in Spain exports their file with semicolons', async ({ openPage,
   expect(bytes.toString()).toContain('2024-03-01;70,5;');
 });
 
+test('printing and exporting need no scrolling', async ({ openPage, nutritionist, patient }) => {
+  const page = await openPage(nutritionist, `/patients/${patient.patientId}/reports`);
+  for (const name of ['Export PDF', 'Export CSV', 'Print']) {
+    await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('a range that ends before it starts is refused beside the field', async ({ openPage, nutritionist, patient }) => {
   const page = await openPage(nutritionist, `/patients/${patient.patientId}/reports`);
+  await page.getByRole('radio', { name: 'Choose dates' }).click();
   await fillFields(page, { From: '2024-03-02', To: '2024-03-01' });
   await getButton(page, 'Export PDF').click();
   await expect(getText(page, 'The end cannot be before the start.')).toBeVisible();

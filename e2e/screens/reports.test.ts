@@ -8,7 +8,8 @@ test('Reports', async ({ openPage, nutritionist, patient, language }) => {
   const page = await openPage(nutritionist, `/patients/${patient.patientId}/reports`);
   await getButton(page, reports.printMatrix[language]).waitFor();
   await auditScreen(page, 'reports');
-  await page.getByRole('radio', { name: reports.presets.last3Months[language] }).click();
+  await page.getByRole('radio', { name: reports.periods.last3Months[language] }).click();
+  await page.getByRole('radio', { name: reports.periods.custom[language] }).click();
   await page.getByRole('checkbox', { name: SECTION_NAMES.visitNotes[language] }).click();
   await getButton(page, reports.exportPdf[language]).scrollIntoViewIfNeeded();
   await auditScreen(page, 'reports-private-notes');

@@ -1,19 +1,25 @@
 export const reports = {
   patientTitle: { en: 'Export my file', es: 'Exportar mi expediente' },
   period: { en: 'Period', es: 'Periodo' },
-  presets: {
+  periods: {
     all: { en: 'All dates', es: 'Todo' },
     last30Days: { en: '30 days', es: '30 días' },
     last3Months: { en: '3 months', es: '3 meses' },
     last12Months: { en: '1 year', es: '1 año' },
+    custom: { en: 'Choose dates', es: 'Elegir fechas' },
   },
   from: { en: 'From', es: 'Desde' },
   to: { en: 'To', es: 'Hasta' },
+  allDatesHint: {
+    en: 'From the first record to the upcoming visits.',
+    es: 'Desde el primer registro hasta las próximas citas.',
+  },
   periodHint: {
     en: 'Both dates are included. The evaluation in force appears even if it is older.',
     es: 'Se incluyen ambas fechas. La evaluación vigente aparece aunque sea anterior.',
   },
   sections: { en: 'Sections', es: 'Secciones' },
+  hasPrivateNotes: { en: 'With your private notes', es: 'Con tus notas privadas' },
   privateNotesWarning: {
     en: 'This report includes your private notes. Leave them out of a copy for the patient.',
     es: 'Este informe incluye tus notas privadas. Quítalas si es una copia para el paciente.',

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
-import { Banner, Button, Card, ListRow } from '../../components';
+import { Banner, Button, Card, ListRow, Pill } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
 import { FormatSheet } from './FormatSheet';
 import { styles } from './styles';
@@ -17,6 +17,7 @@ export function OutputCard({ form }: ReportFormProps) {
   const isWide = useIsWide();
   const [isEditingFormat, setIsEditingFormat] = useState(false);
   const [language, paper, separator] = useWatch({ control: form.control, name: ['language', 'paper', 'separator'] });
+  const hasPrivateNotes = useWatch({ control: form.control, name: 'sections' }).includes('visitNotes');
   const formatSummary = [
     language && LANGUAGE_NAMES[language],
     paper && t(`reports.papers.${paper}`),
@@ -51,6 +52,7 @@ export function OutputCard({ form }: ReportFormProps) {
           />
         </View>
       </View>
+      {hasPrivateNotes && <Pill tone="warning" icon="eye-off-outline" label={t('reports.hasPrivateNotes')} />}
       {form.errorMessage !== undefined && <Banner tone="danger" message={form.errorMessage} />}
       {isOffline && <Banner tone="neutral" message={t('reports.offline')} />}
       {isEditingFormat && <FormatSheet form={form} onClose={() => setIsEditingFormat(false)} />}

@@ -1,41 +1,52 @@
+import { formatDate } from '@mesura/domain/dates';
 import { getPresetRange, RANGE_PRESETS, type RangePreset } from '@mesura/domain/reports';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, ChipGroup, Columns, DateTimeField } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
+import { useLanguage } from '../../i18n/useLanguage';
 import { styles } from './styles';
 import type { ReportFormProps } from './useReportForm';
 
+type Period = RangePreset | 'custom';
+
+const PERIODS: Period[] = [...RANGE_PRESETS, 'custom'];
+
 export function PeriodCard({ form: { control, setValue } }: ReportFormProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const today = usePracticeToday();
+  const [selectedPeriod, setSelectedPeriod] = useState<Period>('all');
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
+  const isCustom = selectedPeriod === 'custom';
 
-  function matchesDates(preset: RangePreset): boolean {
-    const range = getPresetRange(preset, today);
-    return range.from === from && range.to === to;
-  }
-
-  function applyPreset(preset: RangePreset): void {
-    const range = getPresetRange(preset, today);
-    setValue('from', range.from, { shouldValidate: true });
-    setValue('to', range.to, { shouldValidate: true });
+  function selectPeriod(period: Period): void {
+    setSelectedPeriod(period);
+    if (period !== 'custom') {
+      const range = getPresetRange(period, today);
+      setValue('from', range.from, { shouldValidate: true });
+      setValue('to', range.to, { shouldValidate: true });
+    }
   }
 
   return (
     <Card title={t('reports.period')} style={styles.card}>
       <ChipGroup
         label={t('reports.period')}
-        options={RANGE_PRESETS.map((preset) => ({ value: preset, label: t(`reports.presets.${preset}`) }))}
-        value={RANGE_PRESETS.find(matchesDates)}
-        onChange={applyPreset}
+        options={PERIODS.map((period) => ({ value: period, label: t(`reports.periods.${period}`) }))}
+        value={selectedPeriod}
+        onChange={selectPeriod}
       />
-      <Columns minWidth={180}>
-        <DateTimeField control={control} name="from" label={t('reports.from')} isClearable />
-        <DateTimeField control={control} name="to" label={t('reports.to')} isClearable />
-      </Columns>
+      {isCustom && (
+        <Columns minWidth={180}>
+          <DateTimeField control={control} name="from" label={t('reports.from')} isClearable />
+          <DateTimeField control={control} name="to" label={t('reports.to')} isClearable />
+        </Columns>
+      )}
+      {!isCustom && from && to && <AppText>{`${formatDate(from, language)} – ${formatDate(to, language)}`}</AppText>}
       <AppText variant="caption" color="muted">
-        {t('reports.periodHint')}
+        {t(selectedPeriod === 'all' ? 'reports.allDatesHint' : 'reports.periodHint')}
       </AppText>
     </Card>
   );

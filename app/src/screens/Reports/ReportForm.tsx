@@ -8,11 +8,11 @@ export function ReportForm() {
   const form = useReportForm();
   return (
     <Form form={form}>
+      <OutputCard form={form} />
       <Columns minWidth={340}>
         <PeriodCard form={form} />
         <SectionsCard form={form} />
       </Columns>
-      <OutputCard form={form} />
     </Form>
   );
 }

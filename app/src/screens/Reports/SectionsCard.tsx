@@ -1,9 +1,9 @@
 import { REPORT_SECTIONS, type ReportSection, SECTION_NAMES, SHARED_SECTIONS } from '@mesura/domain/reports';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../auth/useAccount';
 import { Banner, Card, Chip } from '../../components';
-import { useField } from '../../components/form/useField';
 import { useLanguage } from '../../i18n/useLanguage';
 import { styles } from './styles';
 import type { ReportFormProps } from './useReportForm';
@@ -12,8 +12,9 @@ export function SectionsCard({ form }: ReportFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const availableSections = useAccount().user.role === 'nutritionist' ? REPORT_SECTIONS : SHARED_SECTIONS;
-  const { field, error } = useField(form.control, 'sections');
-  const selectedSections = field.value as ReportSection[];
+  // Not `useField`: this card may be scrolled out of view, so its error shows beside the export buttons.
+  const { field } = useController({ control: form.control, name: 'sections' });
+  const selectedSections = field.value;
 
   function toggleSection(section: ReportSection): void {
     const otherSections = selectedSections.filter((selectedSection) => selectedSection !== section);
@@ -33,7 +34,6 @@ export function SectionsCard({ form }: ReportFormProps) {
           />
         ))}
       </View>
-      {error !== undefined && <Banner tone="danger" message={error} />}
       {selectedSections.includes('visitNotes') && <Banner tone="warning" message={t('reports.privateNotesWarning')} />}
     </Card>
   );
