@@ -10,10 +10,11 @@ export const SHARED_SECTIONS = [
   'measurements',
   'matrix',
   'goals',
-  'diary',
-  'plan',
   'recommendations',
+  'plan',
   'appointments',
+  // Last, because it can be longer than all the others together.
+  'diary',
 ] as const;
 
 export const REPORT_SECTIONS = [...SHARED_SECTIONS, 'visitNotes'] as const;

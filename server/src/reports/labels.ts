@@ -32,8 +32,8 @@ export const LABELS = {
   metric: { en: 'Metric', es: 'Medida' },
   change: { en: 'change', es: 'cambio' },
   matrixLegend: {
-    en: 'The latest ten measurement dates. The small figure is the change from the first value in its row.',
-    es: 'Las últimas diez fechas de medición. La cifra pequeña es el cambio desde el primer valor de su fila.',
+    en: 'The latest measurement dates, up to ten. The small figure is the change from the first value in its row.',
+    es: 'Las últimas fechas de medición, hasta diez. La cifra pequeña es el cambio desde el primer valor de su fila.',
   },
 
   goal: { en: 'Goal', es: 'Meta' },
@@ -53,7 +53,11 @@ export const LABELS = {
   waterMl: { en: 'Water (ml)', es: 'Agua (ml)' },
   loggedDays: { en: 'Days logged', es: 'Días registrados' },
   wholePeriod: { en: 'Whole period', es: 'Todo el periodo' },
-  dailyAverage: { en: 'Daily average', es: 'Media diaria' },
+  dailyAverage: { en: 'Daily average', es: 'Promedio diario' },
+  averagesLegend: {
+    en: 'Every day with a food counts, so partly logged days lower these averages.',
+    es: 'Cuenta cada día con algún alimento, así que los días incompletos bajan estos promedios.',
+  },
   dailyTotals: { en: 'Daily totals', es: 'Totales diarios' },
   dayByDay: { en: 'Day by day', es: 'Día a día' },
   comment: { en: 'Comment', es: 'Comentario' },

@@ -2,10 +2,10 @@ import { formatDate } from '@mesura/domain/dates';
 import { type DiaryEntry, MEAL_NAMES, MEALS, summarizeDay } from '@mesura/domain/diary';
 import type { Language } from '@mesura/domain/language';
 import { formatNumber, formatShortNumber } from '@mesura/domain/numbers';
-import { formatNutrient, MACRONUTRIENTS, sumNutrients } from '@mesura/domain/nutrients';
+import { formatNutrient, MACRONUTRIENTS, NUTRIENT_NAMES, NUTRIENT_UNITS, sumNutrients } from '@mesura/domain/nutrients';
 import { drawParagraph, drawSubheading, drawTable, type Pdf, type TableCell, type TableRow } from '../../pdf';
 import type { DayTotals } from '../diaryQueries';
-import { getNutrientHeader, LABELS } from '../labels';
+import { LABELS } from '../labels';
 import type { SectionData } from '../loadReport';
 import { createNumberColumn, formatOptionalNumber } from './cells';
 
@@ -19,8 +19,15 @@ type Diary = SectionData['diary'];
 
 type Amounts = Pick<DayTotals, (typeof PRINTED_NUTRIENTS)[number]>;
 
+/** Puts the unit on the header's second line, whatever the length of `name`. */
+function createAmountColumn(name: string, unit: string) {
+  return createNumberColumn(`${name}\n(${unit})`, NUMBER_WIDTH);
+}
+
 function createNutrientColumns(language: Language) {
-  return PRINTED_NUTRIENTS.map((nutrient) => createNumberColumn(getNutrientHeader(nutrient)[language], NUMBER_WIDTH));
+  return PRINTED_NUTRIENTS.map((nutrient) =>
+    createAmountColumn(NUTRIENT_NAMES[nutrient][language], NUTRIENT_UNITS[nutrient]),
+  );
 }
 
 function formatAmounts(amounts: Amounts, language: Language): string[] {
@@ -51,11 +58,12 @@ function drawAverages(pdf: Pdf, days: DayTotals[]): void {
     columns: [
       { header: LABELS.dailyAverage[language] },
       createNumberColumn(LABELS.loggedDays[language], 84),
-      createNumberColumn(LABELS.targetKcal[language], NUMBER_WIDTH),
+      createAmountColumn(LABELS.target[language], NUTRIENT_UNITS.kcal),
       ...createNutrientColumns(language),
     ],
     rows: [periodRow.map((text) => ({ text, style: 'strong' })), ...(months.size > 1 ? monthRows : [])],
   });
+  drawParagraph(pdf, LABELS.averagesLegend[language], 'caption');
 }
 
 function buildMealRows(foodEntries: DiaryEntry[], language: Language): TableCell[][] {
