@@ -17,10 +17,10 @@ import { useJumpConfirmation } from '../Measurements';
 
 const DEFAULT_FOLLOW_UP_DAYS = 14;
 
-/** The height is prefilled, so it does not indicate that a measurement was taken. */
-const TYPED_METRICS = ['weightKg', 'waistCm', 'hipCm', 'bodyFatPct'] as const;
+const INITIALLY_BLANK_METRICS = ['weightKg', 'waistCm', 'hipCm', 'bodyFatPct'] as const;
 
-interface FormValues extends Partial<Record<(typeof TYPED_METRICS)[number] | 'heightCm', number | null>> {
+interface FormValues extends Partial<Record<(typeof INITIALLY_BLANK_METRICS)[number] | 'heightCm', number | null>> {
+  prefilledHeightCm: number | null;
   note: string;
   hasRecommendation: boolean;
   title: string;
@@ -35,9 +35,12 @@ function createSectionSchema<Output>(schema: z.ZodType<Output>, isIncluded: (val
   return z.preprocess((values: FormValues) => (isIncluded(values) ? values : null), schema.nullable());
 }
 
-const measurementSection = createSectionSchema(measurementInputSchema.omit({ date: true }), (values) =>
-  TYPED_METRICS.some((metric) => typeof values[metric] === 'number'),
-);
+function hasTypedMeasurement(values: FormValues): boolean {
+  const hasNewHeight = values.heightCm !== null && values.heightCm !== values.prefilledHeightCm;
+  return hasNewHeight || INITIALLY_BLANK_METRICS.some((metric) => typeof values[metric] === 'number');
+}
+
+const measurementSection = createSectionSchema(measurementInputSchema.omit({ date: true }), hasTypedMeasurement);
 const noteSection = createSectionSchema(visitOutcomeSchema.pick({ note: true }), ({ note }) => note !== '');
 const recommendationSection = createSectionSchema(recommendationInputSchema, (values) => values.hasRecommendation);
 const nextStartSection = createSectionSchema(
@@ -60,9 +63,11 @@ export function useFinishVisitForm(appointment: Appointment, measurements: Measu
   const confirmJumps = useJumpConfirmation();
   const { mutateAsync: finishVisit } = useFinishVisit(appointment);
   const visitDate = getCalendarDate(appointment.startsAt, practice.timeZone);
+  const latestHeightCm = measurements.at(-1)?.heightCm ?? null;
   const [defaultValues] = useState<FormValues>(() => ({
     weightKg: null,
-    heightCm: measurements.at(-1)?.heightCm ?? null,
+    heightCm: latestHeightCm,
+    prefilledHeightCm: latestHeightCm,
     waistCm: null,
     hipCm: null,
     bodyFatPct: null,
