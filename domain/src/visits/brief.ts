@@ -1,7 +1,7 @@
 import type { DateRange } from '../appointments';
 import { addCalendarDays, type CalendarDate } from '../dates';
 import { calculateGoalProgress, type Goal } from '../goals';
-import { calculateChange, listMetricValues, type MeasurementSeries, METRICS } from '../measurements';
+import { calculateChange, type DatedValue, listMetricValues, type Measurement, METRICS } from '../measurements';
 import type { GoalChange, MetricChange } from './briefSchemas';
 
 const FIRST_VISIT_DIARY_DAYS = 14;
@@ -11,8 +11,17 @@ export function getBriefDiaryRange(lastVisit: CalendarDate | null, today: Calend
   return { from: lastVisit ?? addCalendarDays(today, -FIRST_VISIT_DIARY_DAYS), to: addCalendarDays(today, -1) };
 }
 
+function findEarlierChange(visitValues: DatedValue[], latest: DatedValue): MetricChange['earlierChange'] {
+  const baseline = visitValues.findLast(({ date }) => date < latest.date);
+  return baseline ? { from: baseline.date, change: calculateChange(baseline.value, latest.value) } : null;
+}
+
 /** Lists each metric that has a value, with its change since `lastVisit`. */
-export function listMetricChanges(measurements: MeasurementSeries, lastVisit: CalendarDate | null): MetricChange[] {
+export function listMetricChanges(
+  measurements: readonly Measurement[],
+  lastVisit: CalendarDate | null,
+): MetricChange[] {
+  const visitMeasurements = measurements.filter(({ source }) => source === 'visit');
   return METRICS.flatMap((metric) => {
     const values = listMetricValues(measurements, metric);
     const latest = values.at(-1);
@@ -21,7 +30,9 @@ export function listMetricChanges(measurements: MeasurementSeries, lastVisit: Ca
     }
     const previous = values.findLast(({ date }) => lastVisit !== null && date <= lastVisit) ?? null;
     const change = previous && previous.date < latest.date ? calculateChange(previous.value, latest.value) : null;
-    return [{ metric, previous, latest, change }];
+    const earlierChange =
+      change === null ? findEarlierChange(listMetricValues(visitMeasurements, metric), latest) : null;
+    return [{ metric, previous, latest, change, earlierChange }];
   });
 }
 

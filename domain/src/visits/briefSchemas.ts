@@ -13,6 +13,8 @@ const metricChangeSchema = z.object({
   latest: datedValueSchema,
   /** `null` unless the metric has both a `previous` value and a newer one. */
   change: z.number().nullable(),
+  /** Set only when `change` is `null`: the change from the visit on `from` to `latest`. */
+  earlierChange: z.object({ from: calendarDateSchema, change: z.number() }).nullable(),
 });
 
 const goalChangeSchema = z.object({
@@ -25,6 +27,8 @@ const diarySummarySchema = z.object({
   dayCount: z.number(),
   completeDayCount: z.number(),
   partialDayCount: z.number(),
+  /** The main meal that the patient habitually skips, which a complete day does not need. */
+  skippedMeal: z.enum(MEALS).nullable(),
   /** The mean of the complete days. */
   averageKcal: z.number().nullable(),
   /** The means of the complete days that have a target. */

@@ -12,8 +12,10 @@ import {
 } from '../diary';
 import type { DiarySummary } from './briefSchemas';
 
-/** A day is complete when it has a food in each of these. */
+/** A day is complete when it has a food in each of these, except the habitually skipped one. */
 const MAIN_MEALS = ['breakfast', 'lunch', 'dinner'] as const;
+
+const SKIPPED_MEAL_THRESHOLDS = { minDayCount: 5, minSharePct: 80 };
 
 const TOP_FOOD_COUNT = 5;
 
@@ -46,6 +48,13 @@ function countMissedMeals(loggedDays: DiaryDay[]): DiarySummary['missedMeals'] {
     .sort((first, second) => second.dayCount - first.dayCount);
 }
 
+/** Returns the one main meal that nearly every logged day lacks. Two such meals indicate partial logging instead. */
+function findSkippedMeal(missedMeals: DiarySummary['missedMeals'], loggedDayCount: number): Meal | null {
+  const { minDayCount, minSharePct } = SKIPPED_MEAL_THRESHOLDS;
+  const [first, second] = missedMeals.filter(({ dayCount }) => dayCount * 100 >= loggedDayCount * minSharePct);
+  return first && !second && first.dayCount >= minDayCount ? first.meal : null;
+}
+
 function listTopFoods(loggedDays: DiaryDay[]): DiarySummary['topFoods'] {
   const entries = loggedDays.flatMap(({ foodEntries }) => foodEntries).filter(({ kcal }) => kcal > 0);
   const totalKcal = sumValues(entries.map(({ kcal }) => kcal));
@@ -68,14 +77,18 @@ export function summarizeDiary(
   range: DateRange,
 ): DiarySummary {
   const loggedDays = listLoggedDays(entries);
-  const completeDays = loggedDays.filter((day) => MAIN_MEALS.every((meal) => hasMeal(day, meal)));
+  const missedMeals = countMissedMeals(loggedDays);
+  const skippedMeal = findSkippedMeal(missedMeals, loggedDays.length);
+  const requiredMeals = MAIN_MEALS.filter((meal) => meal !== skippedMeal);
+  const completeDays = loggedDays.filter((day) => requiredMeals.every((meal) => hasMeal(day, meal)));
   return {
     dayCount: countDaysBetween(range.from, range.to) + 1,
     completeDayCount: completeDays.length,
     partialDayCount: loggedDays.length - completeDays.length,
+    skippedMeal,
     averageKcal: averageLoggedDays(completeDays)?.kcal ?? null,
     target: compareWithTargets(completeDays, targets),
-    missedMeals: countMissedMeals(loggedDays),
+    missedMeals,
     topFoods: listTopFoods(loggedDays),
   };
 }

@@ -48,6 +48,7 @@ test('an empty file has no last visit and covers 14 diary days', async () => {
       dayCount: 14,
       completeDayCount: 0,
       partialDayCount: 0,
+      skippedMeal: null,
       averageKcal: null,
       target: null,
       missedMeals: [],

@@ -4,7 +4,12 @@ export const visits = {
     sinceLastVisit: { en: 'Since the visit on {{date}}', es: 'Desde la cita del {{date}}' },
     beforeFirstVisit: { en: 'Before the first visit', es: 'Antes de la primera cita' },
     noMeasurements: { en: 'No measurements yet.', es: 'Aún no hay mediciones.' },
+    noNewMeasurements: {
+      en: 'Nothing measured since then. These are the earlier figures.',
+      es: 'No hay mediciones desde entonces. Estas son las cifras anteriores.',
+    },
     changeSince: { en: '{{change}} since {{date}}', es: '{{change}} desde el {{date}}' },
+    changeBetween: { en: '{{change}} from {{from}} to {{to}}', es: '{{change}} del {{from}} al {{to}}' },
     lastMeasured: { en: 'Measured {{date}}', es: 'Dato del {{date}}' },
     goals: { en: 'Goals', es: 'Metas' },
     noGoals: { en: 'No active goal. Set one on the Goals tab.', es: 'No hay metas activas. Fija una en Metas.' },
@@ -27,8 +32,16 @@ export const visits = {
       en: 'A fully logged day has breakfast, lunch and dinner. Today is not counted.',
       es: 'Un día completo tiene desayuno, almuerzo y cena. Hoy no se cuenta.',
     },
+    skippedMealHint: {
+      en: 'Almost no day has {{meal}}, so a day with the other two main meals is fully logged. Today is not counted.',
+      es: 'Casi ningún día tiene {{meal}}, así que un día con las otras dos comidas principales está completo. Hoy no se cuenta.',
+    },
     intake: { en: 'Daily intake', es: 'Ingesta diaria' },
     averageIntake: { en: 'Average of fully logged days', es: 'Promedio de los días completos' },
+    averageIntakeWithoutMeal: {
+      en: 'Average of fully logged days, usually with no {{meal}}',
+      es: 'Promedio de los días completos, por lo general sin {{meal}}',
+    },
     noCompleteDays: { en: 'No fully logged day to average.', es: 'No hay días completos que promediar.' },
     noTarget: { en: 'These days had no energy target.', es: 'Estos días no tenían objetivo de energía.' },
     targetDifference_one: {

@@ -31,12 +31,19 @@ function GoalsCard({ goals }: { goals: GoalChange[] }) {
 export function BriefCards({ brief }: { brief: Brief }) {
   const { t } = useTranslation();
   const { formatPeriod, formatMetric } = useBriefTexts();
-  const { metrics, goals, diary } = brief;
+  const { lastVisit, metrics, goals, diary } = brief;
+  const isUnmeasuredSinceVisit =
+    lastVisit !== null && metrics.length > 0 && metrics.every(({ latest }) => latest.date <= lastVisit);
   return (
     <>
       <AppText role="heading" variant="label" color="secondary">
         {formatPeriod(brief)}
       </AppText>
+      {isUnmeasuredSinceVisit && (
+        <AppText variant="caption" color="muted">
+          {t('visits.brief.noNewMeasurements')}
+        </AppText>
+      )}
       {metrics.length > 0 ? (
         <Columns minWidth={124}>
           {metrics.map((metricChange) => (

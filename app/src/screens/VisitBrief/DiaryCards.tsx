@@ -24,7 +24,7 @@ function FigureRow({ label, value }: { label: string; value: string | number }) 
 export function DaysLoggedCard({ diary }: { diary: DiarySummary }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { dayCount, completeDayCount, partialDayCount, missedMeals } = diary;
+  const { dayCount, completeDayCount, partialDayCount, missedMeals, skippedMeal } = diary;
   const loggedDayCount = completeDayCount + partialDayCount;
   return (
     <Card title={t('visits.brief.daysLogged')}>
@@ -49,7 +49,9 @@ export function DaysLoggedCard({ diary }: { diary: DiarySummary }) {
         </View>
       )}
       <AppText variant="caption" color="muted">
-        {t('visits.brief.completeDayHint')}
+        {skippedMeal
+          ? t('visits.brief.skippedMealHint', { meal: MEAL_NAMES[skippedMeal][language].toLowerCase() })
+          : t('visits.brief.completeDayHint')}
       </AppText>
     </Card>
   );
@@ -58,7 +60,7 @@ export function DaysLoggedCard({ diary }: { diary: DiarySummary }) {
 export function IntakeCard({ diary }: { diary: DiarySummary }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { formatTargetComparison } = useBriefTexts();
+  const { formatAverageLabel, formatTargetComparison } = useBriefTexts();
   if (diary.averageKcal === null) {
     return (
       <Card title={t('visits.brief.intake')}>
@@ -71,7 +73,7 @@ export function IntakeCard({ diary }: { diary: DiarySummary }) {
       <View>
         <AppText variant="display">{formatNutrient('kcal', diary.averageKcal, language)}</AppText>
         <AppText variant="caption" color="muted">
-          {t('visits.brief.averageIntake')}
+          {formatAverageLabel(diary)}
         </AppText>
       </View>
       <AppText variant="small" color="secondary">

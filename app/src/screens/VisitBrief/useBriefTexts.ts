@@ -24,15 +24,36 @@ export function useBriefTexts() {
       : t('visits.brief.beforeFirstVisit');
   }
 
-  function formatMetric({ metric, previous, latest, change }: MetricChange) {
-    const caption =
-      previous && change !== null
-        ? t('visits.brief.changeSince', {
-            change: formatMetricChange(metric, change, language),
-            date: formatShortDate(previous.date),
-          })
-        : t('visits.brief.lastMeasured', { date: formatShortDate(latest.date) });
-    return { label: METRIC_NAMES[metric][language], value: formatMetricValue(metric, latest.value, language), caption };
+  function formatMetricCaption({ metric, previous, latest, change, earlierChange }: MetricChange): string {
+    if (previous && change !== null) {
+      return t('visits.brief.changeSince', {
+        change: formatMetricChange(metric, change, language),
+        date: formatShortDate(previous.date),
+      });
+    }
+    if (earlierChange) {
+      return t('visits.brief.changeBetween', {
+        change: formatMetricChange(metric, earlierChange.change, language),
+        from: formatShortDate(earlierChange.from),
+        to: formatShortDate(latest.date),
+      });
+    }
+    return t('visits.brief.lastMeasured', { date: formatShortDate(latest.date) });
+  }
+
+  function formatMetric(metricChange: MetricChange) {
+    const { metric, latest } = metricChange;
+    return {
+      label: METRIC_NAMES[metric][language],
+      value: formatMetricValue(metric, latest.value, language),
+      caption: formatMetricCaption(metricChange),
+    };
+  }
+
+  function formatAverageLabel({ skippedMeal }: DiarySummary): string {
+    return skippedMeal
+      ? t('visits.brief.averageIntakeWithoutMeal', { meal: MEAL_NAMES[skippedMeal][language].toLowerCase() })
+      : t('visits.brief.averageIntake');
   }
 
   function formatTargetComparison({ target }: DiarySummary): string {
@@ -63,7 +84,7 @@ export function useBriefTexts() {
     return [
       t('visits.brief.dayCounts', { dayCount, completeDayCount, partialDayCount }),
       averageKcal !== null &&
-        `${t('visits.brief.averageIntake')}: ${formatNutrient('kcal', averageKcal, language)}. ${formatTargetComparison(diary)}`,
+        `${formatAverageLabel(diary)}: ${formatNutrient('kcal', averageKcal, language)}. ${formatTargetComparison(diary)}`,
       mealTexts.length > 0 && `${t('visits.brief.missedMeals')}: ${mealTexts.join(', ')}`,
       foodTexts.length > 0 && `${t('visits.brief.topFoods')}: ${foodTexts.join('; ')}`,
     ].filter((line) => line !== false);
@@ -78,5 +99,5 @@ export function useBriefTexts() {
     return [formatPeriod(brief), ...lines].join('\n• ');
   }
 
-  return { formatPeriod, formatMetric, formatTargetComparison, formatBrief };
+  return { formatPeriod, formatMetric, formatAverageLabel, formatTargetComparison, formatBrief };
 }
