@@ -6,6 +6,7 @@ import { createIdConflictError, keepExistingRow } from '../db/idempotentInsert';
 import { ApiError, NO_ACCESS } from '../http/errors';
 import { createNotice } from '../notices/createNotice';
 import type { LockedPatient } from '../patients/patientAccess';
+import { assertStored } from './assertStored';
 
 const COLUMNS = ['id', 'patientId', 'authorId', 'authorName', 'date', 'body'] as const;
 
@@ -33,6 +34,7 @@ export async function addDiaryComment(
   const storedComment =
     input.id && (await selectComments(db, patient.id).where('id', '=', input.id).executeTakeFirst());
   if (storedComment) {
+    assertStored(storedComment, { date: input.date, body: input.body });
     return storedComment;
   }
   if (patient.userId) {

@@ -6,7 +6,7 @@ import { noticeRoutes } from '@mesura/domain/notices';
 import { recommendationRoutes } from '@mesura/domain/recommendations';
 import { visitNoteRoutes, visitRoutes } from '@mesura/domain/visits';
 import { beforeEach, expect, test } from 'vitest';
-import { bookVisitInHours } from '../../../dev/api/appointments';
+import { bookVisitInHours, getSlotInHours } from '../../../dev/api/appointments';
 import { createLinkedPatient, createNutritionist, invitePatient, setUpTestServer } from '../../../dev/testing';
 import { buildOutcome } from './testing/fixtures';
 
@@ -85,6 +85,25 @@ test('a retry stores and notifies nothing again', async () => {
 
   expect((await sendOutcome(outcome)).status).toBe(200);
   expect(await fetchFile()).toEqual(previousFile);
+});
+
+test.each([
+  ['measurement', { weightKg: 75.4, heightCm: 165 }],
+  ['note', 'Sleeps better. Stopped smoking.'],
+  ['recommendation', { title: 'Protein at breakfast', body: 'Add two eggs.' }],
+  ['nextVisit', { startsAt: getSlotInHours(21 * 24), durationMin: 30 }],
+])('a retry with an edited %s is refused', async (part, value) => {
+  const outcome = buildOutcome({ id: randomUUID() });
+  await sendOutcome(outcome);
+  expect(await sendOutcome({ ...outcome, [part]: value })).toMatchObject({
+    status: 409,
+    body: { code: 'already_saved' },
+  });
+});
+
+test('the start of the next visit may have a UTC offset', async () => {
+  const startsAt = getSlotInHours(72).replace('.000Z', '+01:00');
+  expect((await sendOutcome({ nextVisit: { startsAt, durationMin: 30 } })).status).toBe(200);
 });
 
 test("another patient's visit cannot be finished through this record", async () => {

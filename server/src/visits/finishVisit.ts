@@ -10,6 +10,7 @@ import { insertMeasurement } from '../measurements/queries';
 import type { LockedPatient } from '../patients/patientAccess';
 import { getPractice } from '../practices/queries';
 import { publishRecommendation } from '../recommendations/queries';
+import { assertStored } from './assertStored';
 import { insertVisitNote } from './visitNotes';
 
 /** Marks the visit done and stores each part of its outcome. A refusal of any part rolls back transaction `db`. */
@@ -24,16 +25,17 @@ export async function finishVisit(
   const { timeZone } = await getPractice(db, appointment.nutritionistId, now);
   const date = getCalendarDate(appointment.startsAt, timeZone);
   if (measurement) {
-    await insertMeasurement(db, patient.id, { ...measurement, id, date });
+    assertStored(await insertMeasurement(db, patient.id, { ...measurement, id, date }), measurement);
   }
   if (note) {
     await insertVisitNote(db, patient.id, author, { id, date, body: note });
   }
   if (recommendation) {
-    await publishRecommendation(db, patient, { ...recommendation, id }, { author, now });
+    assertStored(await publishRecommendation(db, patient, { ...recommendation, id }, { author, now }), recommendation);
   }
   if (nextVisit) {
-    await bookAppointment(db, patient, { ...nextVisit, id }, now);
+    const details = { ...nextVisit, startsAt: new Date(nextVisit.startsAt).toISOString() };
+    assertStored(await bookAppointment(db, patient, { ...details, id }, now), details);
   }
   return finishedAppointment;
 }

@@ -54,6 +54,12 @@ describe('a visit note', () => {
     expect(await listBodies(nutritionist, visitNoteRoutes.list)).toHaveLength(1);
   });
 
+  test('is refused when a retry has edited text', async () => {
+    const { id } = await addVisitNote(nutritionist, params.id);
+    const body = { ...VALID_NOTE, id, body: 'Works days.' };
+    expect((await nutritionist.send(visitNoteRoutes.create, { params, body })).body.code).toBe('already_saved');
+  });
+
   test('cannot have a future date', async () => {
     const { body } = await nutritionist.send(visitNoteRoutes.create, {
       params,
@@ -104,6 +110,12 @@ describe('a diary comment', () => {
   function deleteComment({ id: commentId }) {
     return nutritionist.call(diaryCommentRoutes.delete, { params: { ...params, commentId } });
   }
+
+  test('is refused when a retry has edited text', async () => {
+    const { id } = await addComment(nutritionist, params.id);
+    const body = { ...VALID_COMMENT, id, body: 'A good lunch.' };
+    expect((await nutritionist.send(diaryCommentRoutes.create, { params, body })).body.code).toBe('already_saved');
+  });
 
   test('is visible to the patient', async () => {
     await addComment(nutritionist, params.id);

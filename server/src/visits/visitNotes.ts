@@ -3,6 +3,7 @@ import type { Actor } from '../audit/auditEntries';
 import type { Database } from '../db/database';
 import { createIdConflictError, keepExistingRow } from '../db/idempotentInsert';
 import { ApiError, NO_ACCESS } from '../http/errors';
+import { assertStored } from './assertStored';
 
 const COLUMNS = ['id', 'patientId', 'authorId', 'authorName', 'date', 'body', 'correctedAt'] as const;
 
@@ -26,18 +27,20 @@ export function getVisitNote(db: Database, patientId: string, noteId: string): P
     .executeTakeFirstOrThrow(() => new ApiError(NO_ACCESS));
 }
 
-export function insertVisitNote(
+export async function insertVisitNote(
   db: Database,
   patientId: string,
   author: Actor,
-  input: VisitNoteInput & { id?: string },
+  { id, ...input }: VisitNoteInput & { id?: string },
 ): Promise<VisitNote> {
-  return db
+  const note = await db
     .insertInto('visitNotes')
-    .values({ ...input, patientId, authorId: author.userId, authorName: author.name })
+    .values({ ...input, id, patientId, authorId: author.userId, authorName: author.name })
     .onConflict(keepExistingRow('visitNotes', 'patientId'))
     .returning(COLUMNS)
     .executeTakeFirstOrThrow(createIdConflictError);
+  assertStored(note, input);
+  return note;
 }
 
 export function updateVisitNote(
