@@ -17,6 +17,7 @@ import { seedMeasurements } from './measurements';
 import { openDemoSession } from './openDemoSession';
 import { DEMO_LOGINS, NUTRITIONISTS } from './people';
 import { seedPlans } from './plans';
+import { seedRecentPatients } from './recentPatients';
 import { seedRecommendations } from './recommendations';
 import { seedVisitNotes } from './visitNotes';
 
@@ -26,6 +27,7 @@ const SEED_STEPS = [
   seedGoals,
   seedRecommendations,
   seedAppointments,
+  seedRecentPatients,
   seedDiary,
   seedPlans,
   seedVisitNotes,
