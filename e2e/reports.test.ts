@@ -43,6 +43,17 @@ test('a range that ends before it starts is refused beside the field', async ({ 
   await expect(getText(page, 'The end cannot be before the start.')).toBeVisible();
 });
 
+test('a preset replaces the chosen dates', async ({ openPage, nutritionist, patient }) => {
+  const page = await openPage(nutritionist, `/patients/${patient.patientId}/reports`);
+  await page.getByRole('radio', { name: 'Choose dates' }).click();
+  await fillFields(page, { From: '2024-03-02', To: '2024-03-01' });
+  await page.getByRole('radio', { name: 'All dates' }).click();
+
+  const { bytes } = await downloadFile(getButton(page, 'Export CSV'));
+
+  expect(bytes.toString()).toContain('all dates');
+});
+
 test('the practice can be exported from the account deletion sheet', async ({ openPage, nutritionist }) => {
   const page = await openPage(nutritionist, '/settings');
   await getButton(page, 'Delete account').click();

@@ -28,7 +28,8 @@ let patient;
 let params;
 
 beforeEach(async () => {
-  server.clock.set(new Date());
+  // At noon, a daylight saving change during `advanceDays` cannot shift the practice's date.
+  server.clock.set(`${getCalendarDate(new Date(), 'UTC')}T12:00:00Z`);
   nutritionist = await createNutritionist(server.url);
   patient = await createLinkedPatient(nutritionist);
   params = { id: patient.patientId };

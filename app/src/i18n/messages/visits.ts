@@ -9,7 +9,7 @@ export const visits = {
       es: 'No hay mediciones desde entonces. Estas son las cifras anteriores.',
     },
     changeSince: { en: '{{change}} since {{date}}', es: '{{change}} desde el {{date}}' },
-    changeBetween: { en: '{{change}} from {{from}} to {{to}}', es: '{{change}} del {{from}} al {{to}}' },
+    changeBetween: { en: '{{change}}, {{from}} to {{to}}', es: '{{change}}, {{from}} a {{to}}' },
     lastMeasured: { en: 'Measured {{date}}', es: 'Dato del {{date}}' },
     goals: { en: 'Goals', es: 'Metas' },
     noGoals: { en: 'No active goal. Set one on the Goals tab.', es: 'No hay metas activas. Fija una en Metas.' },

@@ -11,7 +11,7 @@ import { createNumberColumn, formatOptionalNumber } from './cells';
 
 const PRINTED_NUTRIENTS = ['kcal', ...MACRONUTRIENTS] as const;
 
-const NUMBER_WIDTH = 50;
+const NUMBER_WIDTH = 53;
 
 const FIRST_DAY_HEIGHT = 260;
 
