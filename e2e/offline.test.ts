@@ -23,6 +23,8 @@ async function expectScreensToLoadOffline(page, server, paths) {
   }
 
   await server.stop();
+  // The banner must not push a row of a virtualized list out of the page.
+  await page.setViewportSize({ ...page.viewportSize(), height: 2 * page.viewportSize().height });
 
   for (const [path, onlineLines] of linesByPath) {
     await page.goto(path);
