@@ -24,6 +24,15 @@ function mapItems(content: PlanContent, transform: (item: PlanItem) => PlanItem)
   return { ...content, menus: content.menus.map((menu) => ({ ...menu, items: menu.items.map(transform) })) };
 }
 
+/** Transforms the food of each item and of each swap. */
+export function mapFoods(content: PlanContent, transform: (food: PlanFood) => PlanFood): PlanContent {
+  return mapItems(content, (item) => ({
+    ...item,
+    food: transform(item.food),
+    swaps: item.swaps.map((swap) => ({ ...swap, food: transform(swap.food) })),
+  }));
+}
+
 function upsertById<Value extends { id: string }>(values: Value[], value: Value): Value[] {
   const isNew = !values.some(({ id }) => id === value.id);
   return isNew ? [...values, value] : values.map((other) => (other.id === value.id ? value : other));
@@ -47,10 +56,13 @@ export function convertDiaryEntries(entries: DiaryEntry[]): PlanItem[] {
     .slice(0, MAX_MENU_ITEM_COUNT);
 }
 
+function matchSwaps(item: PlanItem): PlanItem {
+  return { ...item, swaps: item.swaps.map(({ food }) => matchServing(item, food)) };
+}
+
 /** Sets the amount of `item`, and matches its swaps to that amount. */
 export function resizeItem(item: PlanItem, size: ServingSize): PlanItem {
-  const resizedItem = { ...item, ...normalizeSize(size) };
-  return { ...resizedItem, swaps: item.swaps.map(({ food }) => matchServing(resizedItem, food)) };
+  return matchSwaps({ ...item, ...normalizeSize(size) });
 }
 
 export function upsertItem(menu: Menu, item: PlanItem): Menu {
@@ -76,12 +88,8 @@ export function removeMenu(content: PlanContent, menuId: string): PlanContent {
 
 /** Replaces each food snapshot with its current version. A food that `findFood` does not know keeps its snapshot. */
 export function refreshFoods(content: PlanContent, findFood: (id: string) => PlanFood | undefined): PlanContent {
-  function refreshServing<Value extends PlanServing>(serving: Value): Value {
-    return { ...serving, food: findFood(serving.food.id) ?? serving.food };
-  }
-  return mapItems(content, (item) =>
-    resizeItem({ ...refreshServing(item), swaps: item.swaps.map(refreshServing) }, item),
-  );
+  const refreshedContent = mapFoods(content, (food) => findFood(food.id) ?? food);
+  return mapItems(refreshedContent, matchSwaps);
 }
 
 export function removeFlaggedSwaps(content: PlanContent, allergies: Allergies): PlanContent {

@@ -16,6 +16,10 @@ const TEXTS = {
   over: { en: 'over', es: 'de más' },
 };
 
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 export function formatWeekday(weekday: Weekday, language: Language): string {
   return formatDate(addCalendarDays(REFERENCE_MONDAY, WEEKDAYS.indexOf(weekday)), language, 'shortWeekday');
 }
@@ -56,7 +60,7 @@ export function describeMacros(grams: Pick<Nutrients, Macronutrient>, language: 
   return MACRONUTRIENTS.map(
     (name) => `${NUTRIENT_NAMES[name][language]} ${formatNutrient(name, grams[name], language)}`,
   )
-    .map((text) => text.replace(/ /g, '\u00a0'))
+    .map(preventLineBreaks)
     .join(' · ');
 }
 

@@ -1,4 +1,5 @@
 export * from './allergenChecks';
+export * from './allergenCorrections';
 export * from './editing';
 export * from './fitMenu';
 export * from './foodGroupNames';

@@ -74,7 +74,7 @@ function calculateRecipePer100g(ingredients: Serving[], totalGrams: number): Nut
   return per100g;
 }
 
-function listIngredientAllergens(ingredients: Serving[]): Allergen[] {
+export function listIngredientAllergens(ingredients: Serving[]): Allergen[] {
   return ALLERGENS.filter((allergen) => ingredients.some(({ food }) => food.allergens?.includes(allergen)));
 }
 

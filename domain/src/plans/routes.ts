@@ -115,7 +115,8 @@ export const ownFoodRoutes = {
   save: defineRoute({
     method: 'PUT',
     path: '/own-foods/:foodId',
-    summary: 'Create or replace an own food or recipe. Published plans keep their copy of it',
+    summary:
+      'Create or replace an own food or recipe. Of its changes, only the allergens of a product reach published plans',
     access: ACCESS.subscribedNutritionist,
     body: ownFoodDefinitionSchema,
     response: ownFoodSchema,

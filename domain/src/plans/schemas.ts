@@ -126,7 +126,7 @@ export const mealPlanSchema = planVersionSchema.extend({
   content: planContentSchema,
   /** The patient's current allergies. */
   allergies: allergiesSchema,
-  /** The allergies recorded since publication, or `null` when none of them concerns the plan. */
+  /** The allergies that the plan was not reviewed for, or `null` when none of them concerns it. */
   allergyAlert: allergiesSchema.nullable(),
 });
 

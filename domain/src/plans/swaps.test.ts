@@ -51,3 +51,7 @@ test('a swap is in its household unit when that matches the energy', () => {
 test('a swap is by weight when no household quantity matches the energy', () => {
   expect(describeServing(matchServing(buildServing(['orange', 1]), getTableFood('apple')), 'en')).toBe('Apple (120 g)');
 });
+
+test('the swap of a pinch of nuts is not a full serving', () => {
+  expect(matchServing(buildServing(['walnuts', '2 g']), getTableFood('almonds')).grams).toBe(5);
+});

@@ -29,8 +29,9 @@ function hasSameEnergy(serving: PlanServing, swap: PlanServing): boolean {
 
 /** Returns the amount of `food` with the energy of `serving`: in its usual unit if that is close, or else by weight. */
 export function matchServing(serving: PlanServing, food: PlanFood): PlanServing {
-  if (hasNegligibleEnergy(serving) || food.per100g.kcal === 0) {
-    return createUsualServing(food);
+  const usualServing = createUsualServing(food);
+  if (food.per100g.kcal === 0 || (hasNegligibleEnergy(serving) && hasNegligibleEnergy(usualServing))) {
+    return usualServing;
   }
   const grams = (100 * getServingAmount(serving, 'kcal')) / food.per100g.kcal;
   const householdServing = roundServing(food, grams, food.portions[0] ?? null);
@@ -51,8 +52,8 @@ function countUsualServings({ food, grams }: PlanServing): number {
 }
 
 function isEquivalent(serving: PlanServing, swap: PlanServing): boolean {
-  if (hasNegligibleEnergy(serving)) {
-    return hasNegligibleEnergy(swap);
+  if (hasNegligibleEnergy(serving) && hasNegligibleEnergy(createUsualServing(swap.food))) {
+    return true;
   }
   return (
     hasSameEnergy(serving, swap) &&

@@ -1,18 +1,19 @@
-import { formatServingSize, type Meal, MEAL_NAMES, MEALS } from '@mesura/domain/diary';
+import { formatServingSize, type Meal, MEAL_NAMES, MEALS, type Serving } from '@mesura/domain/diary';
 import { type Allergies, describeAllergies } from '@mesura/domain/evaluations';
 import type { Language } from '@mesura/domain/language';
 import {
   describeAllergenFlag,
   describePlanVersion,
-  describeServing,
   describeTotals,
   findAllergenFlag,
+  formatShortSize,
   formatWeekdays,
   listMealItems,
   listPlanRecipes,
   type MealPlan,
   type Menu,
   type PlanFood,
+  preventLineBreaks,
 } from '@mesura/domain/plans';
 import { drawParagraph, drawSubheading, drawTable, type Pdf, type TableCell } from '../pdf';
 
@@ -25,10 +26,21 @@ const TEXTS = {
   portion: { en: 'Portion', es: 'Porción' },
   swaps: { en: 'Or instead', es: 'O en su lugar' },
   allergyAlert: {
-    en: 'Have this plan reviewed. An allergy was recorded after it was published:',
-    es: 'Pide que revisen este plan. Se registró una alergia después de publicarlo:',
+    en: 'Have this plan reviewed. Since it was published, there is new information about an allergy:',
+    es: 'Pide que revisen este plan. Desde que se publicó hay información nueva sobre una alergia:',
   },
 };
+
+/** Lets "2 slices · 64 g" break only between the household quantity and the weight. */
+export function bindAmountUnits(amount: string): string {
+  return amount.split(' · ').map(preventLineBreaks).join(' · ');
+}
+
+function formatServingList(servings: Serving[], language: Language): string {
+  return servings
+    .map((serving) => `${serving.food.name[language]} (${preventLineBreaks(formatShortSize(serving, language))})`)
+    .join('; ');
+}
 
 function buildFoodCell(food: PlanFood, allergies: Allergies, language: Language): TableCell {
   const flag = findAllergenFlag(food, allergies);
@@ -40,8 +52,8 @@ function buildFoodCell(food: PlanFood, allergies: Allergies, language: Language)
 function buildMealRows(menu: Menu, meal: Meal, allergies: Allergies, language: Language): TableCell[][] {
   const rows = listMealItems(menu, meal).map((item): TableCell[] => [
     buildFoodCell(item.food, allergies, language),
-    formatServingSize(item, language),
-    { text: item.swaps.map((swap) => describeServing(swap, language)).join('; '), style: 'caption' },
+    bindAmountUnits(formatServingSize(item, language)),
+    { text: formatServingList(item.swaps, language), style: 'caption' },
   ]);
   const note = menu.mealNotes[meal];
   if (note) {
@@ -63,7 +75,7 @@ function drawMenu(pdf: Pdf, menu: Menu, allergies: Allergies): void {
     columns: [
       { header: TEXTS.meal[language], width: 68 },
       { header: TEXTS.food[language] },
-      { header: TEXTS.portion[language], width: 128 },
+      { header: TEXTS.portion[language], width: 146 },
       ...(hasSwaps ? [{ header: TEXTS.swaps[language] }] : []),
     ],
     rows,
@@ -77,7 +89,7 @@ function drawRecipe(pdf: Pdf, { name, portions, recipe }: PlanFood): void {
       pdf,
       `${name[language]} · ${formatServingSize({ grams: recipe.totalGrams, portion: portions[0] ?? null }, language)}`,
     );
-    drawParagraph(pdf, recipe.ingredients.map((ingredient) => describeServing(ingredient, language)).join('; '));
+    drawParagraph(pdf, formatServingList(recipe.ingredients, language));
     drawParagraph(pdf, recipe.instructions, 'muted');
   }
 }

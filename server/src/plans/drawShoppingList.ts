@@ -6,9 +6,9 @@ import {
   splitShoppingList,
 } from '@mesura/domain/plans';
 import { drawHeading, drawParagraph, drawTable, type Pdf, type TableCell } from '../pdf';
-import { ROW_HEIGHT } from './drawPlan';
+import { bindAmountUnits, ROW_HEIGHT } from './drawPlan';
 
-const AMOUNT_WIDTH = 112;
+const AMOUNT_WIDTH = 122;
 
 /** Draws the list in two columns, each of a food and its amount. */
 export function drawShoppingList(pdf: Pdf, content: PlanContent): void {
@@ -16,7 +16,10 @@ export function drawShoppingList(pdf: Pdf, content: PlanContent): void {
   const [leftRows = [], rightRows = []] = splitShoppingList(buildShoppingList(content, language)).map((sections) =>
     sections.flatMap(({ group, items }): TableCell[][] => [
       [{ text: FOOD_GROUP_NAMES[group][language], style: 'strong' }, ''],
-      ...items.map(({ name, amount }): TableCell[] => [`☐ ${name}`, { text: amount, style: 'caption' }]),
+      ...items.map(({ name, amount }): TableCell[] => [
+        `☐ ${name}`,
+        { text: bindAmountUnits(amount), style: 'caption' },
+      ]),
     ]),
   );
   const rows = leftRows.map((cells, index) => [...cells, ...(rightRows[index] ?? [])]);

@@ -1,6 +1,7 @@
 import type { Allergies } from '@mesura/domain/evaluations';
 import {
   areConflictsConfirmed,
+  correctAllergens,
   findNewAllergies,
   type MealPlan,
   type Publication,
@@ -17,6 +18,7 @@ import type { LockedPatient } from '../patients/patientAccess';
 import { getPracticeDate } from '../practices/queries';
 import { deleteDraftRevision } from './drafts';
 import { ALLERGENS_UNCONFIRMED, ALLERGIES_UNREVIEWED, PLAN_EMPTY } from './errors';
+import { listAllergenCorrections } from './ownFoods';
 import { findPlan } from './publishedPlans';
 
 function assertPublishable({ content, reviewedAllergies, confirmedFoodIds }: Publication, allergies: Allergies): void {
@@ -43,7 +45,9 @@ export async function publishPlan(
     return storedPlan;
   }
   const allergies = await getPatientAllergies(db, patient.id);
-  const content = removeFlaggedSwaps(removeUnservedMenus(publication.content), allergies);
+  // The editor's copy of an own food may predate a correction that was made in another window.
+  const correctedContent = correctAllergens(publication.content, await listAllergenCorrections(db, author.userId));
+  const content = removeFlaggedSwaps(removeUnservedMenus(correctedContent), allergies);
   assertPublishable({ ...publication, content }, allergies);
 
   const version = await db

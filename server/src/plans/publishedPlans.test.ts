@@ -12,9 +12,7 @@ import {
 } from '../../../dev/testing';
 import { addEvaluation } from '../evaluations/testing/addEvaluation';
 import { readPdfText } from '../pdf/testing/readPdf';
-import { addPlan, VALID_PLAN } from './testing/planFixtures';
-
-const PEANUT_ALLERGY = { allergens: ['peanut'], freeText: null };
+import { addPlan, PEANUT_ALLERGY, VALID_PLAN } from './testing/planFixtures';
 
 const server = setUpTestServer();
 let nutritionist;

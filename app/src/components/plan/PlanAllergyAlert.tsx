@@ -7,7 +7,7 @@ import { usePatientId } from '../../hooks/usePatientId';
 import { useCurrentPlan } from '../../hooks/usePlans';
 import { useLanguage } from '../../i18n/useLanguage';
 
-/** Warns either role when an allergy recorded after publication concerns the plan in force. */
+/** Warns either role when a new allergy, or a correction to a food's allergens, concerns the plan in force. */
 export function PlanAllergyAlert() {
   const { t } = useTranslation();
   const language = useLanguage();

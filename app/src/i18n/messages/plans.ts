@@ -51,8 +51,8 @@ export const plans = {
   uncheckAll: { en: 'Untick all', es: 'Desmarcar todo' },
   allergyAlert: {
     summary: {
-      en: 'An allergy was recorded after this plan was published: {{allergies}}.',
-      es: 'Se registró una alergia después de publicar este plan: {{allergies}}.',
+      en: 'Since this plan was published, there is new information about an allergy: {{allergies}}.',
+      es: 'Desde que se publicó este plan hay información nueva sobre una alergia: {{allergies}}.',
     },
     foods: { en: 'Foods affected: {{names}}.', es: 'Alimentos afectados: {{names}}.' },
     nutritionist: { en: 'Review the plan and publish it again.', es: 'Revisa el plan y publícalo de nuevo.' },

@@ -9,7 +9,7 @@ import {
 } from '@mesura/domain/plans';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
-import { useOverlay } from '../../components';
+import { ApiError } from '../../api/errors';
 import { AllergenPill } from '../../components/plan/AllergenPill';
 import { useLanguage } from '../../i18n/useLanguage';
 import { PracticeFoodSearchSheet } from '../OwnFoods';
@@ -18,16 +18,14 @@ import { useEditor } from './editorContext';
 export function AddItemSheet({ menu, meal, onClose }: { menu: Menu; meal: Meal; onClose(): void }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { showToast } = useOverlay();
   const { store, content, allergies, ownFoods } = useEditor();
 
   function addItem(serving: Serving) {
-    if (menu.items.length < MAX_MENU_ITEM_COUNT) {
-      store.setContent(upsertMenu(content, upsertItem(menu, createPlanItem(generateUuid(), meal, serving))));
-    } else {
-      showToast({ message: t('planEditor.menuFull', { max: MAX_MENU_ITEM_COUNT }), isError: true });
-      onClose();
+    if (menu.items.length >= MAX_MENU_ITEM_COUNT) {
+      // The server would refuse every later save of the draft, so the refusal is raised here.
+      throw new ApiError(422, { code: 'validation', message: t('planEditor.menuFull', { max: MAX_MENU_ITEM_COUNT }) });
     }
+    store.setContent(upsertMenu(content, upsertItem(menu, createPlanItem(generateUuid(), meal, serving))));
   }
 
   return (

@@ -1,4 +1,4 @@
--- Published versions never change. The one with the highest entry_order is in force.
+-- Only a correction of allergens changes a published version. The one with the highest entry_order is in force.
 create table meal_plans (
   id uuid primary key default gen_random_uuid(),
   entry_order bigint generated always as identity,

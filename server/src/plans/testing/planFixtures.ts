@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { ownFoodRoutes, planDraftRoutes, planRoutes, planTemplateRoutes } from '@mesura/domain/plans';
 import { buildMenu } from '../../../../dev/plans/buildMenu';
 
+export const PEANUT_ALLERGY = { allergens: ['peanut'], freeText: null };
+
 export const VALID_PLAN = {
   notes: 'Drink water with meals.',
   menus: [
