@@ -1,5 +1,6 @@
 import { diaryRoutes, MEAL_NAMES } from '@mesura/domain/diary';
-import { planDraftRoutes, planRoutes, sumServingAmounts } from '@mesura/domain/plans';
+import { MAX_MENU_ITEM_COUNT, planDraftRoutes, planRoutes, sumServingAmounts } from '@mesura/domain/plans';
+import { buildMenu } from '../dev/plans/buildMenu';
 import { addTarget } from '../server/src/diary/testing/diaryFixtures';
 import { addEvaluation } from '../server/src/evaluations/testing/addEvaluation';
 import { addDraft, addPlan, addTemplate, VALID_PLAN } from '../server/src/plans/testing/planFixtures';
@@ -118,6 +119,19 @@ test('a food with an allergen is published only after its confirmation', async (
   await getButton(page, 'Publish plan').click();
 
   await expect(getText(page, 'Plan published')).toBeVisible();
+});
+
+test('a full menu refuses a food and keeps the search open', async ({ openPage, nutritionist, patient }) => {
+  const menu = buildMenu('Full', { lunch: Array(MAX_MENU_ITEM_COUNT).fill(['pear', 1]) });
+  await addDraft(nutritionist, patient.patientId, { content: { menus: [menu] } });
+  const page = await openEditor(openPage, nutritionist, patient);
+
+  await getButton(page, 'Add to Snacks').click();
+  await getField(page, 'Search foods').fill('apple');
+  await getButton(page, 'Add Apple').click();
+
+  await expect(getText(page, 'A menu holds at most 50 foods.')).toBeVisible();
+  await expect(getButton(page, 'Add Apple')).toBeVisible();
 });
 
 test('an edit that failed to save survives a reload', async ({ openPage, nutritionist, patient }) => {

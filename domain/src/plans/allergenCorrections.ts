@@ -1,3 +1,4 @@
+import type { Serving } from '../diary';
 import type { Allergies } from '../evaluations';
 import { listAllergenFlags } from './allergenChecks';
 import { mapFoods } from './editing';
@@ -7,15 +8,16 @@ import type { PlanContent, PlanFood } from './schemas';
 /** The current allergen data of one of the practice's products. */
 export type AllergenCorrection = Pick<PlanFood, 'id' | 'allergens'>;
 
+export function correctIngredients(ingredients: Serving[], corrections: AllergenCorrection[]): Serving[] {
+  return ingredients.map((ingredient) => ({ ...ingredient, food: correctFood(ingredient.food, corrections) }));
+}
+
 function correctFood(food: PlanFood, corrections: AllergenCorrection[]): PlanFood {
   if (!food.recipe) {
     const correction = corrections.find(({ id }) => id === food.id);
     return correction ? { ...food, allergens: correction.allergens } : food;
   }
-  const ingredients = food.recipe.ingredients.map((ingredient) => ({
-    ...ingredient,
-    food: correctFood(ingredient.food, corrections),
-  }));
+  const ingredients = correctIngredients(food.recipe.ingredients, corrections);
   return { ...food, allergens: listIngredientAllergens(ingredients), recipe: { ...food.recipe, ingredients } };
 }
 

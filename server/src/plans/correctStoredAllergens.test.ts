@@ -27,6 +27,11 @@ function buildContent(food, swaps = []) {
   return { menus: [{ ...menu, items: [{ ...menu.items[0], swaps }] }] };
 }
 
+function buildRecipe() {
+  const ingredients = [buildServing([product, 1]), buildServing(['banana', 1])];
+  return { kind: 'recipe', name: 'Shake', group: 'drinks', servingCount: 1, ingredients, instructions: '' };
+}
+
 function publishContent(content, confirmedFoodIds = []) {
   return addPlan(nutritionist, params.id, { content, confirmedFoodIds, reviewedAllergies: PEANUT_ALLERGY });
 }
@@ -52,16 +57,7 @@ describe("adding the patient's allergen to an own product", () => {
   });
 
   test('raises the alert of a plan that has it in a recipe', async () => {
-    const ingredients = [buildServing([product, 1]), buildServing(['banana', 1])];
-    const definition = {
-      kind: 'recipe',
-      name: 'Shake',
-      group: 'drinks',
-      servingCount: 1,
-      ingredients,
-      instructions: '',
-    };
-    await publishContent(buildContent(buildOwnFood({ id: randomUUID(), definition })));
+    await publishContent(buildContent(buildOwnFood({ id: randomUUID(), definition: buildRecipe() })));
     await correctProduct();
     expect((await getCurrentPlan()).allergyAlert).toEqual(PEANUT_ALLERGY);
   });
@@ -84,6 +80,13 @@ describe("adding the patient's allergen to an own product", () => {
     await correctProduct();
     const template = await nutritionist.call(planTemplateRoutes.get, { params: { templateId } });
     expect(getFirstItem(template).food.allergens).toEqual(CORRECTED_ALLERGENS);
+  });
+
+  test('corrects an own recipe', async () => {
+    const recipe = await addOwnFood(nutritionist, buildRecipe());
+    await correctProduct();
+    const { items } = await nutritionist.call(ownFoodRoutes.list, {});
+    expect(buildOwnFood(items.find(({ id }) => id === recipe.id)).allergens).toContain('peanut');
   });
 
   test('refuses the publication of a stale copy', async () => {

@@ -1,9 +1,14 @@
-import { type AllergenCorrection, correctAllergens, revokeAllergyReview } from '@mesura/domain/plans';
+import {
+  type AllergenCorrection,
+  correctAllergens,
+  correctIngredients,
+  revokeAllergyReview,
+} from '@mesura/domain/plans';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../db/database';
 
-function containsFood(foodId: string) {
-  return sql<boolean>`strpos(content::text, ${foodId}) > 0`;
+function containsFood(column: 'content' | 'definition', foodId: string) {
+  return sql<boolean>`strpos(${sql.ref(column)}::text, ${foodId}) > 0`;
 }
 
 function selectPatientIds(db: DatabaseTransaction, nutritionistId: string) {
@@ -15,7 +20,7 @@ async function correctPlans(db: DatabaseTransaction, nutritionistId: string, cor
     .selectFrom('mealPlans')
     .select(['id', 'content', 'reviewedAllergies'])
     .where('patientId', 'in', selectPatientIds(db, nutritionistId))
-    .where(containsFood(correction.id))
+    .where(containsFood('content', correction.id))
     .forUpdate()
     .execute();
   for (const plan of plans) {
@@ -35,7 +40,7 @@ async function correctDrafts(db: DatabaseTransaction, nutritionistId: string, co
     .selectFrom('planDrafts')
     .select(['patientId', 'content'])
     .where('patientId', 'in', selectPatientIds(db, nutritionistId))
-    .where(containsFood(correction.id))
+    .where(containsFood('content', correction.id))
     .forUpdate()
     .execute();
   for (const draft of drafts) {
@@ -49,7 +54,7 @@ async function correctTemplates(db: DatabaseTransaction, nutritionistId: string,
     .selectFrom('planTemplates')
     .select(['id', 'content'])
     .where('nutritionistId', '=', nutritionistId)
-    .where(containsFood(correction.id))
+    .where(containsFood('content', correction.id))
     .forUpdate()
     .execute();
   for (const template of templates) {
@@ -58,7 +63,28 @@ async function correctTemplates(db: DatabaseTransaction, nutritionistId: string,
   }
 }
 
-/** Applies `correction` to the published plans, drafts and templates that the practice holds. */
+/** A recipe falls back to its own copy of a product once the product is deleted. */
+async function correctRecipes(db: DatabaseTransaction, nutritionistId: string, correction: AllergenCorrection) {
+  const foods = await db
+    .selectFrom('ownFoods')
+    .select(['id', 'definition'])
+    .where('nutritionistId', '=', nutritionistId)
+    .where(containsFood('definition', correction.id))
+    .forUpdate()
+    .execute();
+  for (const { id, definition } of foods) {
+    if (definition.kind === 'recipe') {
+      const recipe = { ...definition, ingredients: correctIngredients(definition.ingredients, [correction]) };
+      await db
+        .updateTable('ownFoods')
+        .set({ definition: JSON.stringify(recipe) })
+        .where('id', '=', id)
+        .execute();
+    }
+  }
+}
+
+/** Applies `correction` to the published plans, drafts, templates and recipes that the practice holds. */
 export async function correctStoredAllergens(
   db: DatabaseTransaction,
   nutritionistId: string,
@@ -67,4 +93,5 @@ export async function correctStoredAllergens(
   await correctPlans(db, nutritionistId, correction);
   await correctDrafts(db, nutritionistId, correction);
   await correctTemplates(db, nutritionistId, correction);
+  await correctRecipes(db, nutritionistId, correction);
 }
