@@ -14,8 +14,8 @@ export function listOwnFoods(db: Database, nutritionistId: string): Promise<OwnF
     .execute();
 }
 
-function findOwnFood(db: Database, foodId: string): Promise<OwnFood | undefined> {
-  return db.selectFrom('ownFoods').select(['id', 'definition']).where('id', '=', foodId).executeTakeFirst();
+function lockOwnFood(db: Database, foodId: string): Promise<OwnFood | undefined> {
+  return db.selectFrom('ownFoods').select(['id', 'definition']).where('id', '=', foodId).forUpdate().executeTakeFirst();
 }
 
 function upsertOwnFood(db: Database, nutritionistId: string, food: OwnFood): Promise<OwnFood> {
@@ -41,7 +41,7 @@ export async function listAllergenCorrections(db: Database, nutritionistId: stri
 /** A change to the allergens of a product also applies to its stored copies. */
 export function saveOwnFood(db: Database, nutritionistId: string, food: OwnFood): Promise<OwnFood> {
   return db.transaction().execute(async (transaction) => {
-    const previousFood = await findOwnFood(transaction, food.id);
+    const previousFood = await lockOwnFood(transaction, food.id);
     const savedFood = await upsertOwnFood(transaction, nutritionistId, food);
     const correction = toAllergenCorrection(savedFood);
     if (previousFood && correction && !isDeepStrictEqual(correction, toAllergenCorrection(previousFood))) {
