@@ -12,10 +12,7 @@ import { addDraft, addOwnFood, addPlan, addTemplate } from '../../server/src/pla
 import { auditScreen, getButton, getDialog, getField, test } from '../support';
 
 function openRow(page, name) {
-  return page
-    .getByRole('button', { name })
-    .first()
-    .click();
+  return page.getByRole('button', { name }).first().click();
 }
 
 function closeDialog(page, language) {

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { API_PREFIX, JSON_BODY_LIMIT_BYTES } from '@mesura/domain/contract';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyPluginAsync, LogController } from 'fastify';
@@ -9,6 +10,8 @@ import { ApiError, ROUTE_NOT_FOUND } from './http/errors';
 import { HELMET_OPTIONS } from './http/securityHeaders';
 import type { Services } from './http/services';
 import { createWebAppPlugin } from './http/webApp';
+
+const COMPRESSION_THRESHOLD_BYTES = 16 * 1024;
 
 /** Registers the routes through which a payment provider reports a payment, which it passes to `recordPaidPeriod`. */
 export type BillingPlugin = FastifyPluginAsync<{ services: Services }>;
@@ -52,6 +55,7 @@ export async function buildApp({
   await app.register(helmet, HELMET_OPTIONS);
   await app.register(
     async (api) => {
+      await api.register(compress, { threshold: COMPRESSION_THRESHOLD_BYTES, globalDecompression: false });
       enforceAccess(api, services);
       for (const endpoint of endpoints) {
         registerEndpoint(api, endpoint, services);

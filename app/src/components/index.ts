@@ -8,6 +8,7 @@ export * from './CenteredPage';
 export * from './Checkbox';
 export * from './Chip';
 export * from './Columns';
+export * from './Deferred';
 export * from './EmptyState';
 export * from './FloatingButton';
 export * from './form/ChoiceField';

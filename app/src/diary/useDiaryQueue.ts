@@ -1,4 +1,5 @@
-import { createContext, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useCallback, useSyncExternalStore } from 'react';
 import { useRequiredContext } from '../utils/useRequiredContext';
 import type { DiaryQueue, QueuedChange } from './diaryQueue';
 
@@ -8,7 +9,20 @@ export function useDiaryQueue(): DiaryQueue {
   return useRequiredContext(DiaryQueueContext, 'DiaryProvider');
 }
 
+/** A hidden screen is not rendered for a change until it gains focus. */
 export function useQueuedChanges(): QueuedChange[] {
   const { subscribe, getChanges } = useDiaryQueue();
-  return useSyncExternalStore(subscribe, getChanges);
+  const navigation = useNavigation();
+  const subscribeWhileFocused = useCallback(
+    (onChange: () => void) => {
+      const unsubscribe = subscribe(() => navigation.isFocused() && onChange());
+      const removeFocusListener = navigation.addListener('focus', onChange);
+      return () => {
+        unsubscribe();
+        removeFocusListener();
+      };
+    },
+    [subscribe, navigation],
+  );
+  return useSyncExternalStore(subscribeWhileFocused, getChanges);
 }

@@ -1,5 +1,6 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { layoutStyles } from '../constants/layoutStyles';
 import type { RootStackParams } from './types';
@@ -17,4 +18,9 @@ export function renderScreenLayout({ children, navigation }: ScreenLayoutProps):
 
 const screenOptions: StackNavigationOptions = { headerShown: false, cardStyle: layoutStyles.fill };
 
-export const ROOT_STACK_PROPS = { screenOptions, screenLayout: renderScreenLayout };
+export const ROOT_STACK_PROPS = {
+  screenOptions,
+  screenLayout: renderScreenLayout,
+  // In a browser, detaching sets `display: none`, under which FlashList renders every row.
+  detachInactiveScreens: Platform.OS !== 'web',
+};

@@ -13,8 +13,8 @@ const Tab = createBottomTabNavigator();
 
 const PRELOAD_INTERVAL_MS = 400;
 
-/** A browser only covers an unselected tab. This also takes it out of the keyboard's reach, and keeps its layout. */
-const HIDDEN_SCENE_STYLE = Platform.select({ web: { contentVisibility: 'hidden' } as ViewStyle });
+/** A browser only covers an unselected tab. Hiding it takes it out of the keyboard's reach. */
+const HIDDEN_SCENE_STYLE = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 /** Mounts the tabs one at a time, so that each opens at once and has its data before the device goes offline. */
 function usePreloadedTabCount(tabCount: number): number {

@@ -1,4 +1,5 @@
 import { diaryRoutes, targetRoutes } from '@mesura/domain/diary';
+import { assertStored } from '../db/assertStored';
 import { implementRoute } from '../http/endpoint';
 import { getPracticeDate } from '../practices/queries';
 import { listDiaryEntries, listRecentEntries } from './queries';
@@ -18,9 +19,11 @@ export const diaryEndpoints = [
 
   implementRoute(targetRoutes.list, async ({ db, params }) => ({ items: await listTargets(db, params.id) })),
 
-  implementRoute(targetRoutes.create, ({ db, caller, patient, body }) =>
-    insertTarget(db, patient.id, { ...body, setBy: caller.userId }),
-  ),
+  implementRoute(targetRoutes.create, async ({ db, caller, patient, body }) => {
+    const target = await insertTarget(db, patient.id, { ...body, setBy: caller.userId });
+    assertStored(target, body);
+    return target;
+  }),
 
   implementRoute(targetRoutes.cancel, async ({ db, caller, patient, params, now }) =>
     cancelTarget(db, patient.id, params.targetId, await getPracticeDate(db, caller.userId, now)),

@@ -1,4 +1,5 @@
 import { evaluationRoutes } from '@mesura/domain/evaluations';
+import { assertStored } from '../db/assertStored';
 import { implementRoute } from '../http/endpoint';
 import { assertNoFutureDate } from '../practices/queries';
 import { findEvaluationInForce, insertEvaluation, listEvaluations } from './queries';
@@ -9,7 +10,7 @@ export const evaluationEndpoints = [
   implementRoute(evaluationRoutes.create, async ({ db, caller, patient, body, now }) => {
     await assertNoFutureDate(db, caller.userId, { date: body.date }, now);
     const previous = await findEvaluationInForce(db, patient.id, body.date);
-    return insertEvaluation(db, {
+    const evaluation = await insertEvaluation(db, {
       ...body,
       habits: { ...previous?.habits, ...body.habits },
       clinicalHistory: { ...previous?.clinicalHistory, ...body.clinicalHistory },
@@ -19,5 +20,9 @@ export const evaluationEndpoints = [
       isTransferMerge: false,
       createdAt: now,
     });
+    assertStored(evaluation, { date: body.date });
+    assertStored(evaluation.habits, body.habits);
+    assertStored(evaluation.clinicalHistory, body.clinicalHistory);
+    return evaluation;
   }),
 ];

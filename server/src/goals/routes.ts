@@ -1,6 +1,7 @@
 import { type GoalInput, goalInputSchema, goalRoutes, isGainGoal } from '@mesura/domain/goals';
 import { validateInput } from '@mesura/domain/validation';
 import { recordAuditEntry } from '../audit/auditEntries';
+import { assertStored } from '../db/assertStored';
 import { implementRoute } from '../http/endpoint';
 import { ApiError, VALIDATION_FAILED } from '../http/errors';
 import { getPracticeDate } from '../practices/queries';
@@ -15,9 +16,15 @@ function hasSameTarget(left: GoalInput, right: GoalInput): boolean {
 export const goalEndpoints = [
   implementRoute(goalRoutes.list, async ({ db, params }) => ({ items: await listGoals(db, params.id) })),
 
-  implementRoute(goalRoutes.create, async ({ db, caller, patient, body, now }) =>
-    insertGoal(db, patient.id, { ...body, startDate: await getPracticeDate(db, caller.userId, now), createdAt: now }),
-  ),
+  implementRoute(goalRoutes.create, async ({ db, caller, patient, body, now }) => {
+    const goal = await insertGoal(db, patient.id, {
+      ...body,
+      startDate: await getPracticeDate(db, caller.userId, now),
+      createdAt: now,
+    });
+    assertStored(goal, body);
+    return goal;
+  }),
 
   implementRoute(goalRoutes.update, async ({ db, caller, patient, params, body, language, now }) => {
     const previous = await getGoal(db, patient.id, params.goalId);

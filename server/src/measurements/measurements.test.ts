@@ -69,6 +69,11 @@ test('a retry with the same id stores one measurement', async () => {
   expect(await listMeasurements()).toHaveLength(1);
 });
 
+test('a retry with an edited value is refused rather than reported as saved', async () => {
+  const { id } = await addMeasurement(nutritionist, patientId);
+  expect(await sendMeasurement({ id, weightKg: 71 })).toMatchObject({ status: 409, body: { code: 'already_saved' } });
+});
+
 test("the id of another patient's measurement is refused", async () => {
   const otherMeasurement = await addMeasurement(nutritionist, (await invitePatient(nutritionist)).id);
   expect((await sendMeasurement({ id: otherMeasurement.id })).status).toBe(409);

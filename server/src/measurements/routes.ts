@@ -1,5 +1,6 @@
 import { measurementRoutes } from '@mesura/domain/measurements';
 import { recordAuditEntry } from '../audit/auditEntries';
+import { assertStored } from '../db/assertStored';
 import { implementRoute } from '../http/endpoint';
 import { assertNoFutureDate } from '../practices/queries';
 import { deleteMeasurement, getMeasurement, insertMeasurement, listMeasurements, updateMeasurement } from './queries';
@@ -9,7 +10,9 @@ export const measurementEndpoints = [
 
   implementRoute(measurementRoutes.create, async ({ db, caller, patient, body, now }) => {
     await assertNoFutureDate(db, caller.userId, { date: body.date }, now);
-    return insertMeasurement(db, patient.id, body);
+    const measurement = await insertMeasurement(db, patient.id, body);
+    assertStored(measurement, body);
+    return measurement;
   }),
 
   implementRoute(measurementRoutes.update, async ({ db, caller, patient, params, body, now }) => {

@@ -1,5 +1,6 @@
 import { patientRoutes } from '@mesura/domain/patients';
 import { listFileEvents, recordAuditEntry } from '../audit/auditEntries';
+import { assertStored } from '../db/assertStored';
 import { createIdConflictError, keepExistingRow } from '../db/idempotentInsert';
 import { implementRoute } from '../http/endpoint';
 import { issueInvite, NO_INVITE } from '../invites/issueInvite';
@@ -21,6 +22,7 @@ export const patientEndpoints = [
         .onConflict(keepExistingRow('patients', 'nutritionistId'))
         .returningAll()
         .executeTakeFirstOrThrow(createIdConflictError);
+      assertStored(patient, body);
       // On a retry the record already has its invite or its account.
       if (patient.email && !patient.inviteCode && !patient.userId) {
         await issueInvite(transaction, patient, { caller, publicUrl, now });

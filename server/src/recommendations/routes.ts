@@ -1,5 +1,6 @@
 import { recommendationRoutes } from '@mesura/domain/recommendations';
 import { recordAuditEntry } from '../audit/auditEntries';
+import { assertStored } from '../db/assertStored';
 import { implementRoute } from '../http/endpoint';
 import {
   correctRecommendation,
@@ -14,9 +15,11 @@ export const recommendationEndpoints = [
     items: await listRecommendations(db, params.id),
   })),
 
-  implementRoute(recommendationRoutes.create, ({ db, caller, patient, body, now }) =>
-    publishRecommendation(db, patient, body, { author: caller, now }),
-  ),
+  implementRoute(recommendationRoutes.create, async ({ db, caller, patient, body, now }) => {
+    const recommendation = await publishRecommendation(db, patient, body, { author: caller, now });
+    assertStored(recommendation, body);
+    return recommendation;
+  }),
 
   implementRoute(recommendationRoutes.update, async ({ db, caller, patient, params, body, now }) => {
     const previous = await getRecommendation(db, patient.id, params.recommendationId);

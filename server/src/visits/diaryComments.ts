@@ -6,7 +6,7 @@ import { createIdConflictError, keepExistingRow } from '../db/idempotentInsert';
 import { ApiError, NO_ACCESS } from '../http/errors';
 import { createNotice } from '../notices/createNotice';
 import type { LockedPatient } from '../patients/patientAccess';
-import { assertStored } from './assertStored';
+import { assertStored } from '../db/assertStored';
 
 const COLUMNS = ['id', 'patientId', 'authorId', 'authorName', 'date', 'body'] as const;
 

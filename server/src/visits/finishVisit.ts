@@ -10,7 +10,7 @@ import { insertMeasurement } from '../measurements/queries';
 import type { LockedPatient } from '../patients/patientAccess';
 import { getPractice } from '../practices/queries';
 import { publishRecommendation } from '../recommendations/queries';
-import { assertStored } from './assertStored';
+import { assertStored } from '../db/assertStored';
 import { insertVisitNote } from './visitNotes';
 
 /** Marks the visit done and stores each part of its outcome. A refusal of any part rolls back transaction `db`. */

@@ -3,7 +3,7 @@ import type { Actor } from '../audit/auditEntries';
 import type { Database } from '../db/database';
 import { createIdConflictError, keepExistingRow } from '../db/idempotentInsert';
 import { ApiError, NO_ACCESS } from '../http/errors';
-import { assertStored } from './assertStored';
+import { assertStored } from '../db/assertStored';
 
 const COLUMNS = ['id', 'patientId', 'authorId', 'authorName', 'date', 'body', 'correctedAt'] as const;
 

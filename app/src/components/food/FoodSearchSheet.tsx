@@ -8,6 +8,7 @@ import {
   Banner,
   Button,
   ChipGroup,
+  Deferred,
   EmptyState,
   type IconName,
   SearchField,
@@ -118,33 +119,35 @@ export function FoodSearchSheet({
           />
         )}
       </View>
-      {/* The key scrolls new results to their top. */}
-      <ScrollView key={`${listIndex}:${query}`} keyboardShouldPersistTaps="handled" style={styles.results}>
-        <PagedList
-          items={results}
-          initialCount={INITIAL_ROW_COUNT}
-          renderItem={(serving) => (
-            <FoodResultRow
-              key={serving.food.id}
-              serving={serving}
-              isAdded={addedFoodIds.includes(serving.food.id)}
-              badge={renderBadge?.(serving)}
-              accessory={renderAccessory?.(serving)}
-              onOpen={() => setOpenServing(serving)}
-              onAdd={() => addServing(serving)}
-            />
-          )}
-        />
-        {list && results.length === 0 && <EmptyState {...list.emptyState} />}
-        {query !== '' && status === 'loading' && <Spinner />}
-        {query !== '' && status === 'ready' && results.length === 0 && (
-          <EmptyState icon="magnify" title={t('foods.noMatchTitle')} message={t('foods.noMatchMessage')}>
-            {onEnterManually && (
-              <Button label={t('foods.enterQueryManually', { query })} onPress={() => onEnterManually(query)} />
+      <Deferred>
+        {/* The key scrolls new results to their top. */}
+        <ScrollView key={`${listIndex}:${query}`} keyboardShouldPersistTaps="handled" style={styles.results}>
+          <PagedList
+            items={results}
+            initialCount={INITIAL_ROW_COUNT}
+            renderItem={(serving) => (
+              <FoodResultRow
+                key={serving.food.id}
+                serving={serving}
+                isAdded={addedFoodIds.includes(serving.food.id)}
+                badge={renderBadge?.(serving)}
+                accessory={renderAccessory?.(serving)}
+                onOpen={() => setOpenServing(serving)}
+                onAdd={() => addServing(serving)}
+              />
             )}
-          </EmptyState>
-        )}
-      </ScrollView>
+          />
+          {list && results.length === 0 && <EmptyState {...list.emptyState} />}
+          {query !== '' && status === 'loading' && <Spinner />}
+          {query !== '' && status === 'ready' && results.length === 0 && (
+            <EmptyState icon="magnify" title={t('foods.noMatchTitle')} message={t('foods.noMatchMessage')}>
+              {onEnterManually && (
+                <Button label={t('foods.enterQueryManually', { query })} onPress={() => onEnterManually(query)} />
+              )}
+            </EmptyState>
+          )}
+        </ScrollView>
+      </Deferred>
       {openServing && (
         <PortionSheet
           serving={openServing}

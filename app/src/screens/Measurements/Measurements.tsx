@@ -1,7 +1,7 @@
 import type { Measurement } from '@mesura/domain/measurements';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryView, ScrollContent } from '../../components';
+import { Button, Deferred, EmptyState, QueryView, ScrollContent } from '../../components';
 import { TabToolbar } from '../../components/TabToolbar';
 import { useGoals } from '../../hooks/useGoals';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -51,13 +51,15 @@ export function Measurements() {
         <MetricTiles measurements={measurements} />
         <ChartCard measurements={measurements} goals={goals} />
         {!isWide && addButton}
-        <MatrixCard action={<PrintMatrixButton />} />
-        <IndicatorsCard measurements={measurements} />
-        <MeasurementHistoryCard
-          measurements={measurements}
-          getRowAction={(measurement) => guardWrite(() => setEditor({ measurement }))}
-        />
-        {!isWide && <ImportScaleButton />}
+        <Deferred>
+          <MatrixCard action={<PrintMatrixButton />} />
+          <IndicatorsCard measurements={measurements} />
+          <MeasurementHistoryCard
+            measurements={measurements}
+            getRowAction={(measurement) => guardWrite(() => setEditor({ measurement }))}
+          />
+          {!isWide && <ImportScaleButton />}
+        </Deferred>
       </>
     );
   }

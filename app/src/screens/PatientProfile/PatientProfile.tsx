@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryView, Screen, ScreenHeader } from '../../components';
+import { Deferred, QueryView, Screen, ScreenHeader } from '../../components';
 import { PatientIdContext } from '../../hooks/usePatientId';
 import { usePatient } from '../../hooks/usePatients';
 import { PillTabBar } from '../../navigation/PillTabBar';
@@ -31,13 +31,15 @@ export function PatientProfile({ route }: RootScreenProps<'PatientProfile'>) {
       <Screen header={header}>
         <QueryView query={patientQuery}>
           {() => (
-            <TabNavigator
-              tabs={PROFILE_TABS}
-              screens={TAB_SCREENS}
-              initialTab="Measurements"
-              WideTabBar={PillTabBar}
-              backBehavior="none"
-            />
+            <Deferred>
+              <TabNavigator
+                tabs={PROFILE_TABS}
+                screens={TAB_SCREENS}
+                initialTab="Measurements"
+                WideTabBar={PillTabBar}
+                backBehavior="none"
+              />
+            </Deferred>
           )}
         </QueryView>
       </Screen>

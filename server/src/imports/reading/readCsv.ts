@@ -1,4 +1,4 @@
-import { isUtf8 } from 'node:buffer';
+import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { ApiError } from '../../http/errors';
@@ -22,13 +22,8 @@ const BINARY_CONTENT = /^%PDF|^.{0,200}[^\P{Cc}\t\n]/u;
 /** The apostrophe with which an export keeps a spreadsheet from evaluating a cell. */
 const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
 
-/** Selects among the three encodings that spreadsheets save. A statistical detector misreads a short list of names. */
-function selectEncoding(bytes: Uint8Array): string {
-  if (bytes.subarray(0, 8).includes(0)) {
-    return 'utf-16';
-  }
-  return isUtf8(bytes) ? 'utf-8' : 'windows-1252';
-}
+/** The encodings that spreadsheets save. Given more candidates, a detector misreads a short list of names. */
+const SPREADSHEET_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
 
 /** Papa Parse is shown the header line alone: on the whole text, a title and decimal commas make it choose the comma. */
 function detectDelimiter(text: string): string {
@@ -48,7 +43,11 @@ function countSeparators(text: string, delimiter: string): number {
 }
 
 export function readCsv(bytes: Uint8Array): SheetRow[] {
-  const text = iconv.decode(Buffer.from(bytes), selectEncoding(bytes)).replace(/\r\n?/g, '\n');
+  const encoding = chardet.analyse(bytes).find(({ name }) => SPREADSHEET_ENCODINGS.includes(name))?.name;
+  if (!encoding) {
+    throw new ApiError(UNREADABLE_FILE);
+  }
+  const text = iconv.decode(Buffer.from(bytes), encoding).replace(/\r\n?/g, '\n');
   if (BINARY_CONTENT.test(text)) {
     throw new ApiError(UNREADABLE_FILE);
   }

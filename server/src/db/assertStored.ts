@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError, type ErrorDefinition } from '../http/errors';
 
 const ALREADY_SAVED: ErrorDefinition = {
@@ -13,9 +14,12 @@ const ALREADY_SAVED: ErrorDefinition = {
  * Throws unless `record` has every value of `input`. A retry with the same client id returns the record of the first
  * request, and must not report success for values that the user edited in between.
  */
-export function assertStored<Input extends object>(record: Record<keyof NoInfer<Input>, unknown>, input: Input): void {
+export function assertStored<Input extends object>(
+  record: Partial<Record<keyof NoInfer<Input>, unknown>>,
+  input: Input,
+): void {
   const fields = Object.keys(input) as (keyof Input)[];
-  if (fields.some((field) => record[field] !== (input[field] ?? null))) {
+  if (fields.some((field) => !isDeepStrictEqual(record[field] ?? null, input[field] ?? null))) {
     throw new ApiError(ALREADY_SAVED);
   }
 }
