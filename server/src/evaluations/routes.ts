@@ -21,8 +21,8 @@ export const evaluationEndpoints = [
       createdAt: now,
     });
     assertStored(evaluation, { date: body.date });
-    assertStored(evaluation.habits, body.habits);
-    assertStored(evaluation.clinicalHistory, body.clinicalHistory);
+    assertStored(evaluation.habits, body.habits ?? {});
+    assertStored(evaluation.clinicalHistory, body.clinicalHistory ?? {});
     return evaluation;
   }),
 ];
