@@ -11,7 +11,7 @@ interface FloatingButtonProps {
   disabled?: boolean;
 }
 
-/** The round "+" above the tab bar. Give the content under it `hasFloatingButton`. */
+/** The round "+" above the tab bar. Pad the content under it with `useBottomPadding(true)`. */
 export function FloatingButton({ label, onPress, disabled }: FloatingButtonProps) {
   const bottom = useBottomInset();
   return (

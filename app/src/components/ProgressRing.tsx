@@ -3,6 +3,8 @@ import Svg, { Circle } from 'react-native-svg';
 import { colors } from '../constants/theme';
 import { AppText } from './AppText';
 
+const SIZE = 96;
+
 const STROKE_WIDTH = 8;
 
 interface ProgressRingProps {
@@ -10,22 +12,20 @@ interface ProgressRingProps {
   progress: number;
   value: string;
   caption: string;
-  size?: number;
-  color?: string;
 }
 
-export function ProgressRing({ progress, value, caption, size = 96, color = colors.accent }: ProgressRingProps) {
-  const center = size / 2;
+export function ProgressRing({ progress, value, caption }: ProgressRingProps) {
+  const center = SIZE / 2;
   const circle = { cx: center, cy: center, r: center - STROKE_WIDTH / 2, fill: 'none', strokeWidth: STROKE_WIDTH };
   const circumference = 2 * Math.PI * circle.r;
   return (
-    <View accessible role="img" aria-label={`${value} ${caption}`} style={{ width: size, height: size }}>
-      <Svg width={size} height={size}>
+    <View accessible role="img" aria-label={`${value} ${caption}`} style={{ width: SIZE, height: SIZE }}>
+      <Svg width={SIZE} height={SIZE}>
         <Circle {...circle} stroke={colors.divider} />
         {progress > 0 && (
           <Circle
             {...circle}
-            stroke={color}
+            stroke={colors.accent}
             strokeLinecap="round"
             strokeDasharray={[circumference * Math.min(progress, 1), circumference]}
             transform={`rotate(-90 ${center} ${center})`}

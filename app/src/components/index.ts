@@ -12,7 +12,7 @@ export * from './Deferred';
 export * from './EmptyState';
 export * from './FloatingButton';
 export * from './form/ChoiceField';
-export * from './form/DateTimeField';
+export * from './form/DateField';
 export * from './form/FieldFrame';
 export * from './form/Form';
 export * from './form/FormSheet';

@@ -15,7 +15,6 @@ export interface DateTimeInputProps {
   /** `YYYY-MM-DD` for a date, `HH:mm` for a time. */
   value: string | null;
   onChange(value: string | null): void;
-  minDate?: string;
   maxDate?: string;
   isClearable?: boolean;
   isInvalid?: boolean;

@@ -34,7 +34,7 @@ const newPasswordSchema = z
 
 const currentPasswordSchema = z.string().normalize('NFC').min(1).max(1024);
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   role: z.enum(ROLES),
   email: z.string(),

@@ -3,7 +3,7 @@ import { ROLES } from '../contract';
 import type { LocalizedText } from '../language';
 import { allowBlank, createNumberSchema, createTextSchema, idSchema, instantSchema } from '../validation';
 
-export const APPOINTMENT_STATUSES = ['scheduled', 'rescheduled', 'cancelled', 'done', 'noShow'] as const;
+const APPOINTMENT_STATUSES = ['scheduled', 'rescheduled', 'cancelled', 'done', 'noShow'] as const;
 
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 

@@ -5,7 +5,7 @@ import { calendarDateSchema, createNumberSchema, idSchema } from '../validation'
 
 export const TARGET_KCAL_RANGE: NumberRange = { min: 300, max: 10_000, unit: 'kcal' };
 
-export const TARGET_MACRO_RANGE: NumberRange = { min: 0, max: 2500, unit: 'g' };
+const TARGET_MACRO_RANGE: NumberRange = { min: 0, max: 2500, unit: 'g' };
 
 const macroSchema = createNumberSchema(TARGET_MACRO_RANGE).nullish();
 

@@ -23,7 +23,7 @@ export const HABIT_RANGES = {
 
 const answerTextSchema = allowBlank(createTextSchema(4000));
 
-export const habitsSchema = z.object({
+const habitsSchema = z.object({
   mealsPerDay: createNumberSchema(HABIT_RANGES.mealsPerDay).int().nullish(),
   waterLitres: createNumberSchema(HABIT_RANGES.waterLitres).nullish(),
   sleepHours: createNumberSchema(HABIT_RANGES.sleepHours).nullish(),
@@ -33,7 +33,7 @@ export const habitsSchema = z.object({
   notes: answerTextSchema,
 });
 
-export const clinicalHistorySchema = z.object({
+const clinicalHistorySchema = z.object({
   conditions: answerTextSchema,
   medications: answerTextSchema,
   allergies: answerTextSchema,

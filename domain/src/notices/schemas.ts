@@ -23,7 +23,7 @@ export const APPOINTMENT_NOTICE_TITLES: Record<AppointmentNoticeKind, LocalizedT
 /** `personName` is the other party: the patient for a nutritionist, the nutritionist for a patient. */
 const personSchema = z.object({ personName: z.string() });
 
-export const noticeContentSchema = z.discriminatedUnion('kind', [
+const noticeContentSchema = z.discriminatedUnion('kind', [
   personSchema.extend({
     kind: z.enum(APPOINTMENT_NOTICE_KINDS),
     startsAt: instantSchema,
@@ -43,7 +43,7 @@ export const noticeContentSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   id: idSchema,
   patientId: idSchema.nullable(),
   content: noticeContentSchema,

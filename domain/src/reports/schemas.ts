@@ -76,5 +76,3 @@ export const reportQuerySchema = reportFieldsSchema
   .refine(isOrderedRange, END_BEFORE_START);
 
 export type ReportFormValues = z.output<typeof reportFormSchema>;
-
-export type ReportQuery = z.output<typeof reportQuerySchema>;

@@ -32,9 +32,9 @@ export function useBottomPadding(hasFloatingButton = false): ViewStyle {
 }
 
 /** The scrolling body of a screen: a column of cards. */
-export function ScrollContent({ hasFloatingButton, children }: PropsWithChildren<{ hasFloatingButton?: boolean }>) {
+export function ScrollContent({ children }: PropsWithChildren) {
   const columnStyle = useColumnStyle();
-  const bottomPadding = useBottomPadding(hasFloatingButton);
+  const bottomPadding = useBottomPadding();
   return (
     <ScrollView
       tabIndex={0}

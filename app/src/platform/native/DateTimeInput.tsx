@@ -22,14 +22,13 @@ function toPickerDate({ mode, value, maxDate }: DateTimeInputProps): Date {
 }
 
 export function DateTimeInput(props: DateTimeInputProps) {
-  const { mode, label, value, onChange, minDate, maxDate, isClearable, isInvalid } = props;
+  const { mode, label, value, onChange, maxDate, isClearable, isInvalid } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const [iosDraft, setIosDraft] = useState<Date | null>(null);
   const displayedValue = value && mode === 'date' ? formatDate(value, language) : value;
   const pickerOptions = {
     mode,
-    minimumDate: minDate ? parseCalendarDate(minDate) : undefined,
     maximumDate: maxDate ? parseCalendarDate(maxDate) : undefined,
   };
 

@@ -21,7 +21,7 @@ const INPUT_STYLE: CSSProperties = {
   fontSize: typography.body.fontSize,
 };
 
-export function DateTimeInput({ mode, label, value, onChange, minDate, maxDate, isInvalid }: DateTimeInputProps) {
+export function DateTimeInput({ mode, label, value, onChange, maxDate, isInvalid }: DateTimeInputProps) {
   const form = useContext(FormContext);
 
   function reportValue({ currentTarget }: SyntheticEvent<HTMLInputElement>) {
@@ -37,7 +37,6 @@ export function DateTimeInput({ mode, label, value, onChange, minDate, maxDate, 
       aria-label={label}
       aria-invalid={isInvalid}
       value={value === null || value === INCOMPLETE_VALUE ? '' : value}
-      min={minDate}
       max={maxDate}
       onChange={reportValue}
       onKeyUp={reportValue}

@@ -3,7 +3,7 @@ import { calendarDateSchema } from '@mesura/domain/validation';
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Button, DateTimeField, FormSheet, IconButton, ScreenHeader, useSchemaForm } from '../../components';
+import { Button, DateField, FormSheet, IconButton, ScreenHeader, useSchemaForm } from '../../components';
 import { WeekButtons } from '../../components/WeekButtons';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useTimeZoneLabel } from '../../hooks/useVisitTime';
@@ -34,7 +34,7 @@ function DateSheet({ date, today, selectDate, onClose }: AgendaDate & { onClose(
       footer={<Button variant="secondary" label={t('common.today')} onPress={() => showDate(today)} />}
       onClose={onClose}
     >
-      <DateTimeField control={form.control} name="date" label={t('common.date')} />
+      <DateField control={form.control} name="date" label={t('common.date')} />
     </FormSheet>
   );
 }

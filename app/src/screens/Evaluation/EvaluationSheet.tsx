@@ -2,7 +2,7 @@ import { formatDate } from '@mesura/domain/dates';
 import { type Evaluation, evaluationInputSchema } from '@mesura/domain/evaluations';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, DateTimeField, FormSheet, useSchemaForm } from '../../components';
+import { Banner, DateField, FormSheet, useSchemaForm } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useCreateEvaluation } from '../../hooks/useEvaluations';
@@ -26,7 +26,7 @@ export function EvaluationSheet({ current, onClose }: { current: Evaluation | un
   const date = useWatch({ control, name: 'date' });
   return (
     <FormSheet form={form} title={t(current ? 'evaluations.update' : 'evaluations.start')} onClose={onClose}>
-      <DateTimeField
+      <DateField
         control={control}
         name="date"
         label={t('common.date')}

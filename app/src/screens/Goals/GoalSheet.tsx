@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ChipGroup,
   Columns,
-  DateTimeField,
+  DateField,
   FieldFrame,
   FormSheet,
   LabelledValue,
@@ -70,7 +70,7 @@ export function GoalSheet({ goal, measurements, onClose }: GoalSheetProps) {
         <NumberField control={control} name="startValue" label={t('goals.startValue')} range={range} />
         <NumberField control={control} name="targetValue" label={t('goals.targetValue')} range={range} />
       </Columns>
-      <DateTimeField
+      <DateField
         control={control}
         name="deadline"
         label={t('goals.deadline')}

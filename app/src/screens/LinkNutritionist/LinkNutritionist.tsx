@@ -5,7 +5,7 @@ import { useIsOffline } from '../../api/ConnectionProvider';
 import { useAccount } from '../../auth/useAccount';
 import {
   Button,
-  DateTimeField,
+  DateField,
   EmptyState,
   Form,
   IconButton,
@@ -81,7 +81,7 @@ export function LinkNutritionist({ navigation, route }: RootScreenProps<'LinkNut
               </>
             )}
             {isBirthDateRequired && (
-              <DateTimeField
+              <DateField
                 control={form.control}
                 name="birthDate"
                 label={t('patients.birthDate')}

@@ -2,7 +2,7 @@ import { formatDate } from '@mesura/domain/dates';
 import { type Measurement, measurementInputSchema } from '@mesura/domain/measurements';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, DateTimeField, FormSheet, useOverlay, useSchemaForm } from '../../components';
+import { Button, DateField, FormSheet, useOverlay, useSchemaForm } from '../../components';
 import { VisibleToPatientPill } from '../../components/VisibleToPatientPill';
 import { useClientId } from '../../hooks/useClientId';
 import { usePracticeToday } from '../../hooks/useClock';
@@ -72,7 +72,7 @@ export function MeasurementSheet({ measurement, measurements, onClose }: Measure
   return (
     <FormSheet form={form} title={t(measurement ? 'measurements.correct' : 'measurements.add')} onClose={onClose}>
       <VisibleToPatientPill />
-      <DateTimeField control={control} name="date" label={t('common.date')} maxDate={today} />
+      <DateField control={control} name="date" label={t('common.date')} maxDate={today} />
       <MeasurementFields control={control} date={date} />
       {measurement && (
         <Button

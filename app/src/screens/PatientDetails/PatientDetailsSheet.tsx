@@ -1,6 +1,6 @@
 import { type Patient, patientDetailsSchema, SEXES } from '@mesura/domain/patients';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, DateTimeField, FormSheet, Pill, TextField, useSchemaForm } from '../../components';
+import { ChoiceField, DateField, FormSheet, Pill, TextField, useSchemaForm } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useUpdatePatient } from '../../hooks/usePatients';
 
@@ -27,7 +27,7 @@ export function PatientDetailsSheet({ patient, onClose }: { patient: Patient; on
         hint={patient.status === 'pending' ? t('patients.emailChangeHint') : undefined}
       />
       <TextField control={control} name="phone" kind="phone" label={t('patients.phone')} />
-      <DateTimeField control={control} name="birthDate" label={t('patients.birthDate')} maxDate={today} isClearable />
+      <DateField control={control} name="birthDate" label={t('patients.birthDate')} maxDate={today} isClearable />
       <ChoiceField control={control} name="sex" label={t('patients.sex')} options={sexOptions} isClearable />
     </FormSheet>
   );

@@ -2,7 +2,7 @@ import { type PlanTarget, TARGET_KCAL_RANGE } from '@mesura/domain/diary';
 import { describeMacros } from '@mesura/domain/plans';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField, FormSheet, NumberField, Sheet, Spinner } from '../../components';
+import { DateField, FormSheet, NumberField, Sheet, Spinner } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useSetTarget } from '../../hooks/useTargets';
@@ -47,7 +47,7 @@ function TargetFormSheet({
       <EnergyCalculator form={form} inputs={inputs} result={result} measurementDate={sources.measurementDate} />
       <MacroFields form={form} grams={macroGrams} />
       {!startsToday && (
-        <DateTimeField
+        <DateField
           control={form.control}
           name="startDate"
           label={t('targets.startDate')}

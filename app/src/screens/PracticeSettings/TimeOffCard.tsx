@@ -5,7 +5,7 @@ import { timeOffSchema } from '@mesura/domain/practices';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { usePractice } from '../../auth/useAccount';
-import { AppText, DateTimeField, DividedList, FormSheet, useSchemaForm } from '../../components';
+import { AppText, DateField, DividedList, FormSheet, useSchemaForm } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useUpdatePractice } from '../../hooks/usePracticeSettings';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -36,8 +36,8 @@ function TimeOffEditor({ title, onClose }: EditorProps) {
   });
   return (
     <FormSheet form={form} title={title} onClose={onClose}>
-      <DateTimeField control={form.control} name="from" label={t('practice.firstDay')} />
-      <DateTimeField
+      <DateField control={form.control} name="from" label={t('practice.firstDay')} />
+      <DateField
         control={form.control}
         name="to"
         label={t('practice.lastDay')}

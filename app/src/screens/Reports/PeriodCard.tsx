@@ -3,7 +3,7 @@ import { getPresetRange, RANGE_PRESETS, type RangePreset } from '@mesura/domain/
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, ChipGroup, Columns, DateTimeField } from '../../components';
+import { AppText, Card, ChipGroup, Columns, DateField } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useLanguage } from '../../i18n/useLanguage';
 import { styles } from './styles';
@@ -40,8 +40,8 @@ export function PeriodCard({ form: { control, setValue } }: ReportFormProps) {
       />
       {isCustom && (
         <Columns minWidth={180}>
-          <DateTimeField control={control} name="from" label={t('reports.from')} isClearable />
-          <DateTimeField control={control} name="to" label={t('reports.to')} isClearable />
+          <DateField control={control} name="from" label={t('reports.from')} isClearable />
+          <DateField control={control} name="to" label={t('reports.to')} isClearable />
         </Columns>
       )}
       {!isCustom && from && to && <AppText>{`${formatDate(from, language)} – ${formatDate(to, language)}`}</AppText>}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { StaySignedInCheckbox } from '../../auth/StaySignedInCheckbox';
 import {
   Button,
-  DateTimeField,
+  DateField,
   Form,
   OptionCard,
   Screen,
@@ -106,7 +106,7 @@ export function SignUp({ navigation, route }: RootScreenProps<'SignUp'>) {
                 />
               )}
               {selectedRole === 'patient' && isBirthDateRequired && (
-                <DateTimeField
+                <DateField
                   control={control}
                   name="birthDate"
                   label={t('patients.birthDate')}

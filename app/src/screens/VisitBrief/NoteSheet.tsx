@@ -1,6 +1,6 @@
 import { type VisitNote, visitNoteInputSchema } from '@mesura/domain/visits';
 import { useTranslation } from 'react-i18next';
-import { Button, DateTimeField, FormSheet, useOverlay, useSchemaForm } from '../../components';
+import { Button, DateField, FormSheet, useOverlay, useSchemaForm } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePracticeToday } from '../../hooks/useClock';
 import { usePatientId } from '../../hooks/usePatientId';
@@ -41,7 +41,7 @@ export function NoteSheet({ note, onClose }: { note?: VisitNote; onClose(): void
 
   return (
     <FormSheet form={form} title={t(note ? 'visits.notes.edit' : 'visits.notes.add')} onClose={onClose}>
-      <DateTimeField control={form.control} name="date" label={t('common.date')} maxDate={today} />
+      <DateField control={form.control} name="date" label={t('common.date')} maxDate={today} />
       <NoteField control={form.control} name="body" numberOfLines={10} />
       {note && (
         <Button
