@@ -1,5 +1,5 @@
 import { appointmentRoutes } from '@mesura/domain/appointments';
-import { addCalendarDays, formatDate, getCalendarDate } from '@mesura/domain/dates';
+import { addCalendarDays, formatDate } from '@mesura/domain/dates';
 import { bookVisitInHours, openAllHours } from '../dev/api/appointments';
 import {
   expect,
@@ -12,13 +12,8 @@ import {
   readBrowserStorage,
   test,
 } from './support';
+import { getPracticeDate } from './support/followUp';
 import { swipeHorizontally } from './support/swipeHorizontally';
-
-const TIME_ZONE = 'Europe/Madrid';
-
-function getDateInDays(dayOffset) {
-  return addCalendarDays(getCalendarDate(new Date(), TIME_ZONE), dayOffset);
-}
 
 async function listVisits(patient) {
   return (await patient.call(appointmentRoutes.listForPatient, { params: { id: patient.patientId } })).items;
@@ -31,7 +26,7 @@ function getFreeTimes(page) {
 async function submitBooking(page, startTime) {
   await getButton(page, 'Book visit').click();
   await getDialog(page).getByRole('radio', { name: 'Ana Ruiz' }).click();
-  await fillFields(page, { Date: getDateInDays(3), 'Start time': startTime });
+  await fillFields(page, { Date: getPracticeDate(3), 'Start time': startTime });
   await getButton(page, 'Save').click();
 }
 
@@ -104,7 +99,7 @@ test('a follow-up is booked from the profile in four taps', async ({ openPage, n
 
 test('a patient moves a visit to a free slot', async ({ openPage, nutritionist, patient }) => {
   await bookVisitInHours(nutritionist, patient.patientId, 48);
-  const date = getDateInDays(30);
+  const date = getPracticeDate(30);
   const page = await openPage(patient);
 
   await getButton(page, 'Reschedule').click();
@@ -117,7 +112,7 @@ test('a patient moves a visit to a free slot', async ({ openPage, nutritionist, 
 
 test('a swipe to the left over a visit shows the next day', async ({ openPage, nutritionist, patient }) => {
   await bookVisitInHours(nutritionist, patient.patientId, 120, { note: 'Plan review' });
-  const date = getDateInDays(2);
+  const date = getPracticeDate(2);
   const page = await openPage(nutritionist, `/agenda?date=${date}`, { hasTouch: true });
 
   await swipeHorizontally(getText(page, 'Plan review'), -90);
@@ -127,7 +122,7 @@ test('a swipe to the left over a visit shows the next day', async ({ openPage, n
 
 test('a click on free time in the week grid opens the editor at that time', async ({ openPage, nutritionist }) => {
   await openAllHours(nutritionist);
-  const date = getDateInDays(7);
+  const date = getPracticeDate(7);
   const page = await openPage(nutritionist, `/agenda?date=${date}`, { viewport: { width: 1000, height: 800 } });
 
   await page.getByRole('radio', { name: 'Week', exact: true }).click();

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { METRIC_RANGES } from '../measurements';
-import { isInRange, roundHalfUp } from '../numbers';
+import { isInRange, roundHalfUp, sumValues } from '../numbers';
 import type { Sex } from '../patients';
 import { attachMessage, createNumberSchema } from '../validation';
 import { DENSITY_EQUATIONS, type DensityEquation } from './densityEquations';
@@ -35,7 +35,7 @@ export function createSkinfoldSchema(equation: DensityEquation, age: number) {
   return z
     .object(Object.fromEntries(equation.sites.map((site) => [site, thicknessSchema])))
     .transform((thicknessBySite) => {
-      const sumMm = Object.values(thicknessBySite).reduce((sum, thickness) => sum + thickness);
+      const sumMm = sumValues(Object.values(thicknessBySite));
       return { sumMm, bodyFatPct: estimateBodyFat(equation, sumMm, age) };
     })
     .refine(({ bodyFatPct }) => bodyFatPct !== null, attachMessage(BEYOND_EQUATION));

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import type { CalendarDate } from '../dates';
 import { averageNutrients, type Nutrients, sumNutrients } from '../nutrients';
 import { getEntryNutrients, isWaterEntry } from './entries';
@@ -29,13 +30,7 @@ export function summarizeDay<Entry extends DiaryEntry>(entries: readonly Entry[]
 
 /** Totals each day that has a food, oldest first. A day with only water says nothing about intake, so it is omitted. */
 export function listLoggedDays<Entry extends DiaryEntry>(entries: readonly Entry[]): DiaryDay<Entry>[] {
-  const entriesByDate = new Map<CalendarDate, Entry[]>();
-  for (const entry of entries) {
-    const dayEntries = entriesByDate.get(entry.date) ?? [];
-    dayEntries.push(entry);
-    entriesByDate.set(entry.date, dayEntries);
-  }
-  return [...entriesByDate]
+  return [...groupBy(entries, ({ date }) => date)]
     .map(([date, dayEntries]) => summarizeDay(dayEntries, date))
     .filter(({ foodEntries }) => foodEntries.length > 0)
     .sort((first, second) => (first.date < second.date ? -1 : 1));

@@ -1,7 +1,14 @@
 import * as z from 'zod';
 import type { NumberRange } from '../numbers';
 import { per100gSchema } from '../nutrients';
-import { attachMessage, calendarDateSchema, createNumberSchema, idSchema, instantSchema } from '../validation';
+import {
+  calendarDateSchema,
+  createNumberSchema,
+  END_BEFORE_START,
+  idSchema,
+  instantSchema,
+  isOrderedRange,
+} from '../validation';
 import { MEALS } from './meals';
 import { foodIdSchema, foodNameSchema, GRAMS_RANGE, gramsSchema, portionSchema } from './servings';
 
@@ -51,12 +58,7 @@ export const syncResultSchema = z.object({
 /** Both ends are included, and an omitted end is open. */
 export const diaryRangeSchema = z
   .object({ from: calendarDateSchema.optional(), to: calendarDateSchema.optional() })
-  .refine(
-    ({ from, to }) => !from || !to || from <= to,
-    attachMessage({ en: 'The end cannot be before the start.', es: 'El final no puede ser anterior al inicio.' }, [
-      'to',
-    ]),
-  );
+  .refine(isOrderedRange, END_BEFORE_START);
 
 export type FreeTextFood = z.output<typeof freeTextFoodSchema>;
 

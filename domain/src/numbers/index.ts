@@ -1,3 +1,4 @@
+export * from './aggregates';
 export * from './formatNumber';
 export * from './parseDecimal';
 export * from './roundHalfUp';

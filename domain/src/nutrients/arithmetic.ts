@@ -1,4 +1,4 @@
-import { roundHalfUp } from '../numbers';
+import { averageValues, roundHalfUp, sumValues } from '../numbers';
 import { type Nutrient, type Nutrients, OPTIONAL_NUTRIENTS } from './nutrients';
 
 /** Enough decimals to keep a product of table values exact, and few enough to discard floating-point error. */
@@ -17,10 +17,6 @@ function listKnownAmounts(items: readonly Partial<Nutrients>[], nutrient: Nutrie
   return items.map((item) => item[nutrient]).filter((amount) => typeof amount === 'number');
 }
 
-function sumAmounts(amounts: number[]): number {
-  return amounts.reduce((total, amount) => total + amount, 0);
-}
-
 /** Returns the nutrients in `grams` of a food. */
 export function scaleNutrients(per100g: Nutrients, grams: number): Nutrients {
   return buildNutrients((nutrient) => {
@@ -33,7 +29,7 @@ export function scaleNutrients(per100g: Nutrients, grams: number): Nutrients {
 export function sumNutrients(items: readonly Partial<Nutrients>[]): Nutrients {
   return buildNutrients((nutrient) => {
     const amounts = listKnownAmounts(items, nutrient);
-    return amounts.length > 0 ? sumAmounts(amounts) : null;
+    return amounts.length > 0 ? sumValues(amounts) : null;
   });
 }
 
@@ -44,6 +40,6 @@ export function averageNutrients(items: readonly Nutrients[]): Nutrients | null 
   }
   return buildNutrients((nutrient) => {
     const amounts = listKnownAmounts(items, nutrient);
-    return amounts.length > 0 ? sumAmounts(amounts) / amounts.length : null;
+    return amounts.length > 0 ? averageValues(amounts) : null;
   });
 }

@@ -25,10 +25,6 @@ export function getPresetRange(preset: RangePreset, today: CalendarDate): Requir
   return { from: addCalendarDays(dayBeforeStart, 1), to: today };
 }
 
-export function isOrderedRange({ from, to }: ReportRange): boolean {
-  return !from || !to || from <= to;
-}
-
 export function isDateInRange(date: CalendarDate, { from, to }: ReportRange): boolean {
   return (!from || from <= date) && (!to || date <= to);
 }

@@ -1,7 +1,13 @@
 import * as z from 'zod';
 import type { LocalizedText } from '../language';
-import { allowBlank, attachMessage, calendarDateSchema, languageSchema } from '../validation';
-import { isOrderedRange } from './ranges';
+import {
+  allowBlank,
+  attachMessage,
+  calendarDateSchema,
+  END_BEFORE_START,
+  isOrderedRange,
+  languageSchema,
+} from '../validation';
 import { csvSeparatorSchema, paperSizeSchema } from './regions';
 
 /** The sections that a patient may read, in print order. A report has them all by default. */
@@ -32,11 +38,6 @@ export const SECTION_NAMES: Record<ReportSection, LocalizedText> = {
   appointments: { en: 'Appointments', es: 'Citas' },
   visitNotes: { en: 'Private notes', es: 'Notas privadas' },
 };
-
-const END_BEFORE_START = attachMessage(
-  { en: 'The end cannot be before the start.', es: 'El final no puede ser anterior al inicio.' },
-  ['to'],
-);
 
 const NO_SECTION = attachMessage({ en: 'Choose at least one section.', es: 'Elige al menos una sección.' });
 

@@ -1,2 +1,3 @@
+export * from './dateRanges';
 export * from './fieldSchemas';
 export * from './validateInput';

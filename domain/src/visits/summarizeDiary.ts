@@ -10,6 +10,7 @@ import {
   type Meal,
   type PlanTarget,
 } from '../diary';
+import { averageValues, sumValues } from '../numbers';
 import type { DiarySummary } from './briefSchemas';
 
 /** A day is complete when it has a food in each of these, except the habitually skipped one. */
@@ -18,10 +19,6 @@ const MAIN_MEALS = ['breakfast', 'lunch', 'dinner'] as const;
 const SKIPPED_MEAL_THRESHOLDS = { minDayCount: 5, minSharePct: 80 };
 
 const TOP_FOOD_COUNT = 5;
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
 
 function hasMeal({ foodEntries }: DiaryDay, meal: Meal): boolean {
   return foodEntries.some((entry) => entry.meal === meal);
@@ -37,8 +34,8 @@ function compareWithTargets(completeDays: DiaryDay[], targets: readonly PlanTarg
   }
   return {
     dayCount: days.length,
-    averageKcal: sumValues(days.map(({ targetKcal }) => targetKcal)) / days.length,
-    differenceKcal: sumValues(days.map(({ intakeKcal, targetKcal }) => intakeKcal - targetKcal)) / days.length,
+    averageKcal: averageValues(days.map(({ targetKcal }) => targetKcal)),
+    differenceKcal: averageValues(days.map(({ intakeKcal, targetKcal }) => intakeKcal - targetKcal)),
   };
 }
 

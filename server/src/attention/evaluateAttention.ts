@@ -4,10 +4,10 @@ import {
   listAttentionReasons,
   type PatientAttention,
 } from '@mesura/domain/attention';
+import { groupBy } from '@mesura/domain/collections';
 import { addCalendarDays } from '@mesura/domain/dates';
 import type { Goal } from '@mesura/domain/goals';
 import type { Patient } from '@mesura/domain/patients';
-import { groupBy } from '../collections';
 import type { Database, Tables } from '../db/database';
 import { listGoals, listPracticeGoals } from '../goals/queries';
 import { ApiError, NO_ACCESS } from '../http/errors';

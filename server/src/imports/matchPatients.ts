@@ -1,6 +1,6 @@
+import { groupBy } from '@mesura/domain/collections';
 import type { ImportOptions } from '@mesura/domain/imports';
 import { normalizeSearchText } from '@mesura/domain/text';
-import { groupBy } from '../collections';
 import type { Database } from '../db/database';
 import { compareNamesakes, PATIENT_DETAILS } from './identity';
 import type { ParsedFile, Person, ReadingSeries } from './parsedFile';

@@ -1,5 +1,5 @@
+import { splitIntoBatches } from '@mesura/domain/collections';
 import type { ImportedPatient, ImportOptions, ImportSummary } from '@mesura/domain/imports';
-import { splitIntoBatches } from '../collections';
 import type { Database } from '../db/database';
 import type { Caller } from '../http/caller';
 import { matchPatients, type MatchResult } from './matchPatients';

@@ -1,7 +1,7 @@
+import { groupBy } from '@mesura/domain/collections';
 import type { CalendarDate } from '@mesura/domain/dates';
 import type { ImportedMeasurement } from '@mesura/domain/imports';
 import { calculateBmi } from '@mesura/domain/measurements';
-import { groupBy } from '../collections';
 import type { Reading, ReadingSeries } from './parsedFile';
 import { CAUSES, logProblem, OUTCOMES, type ProblemLog } from './problems';
 

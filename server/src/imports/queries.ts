@@ -1,5 +1,5 @@
+import { groupBy } from '@mesura/domain/collections';
 import { sql } from 'kysely';
-import { groupBy } from '../collections';
 import type { Database } from '../db/database';
 import type { Caller } from '../http/caller';
 import { assertPatientAccess } from '../patients/patientAccess';

@@ -1,6 +1,6 @@
+import { splitIntoBatches } from '@mesura/domain/collections';
 import type { ImportedMeasurement, ImportOptions, ImportSummary } from '@mesura/domain/imports';
 import { sql } from 'kysely';
-import { splitIntoBatches } from '../collections';
 import type { DatabaseTransaction } from '../db/database';
 import type { Caller } from '../http/caller';
 import { ApiError, CONCURRENT_CHANGE } from '../http/errors';

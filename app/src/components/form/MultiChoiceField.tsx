@@ -1,3 +1,4 @@
+import { toggleValue } from '@mesura/domain/collections';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -20,12 +21,6 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
   const { field, error } = useField(control, name);
   const selectedValues: string[] = field.value ?? [];
 
-  function toggleValue(value: string) {
-    field.onChange(
-      selectedValues.includes(value) ? selectedValues.filter((other) => other !== value) : [...selectedValues, value],
-    );
-  }
-
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View role="group" aria-label={label} style={styles.group}>
@@ -35,7 +30,7 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
             role="checkbox"
             label={option.label}
             isSelected={selectedValues.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
+            onPress={() => field.onChange(toggleValue(selectedValues, option.value))}
           />
         ))}
       </View>

@@ -1,3 +1,4 @@
+import { toggleValue } from '@mesura/domain/collections';
 import {
   buildShoppingList,
   FOOD_GROUP_NAMES,
@@ -20,10 +21,6 @@ export function ShoppingList({ plan }: { plan: MealPlan }) {
   const [checkedIds, setCheckedIds] = useCheckedFoodIds(plan);
   const [leftSections, rightSections] = splitShoppingList(sections);
 
-  function toggleFood(foodId: string) {
-    setCheckedIds(checkedIds.includes(foodId) ? checkedIds.filter((id) => id !== foodId) : [...checkedIds, foodId]);
-  }
-
   function renderSection({ group, items }: ShoppingSection) {
     return (
       <Card key={group} title={FOOD_GROUP_NAMES[group][language]} style={styles.shoppingSection}>
@@ -35,7 +32,7 @@ export function ShoppingList({ plan }: { plan: MealPlan }) {
               name={name}
               amount={amount}
               isChecked={checkedIds.includes(foodId)}
-              onPress={() => toggleFood(foodId)}
+              onPress={() => setCheckedIds(toggleValue(checkedIds, foodId))}
             />
           ))}
         </DividedList>

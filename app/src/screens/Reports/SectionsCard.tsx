@@ -1,4 +1,5 @@
-import { REPORT_SECTIONS, type ReportSection, SECTION_NAMES, SHARED_SECTIONS } from '@mesura/domain/reports';
+import { toggleValue } from '@mesura/domain/collections';
+import { REPORT_SECTIONS, SECTION_NAMES, SHARED_SECTIONS } from '@mesura/domain/reports';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,11 +17,6 @@ export function SectionsCard({ form }: ReportFormProps) {
   const { field } = useController({ control: form.control, name: 'sections' });
   const selectedSections = field.value;
 
-  function toggleSection(section: ReportSection): void {
-    const otherSections = selectedSections.filter((selectedSection) => selectedSection !== section);
-    field.onChange(selectedSections.includes(section) ? otherSections : [...otherSections, section]);
-  }
-
   return (
     <Card title={t('reports.sections')} style={styles.card}>
       <View role="group" aria-label={t('reports.sections')} style={styles.sections}>
@@ -30,7 +26,7 @@ export function SectionsCard({ form }: ReportFormProps) {
             role="checkbox"
             label={SECTION_NAMES[section][language]}
             isSelected={selectedSections.includes(section)}
-            onPress={() => toggleSection(section)}
+            onPress={() => field.onChange(toggleValue(selectedSections, section))}
           />
         ))}
       </View>

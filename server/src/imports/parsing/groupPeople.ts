@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
+import { groupBy } from '@mesura/domain/collections';
 import { findImplausibleJumps } from '@mesura/domain/measurements';
 import { normalizeSearchText } from '@mesura/domain/text';
-import { groupBy } from '../../collections';
 import { ApiError } from '../../http/errors';
 import { MAX_NAMESAKE_COUNT, TOO_MANY_NAMESAKES } from '../errors';
 import { compareNamesakes, countConfirmingDetails, PATIENT_DETAILS } from '../identity';

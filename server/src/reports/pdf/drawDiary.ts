@@ -1,7 +1,7 @@
 import { formatDate } from '@mesura/domain/dates';
 import { type DiaryEntry, MEAL_NAMES, MEALS, summarizeDay } from '@mesura/domain/diary';
 import type { Language } from '@mesura/domain/language';
-import { formatNumber, formatShortNumber } from '@mesura/domain/numbers';
+import { averageValues, formatNumber, formatShortNumber } from '@mesura/domain/numbers';
 import { formatNutrient, MACRONUTRIENTS, NUTRIENT_NAMES, NUTRIENT_UNITS, sumNutrients } from '@mesura/domain/nutrients';
 import { drawParagraph, drawSubheading, drawTable, type Pdf, type TableCell, type TableRow } from '../../pdf';
 import type { DayTotals } from '../diaryQueries';
@@ -36,7 +36,7 @@ function formatAmounts(amounts: Amounts, language: Language): string[] {
 
 function averageKnownValues(values: (number | null)[]): number | null {
   const knownValues = values.filter((value) => value !== null);
-  return knownValues.length > 0 ? knownValues.reduce((sum, value) => sum + value) / knownValues.length : null;
+  return knownValues.length > 0 ? averageValues(knownValues) : null;
 }
 
 function buildAverageRow(label: string, days: DayTotals[], language: Language): string[] {

@@ -18,3 +18,8 @@ export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[]
     items.slice(index * batchSize, (index + 1) * batchSize),
   );
 }
+
+/** Returns `values` without `value` if they contain it, and with it appended otherwise. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}
