@@ -1,6 +1,6 @@
 import { addEvaluation } from '@mesura/server/evaluations/testing/addEvaluation';
 import { addMeasurement } from '@mesura/server/measurements/testing/addMeasurement';
-import { addComment, addVisitNote } from '@mesura/server/visits/testing/fixtures';
+import { addComment, addVisitNote } from '@mesura/server/visits/testing/visitFixtures';
 import { attention } from '../../app/src/i18n/messages/attention';
 import { common } from '../../app/src/i18n/messages/common';
 import { patients } from '../../app/src/i18n/messages/patients';

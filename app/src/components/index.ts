@@ -1,3 +1,4 @@
+// The sign-in screen loads this module, so it omits the larger parts: chart/, food/, plan/ and DaySwipeArea.
 export * from './ActionSheet';
 export * from './AppText';
 export * from './Avatar';
@@ -16,8 +17,11 @@ export * from './form/DateField';
 export * from './form/FieldFrame';
 export * from './form/Form';
 export * from './form/FormSheet';
+export * from './form/MultiChoiceField';
 export * from './form/NumberField';
+export * from './form/SearchChoiceField';
 export * from './form/TextField';
+export * from './form/useField';
 export * from './form/useSchemaForm';
 export * from './Icon';
 export * from './IconButton';
@@ -38,5 +42,9 @@ export * from './screen/ScrollContent';
 export * from './SearchField';
 export * from './Sheet';
 export * from './StatTile';
+export * from './TabToolbar';
 export * from './Touchable';
+export * from './usePressHandler';
+export * from './VisibleToPatientPill';
+export * from './WeekButtons';
 export * from './WeekSelector';

@@ -12,7 +12,7 @@ import { addMeasurement, VALID_MEASUREMENT } from '../measurements/testing/addMe
 import { addDraft, addOwnFood, addPlan, addTemplate } from '../plans/testing/planFixtures';
 import { getPractice } from '../practices/queries';
 import { addRecommendation, VALID_RECOMMENDATION } from '../recommendations/testing/addRecommendation';
-import { addComment, addVisitNote, VALID_COMMENT, VALID_NOTE } from '../visits/testing/fixtures';
+import { addComment, addVisitNote, VALID_COMMENT, VALID_NOTE } from '../visits/testing/visitFixtures';
 import { listExportTables } from './listExportTables';
 
 const server = setUpTestServer();

@@ -16,7 +16,7 @@ import { addMeasurement, VALID_MEASUREMENT } from '../measurements/testing/addMe
 import { readPdfLayout, readPdfPages, readPdfText } from '../pdf/testing/readPdf';
 import { addDraft, addPlan, VALID_PLAN } from '../plans/testing/planFixtures';
 import { addRecommendation, VALID_RECOMMENDATION } from '../recommendations/testing/addRecommendation';
-import { addVisitNote, VALID_NOTE } from '../visits/testing/fixtures';
+import { addVisitNote, VALID_NOTE } from '../visits/testing/visitFixtures';
 
 const FORMATS = ['pdf', 'csv'];
 

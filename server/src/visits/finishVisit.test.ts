@@ -8,7 +8,7 @@ import { visitNoteRoutes, visitRoutes } from '@mesura/domain/visits';
 import { beforeEach, expect, test } from 'vitest';
 import { bookVisitInHours, getSlotInHours } from '../../../dev/api/appointments';
 import { createLinkedPatient, createNutritionist, invitePatient, setUpTestServer } from '../../../dev/testing';
-import { buildOutcome } from './testing/fixtures';
+import { buildOutcome } from './testing/visitFixtures';
 
 const server = setUpTestServer();
 let nutritionist;

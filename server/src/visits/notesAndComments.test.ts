@@ -6,7 +6,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createLinkedPatient, createNutritionist, invitePatient, setUpTestServer } from '../../../dev/testing';
 import { loadRouteExamples } from '../http/testing/loadRouteExamples';
 import { readPdfText } from '../pdf/testing/readPdf';
-import { addComment, addVisitNote, VALID_COMMENT, VALID_NOTE } from './testing/fixtures';
+import { addComment, addVisitNote, VALID_COMMENT, VALID_NOTE } from './testing/visitFixtures';
 
 const server = setUpTestServer();
 const readExamples = loadRouteExamples().filter(({ route }) => route.method === 'GET');

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { colors, typography } from '../../constants/theme';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../AppText';
 import { ChartAxes } from './ChartAxes';
 import { useChartFontScale } from './ChartText';
 import { GoalLine } from './GoalLine';
-import { useLayoutWidth } from './useLayoutWidth';
 
 const HEIGHT = 190;
 

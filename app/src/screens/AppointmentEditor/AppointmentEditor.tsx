@@ -2,8 +2,7 @@ import { DEFAULT_DURATION_MIN, DURATION_RANGE, durationSchema } from '@mesura/do
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChipGroup, FormSheet, NumberField, TextField } from '../../components';
-import { useField } from '../../components/form/useField';
+import { ChipGroup, FormSheet, NumberField, TextField, useField } from '../../components';
 import { PatientField } from './PatientField';
 import { StartField } from './StartField';
 import { styles } from './styles';

@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LabelledValue, QueryView } from '../../components';
-import { SearchChoiceField } from '../../components/form/SearchChoiceField';
+import { LabelledValue, QueryView, SearchChoiceField } from '../../components';
 import { usePatients } from '../../hooks/usePatients';
 import type { AppointmentFormControl } from './useAppointmentForm';
 

@@ -1,5 +1,5 @@
 import { type Control, type Path, useWatch } from 'react-hook-form';
-import { useField } from '../../components/form/useField';
+import { useField } from '../../components';
 import { StartPicker } from './StartPicker';
 
 interface StartValues {

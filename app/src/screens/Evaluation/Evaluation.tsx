@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryView, ScrollContent } from '../../components';
-import { TabToolbar } from '../../components/TabToolbar';
+import { Button, EmptyState, QueryView, ScrollContent, TabToolbar } from '../../components';
 import { useEvaluations } from '../../hooks/useEvaluations';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useWriteGuard } from '../../hooks/useWriteGuard';

@@ -10,9 +10,15 @@ import {
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, ChoiceField, Columns, NumberField, TextField } from '../../components';
-import { MultiChoiceField } from '../../components/form/MultiChoiceField';
-import { VisibleToPatientPill } from '../../components/VisibleToPatientPill';
+import {
+  AppText,
+  ChoiceField,
+  Columns,
+  MultiChoiceField,
+  NumberField,
+  TextField,
+  VisibleToPatientPill,
+} from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useLanguage } from '../../i18n/useLanguage';
 

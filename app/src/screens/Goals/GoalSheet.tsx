@@ -11,8 +11,8 @@ import {
   LabelledValue,
   NumberField,
   useSchemaForm,
+  VisibleToPatientPill,
 } from '../../components';
-import { VisibleToPatientPill } from '../../components/VisibleToPatientPill';
 import { useClientId } from '../../hooks/useClientId';
 import { useCreateGoal, useUpdateGoal } from '../../hooks/useGoals';
 import { usePatientId } from '../../hooks/usePatientId';

@@ -1,8 +1,7 @@
 import type { Goal } from '@mesura/domain/goals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Columns, EmptyState, QueryView, ScrollContent } from '../../components';
-import { TabToolbar } from '../../components/TabToolbar';
+import { AppText, Button, Columns, EmptyState, QueryView, ScrollContent, TabToolbar } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useGoals } from '../../hooks/useGoals';
 import { useMeasurements } from '../../hooks/useMeasurements';

@@ -1,8 +1,7 @@
 import type { Measurement } from '@mesura/domain/measurements';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Deferred, EmptyState, QueryView, ScrollContent } from '../../components';
-import { TabToolbar } from '../../components/TabToolbar';
+import { Button, Deferred, EmptyState, QueryView, ScrollContent, TabToolbar } from '../../components';
 import { useGoals } from '../../hooks/useGoals';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useMeasurements } from '../../hooks/useMeasurements';

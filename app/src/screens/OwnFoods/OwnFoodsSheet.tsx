@@ -2,8 +2,7 @@ import { buildOwnFoods, FOOD_GROUP_NAMES, type OwnFood, type Product, type Recip
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
-import { Button, Columns, EmptyState, QueryView, Sheet } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { Button, Columns, EmptyState, PagedList, QueryView, Sheet } from '../../components';
 import { LibraryRow } from '../../components/plan/LibraryRow';
 import { useDeleteOwnFood, useOwnFoods, useSaveOwnFood } from '../../hooks/useOwnFoods';
 import { useLanguage } from '../../i18n/useLanguage';

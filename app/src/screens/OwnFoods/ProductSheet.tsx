@@ -9,11 +9,11 @@ import {
   ChoiceField,
   Columns,
   FormSheet,
+  MultiChoiceField,
   NumberField,
   TextField,
   useSchemaForm,
 } from '../../components';
-import { MultiChoiceField } from '../../components/form/MultiChoiceField';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useFoodGroupField } from './useFoodGroupField';
 

@@ -1,7 +1,6 @@
 import type { Appointment } from '@mesura/domain/appointments';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { AppText, PagedList } from '../../components';
 import { VisitRow, type VisitRowProps } from './VisitRow';
 
 const INITIAL_ROW_COUNT = 8;

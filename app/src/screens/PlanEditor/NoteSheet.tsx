@@ -1,7 +1,6 @@
 import { noteFormSchema } from '@mesura/domain/plans';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, TextField, useSchemaForm } from '../../components';
-import { VisibleToPatientPill } from '../../components/VisibleToPatientPill';
+import { FormSheet, TextField, useSchemaForm, VisibleToPatientPill } from '../../components';
 
 interface NoteSheetProps {
   title: string;

@@ -1,8 +1,7 @@
 import { formatNutrient } from '@mesura/domain/nutrients';
 import type { PlanContent, TemplateSummary } from '@mesura/domain/plans';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, QueryView } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { AppText, Card, PagedList, QueryView } from '../../components';
 import { LibraryRow } from '../../components/plan/LibraryRow';
 import { useDeletePlanTemplate, useLoadPlanTemplate, usePlanTemplates } from '../../hooks/usePlanTemplates';
 import { useLanguage } from '../../i18n/useLanguage';

@@ -1,7 +1,6 @@
 import { formatDate } from '@mesura/domain/dates';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { Card, ListRow, PagedList } from '../../components';
 import { PlanFileButtons } from '../../components/plan/PlanFileButtons';
 import { usePatientId } from '../../hooks/usePatientId';
 import { usePlanVersions } from '../../hooks/usePlans';

@@ -2,8 +2,15 @@ import { practiceSettingsSchema, SLOT_MINUTES_RANGE } from '@mesura/domain/pract
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../auth/useAccount';
-import { Columns, FormSheet, LabelledValue, NumberField, TextField, useSchemaForm } from '../../components';
-import { SearchChoiceField } from '../../components/form/SearchChoiceField';
+import {
+  Columns,
+  FormSheet,
+  LabelledValue,
+  NumberField,
+  SearchChoiceField,
+  TextField,
+  useSchemaForm,
+} from '../../components';
 import { useTimeZones, useUpdatePractice } from '../../hooks/usePracticeSettings';
 import { getDeviceTimeZone } from '../../utils/device';
 import { type EditorProps, SettingsCard } from './SettingsCard';

@@ -1,8 +1,7 @@
 import type { Recommendation } from '@mesura/domain/recommendations';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PagedList, QueryView } from '../../components';
-import { TabToolbar } from '../../components/TabToolbar';
+import { EmptyState, PagedList, QueryView, TabToolbar } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useRecommendations } from '../../hooks/useRecommendations';
 

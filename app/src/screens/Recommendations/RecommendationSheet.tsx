@@ -7,8 +7,7 @@ import {
 } from '@mesura/domain/recommendations';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, TextField, useSchemaForm } from '../../components';
-import { VisibleToPatientPill } from '../../components/VisibleToPatientPill';
+import { FormSheet, TextField, useSchemaForm, VisibleToPatientPill } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useCorrectRecommendation, usePublishRecommendation } from '../../hooks/useRecommendations';

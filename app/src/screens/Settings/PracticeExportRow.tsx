@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
-import { Icon, ListRow } from '../../components';
-import { usePressHandler } from '../../components/usePressHandler';
+import { Icon, ListRow, usePressHandler } from '../../components';
 import { colors } from '../../constants/theme';
 import { useExportPractice } from '../../hooks/useReports';
 

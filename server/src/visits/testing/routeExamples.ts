@@ -1,7 +1,7 @@
 import { diaryCommentRoutes, visitNoteRoutes, visitRoutes } from '@mesura/domain/visits';
 import { bookVisitInHours } from '../../../../dev/api/appointments';
 import { RECORD_PRACTICE, RECORD_READERS, RECORD_WRITERS } from '../../http/testing/callers';
-import { addComment, addVisitNote, buildOutcome, VALID_COMMENT, VALID_NOTE } from './fixtures';
+import { addComment, addVisitNote, buildOutcome, VALID_COMMENT, VALID_NOTE } from './visitFixtures';
 
 async function createNoteParams({ nutritionist, params }) {
   const note = await addVisitNote(nutritionist, params.id);
