@@ -30,7 +30,7 @@ function openNotices(account = patient) {
   return launchApp({ account, url: 'mesura://notices' });
 }
 
-async function turnOnReminders(account = patient) {
+async function enableReminders(account = patient) {
   await openNotices(account);
   await pressButton('Turn on');
   await waitFor(() => expect(device.triggers.size).toBe(2));
@@ -42,33 +42,33 @@ async function returnToForeground() {
   await act(async () => focusManager.setFocused(true));
 }
 
-async function reconnect() {
+async function reconnectNetwork() {
   await setAirplaneMode(true);
   await setAirplaneMode(false);
 }
 
-async function relaunch(account) {
+async function relaunchApp(account) {
   await quitApp();
   await openNotices(account);
 }
 
 test.each(['ENABLED', 'DISABLED'])('with exact alarms %s, reminders fall 24 and 2 hours before', async (setting) => {
   device.alarm = AndroidNotificationSetting[setting];
-  const timestamps = (await turnOnReminders()).map(({ trigger }) => trigger.timestamp);
+  const timestamps = (await enableReminders()).map(({ trigger }) => trigger.timestamp);
   expect(timestamps).toEqual([24, 2].map((hours) => subHours(visit.startsAt, hours).getTime()));
 });
 
 test("a reminder shows neither the patient's name nor the note", async () => {
-  expect(JSON.stringify(await turnOnReminders(nutritionist))).not.toMatch(/Ana|insulin/);
+  expect(JSON.stringify(await enableReminders(nutritionist))).not.toMatch(/Ana|insulin/);
 });
 
 test.each([
-  ['patient', 'launch', relaunch],
+  ['patient', 'launch', relaunchApp],
   ['patient', 'foreground', returnToForeground],
-  ['nutritionist', 'reconnect', reconnect],
+  ['nutritionist', 'reconnect', reconnectNetwork],
 ])("a visit cancelled elsewhere loses its reminders on the %s's phone at %s", async (role, _event, triggerSync) => {
   const account = { patient, nutritionist }[role];
-  await turnOnReminders(account);
+  await enableReminders(account);
   await nutritionist.call(appointmentRoutes.cancel, { params: { id: visit.id } });
 
   await triggerSync(account);
@@ -78,13 +78,13 @@ test.each([
 });
 
 test('a new notice is shown once, also after a relaunch', async () => {
-  await turnOnReminders();
+  await enableReminders();
   await bookVisitInHours(nutritionist, patient.patientId, 96);
   await returnToForeground();
   await waitFor(() => expect(device.displayed).toHaveLength(1));
   device.triggers.clear();
 
-  await relaunch(patient);
+  await relaunchApp(patient);
   await waitFor(() => expect(device.triggers.size).toBe(4));
 
   expect(device.displayed).toMatchObject([{ title: 'Visit booked' }]);
@@ -102,13 +102,13 @@ test('with the permission refused, notices appear in the app only', async () => 
 });
 
 test('pressing a reminder opens the visit', async () => {
-  const [{ notification }] = await turnOnReminders();
+  const [{ notification }] = await enableReminders();
   await act(async () => emitPress(notification));
   expect(await screen.findByRole('heading', { name: 'Visits' })).toBeOnTheScreen();
 });
 
 test('the end of the session removes the reminders', async () => {
-  await turnOnReminders();
+  await enableReminders();
   await patient.call(authRoutes.signOut);
 
   await returnToForeground();

@@ -118,7 +118,7 @@ export async function seedAppointments(demo: Demo): Promise<void> {
 }
 
 /** Books or moves the patient's next visit to the free time nearest to `target`, unless they have left the practice. */
-async function placeNextVisit(server: DevServer, nutritionist: SignedInClient, email: string, target: Date) {
+async function scheduleNextVisit(server: DevServer, nutritionist: SignedInClient, email: string, target: Date) {
   const patient = await openDemoSession(server, email);
   const patientId = (await patient?.call(accountRoutes.get))?.patientId;
   const { items: rows } = await nutritionist.call(patientRoutes.list, { query: {} });
@@ -150,7 +150,7 @@ export async function refreshUpcomingVisits(server: DevServer): Promise<void> {
   await runWithAllHoursOpen(laura, async ({ timeZone }) => {
     const now = new Date();
     const inTwoDays = resolveClockTime(addCalendarDays(getCalendarDate(now, timeZone), 2), USUAL_TIMES.ana, timeZone);
-    await placeNextVisit(server, laura, LINKED_PATIENTS.ana.email, inTwoDays);
-    await placeNextVisit(server, laura, LINKED_PATIENTS.tom.email, addHours(now, 6));
+    await scheduleNextVisit(server, laura, LINKED_PATIENTS.ana.email, inTwoDays);
+    await scheduleNextVisit(server, laura, LINKED_PATIENTS.tom.email, addHours(now, 6));
   });
 }

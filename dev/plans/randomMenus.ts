@@ -57,10 +57,10 @@ export function generateFitCases(foods: Food[], caseCount: number, maxShiftPerce
 
 /** True within 3% of the energy and 10% of each macro. It does not depend on the fit's own check. */
 export function isOnTarget({ menu, target }: FitCase): boolean {
-  const isWithin = (amount: number, targetAmount: number, tolerance: number) =>
+  const isWithinTolerance = (amount: number, targetAmount: number, tolerance: number) =>
     Math.abs(amount - targetAmount) <= targetAmount * tolerance;
   return (
-    isWithin(sumServingAmounts(menu.items, 'kcal'), target.dailyKcal, 0.03) &&
-    MACRONUTRIENTS.every((name) => isWithin(sumServingAmounts(menu.items, name), target[name] ?? 0, 0.1))
+    isWithinTolerance(sumServingAmounts(menu.items, 'kcal'), target.dailyKcal, 0.03) &&
+    MACRONUTRIENTS.every((name) => isWithinTolerance(sumServingAmounts(menu.items, name), target[name] ?? 0, 0.1))
   );
 }

@@ -12,7 +12,7 @@ const usdaBackedFoods = foods.filter(({ source }) => 'usdaNumber' in source);
 
 const listIds = (items) => items.map(({ id }) => id);
 const listDuplicates = (values) => values.filter((value, index) => values.indexOf(value) !== index);
-const isOutside = (value, [min, max]) => value < min || value > max;
+const isOutOfRange = (value, [min, max]) => value < min || value > max;
 
 describe('the everyday list', () => {
   test('has at least 1,300 foods', () => {
@@ -45,7 +45,7 @@ describe('the everyday list', () => {
     ['glass', [120, 410]],
   ])('has a plausible weight for each %s', (unit, range) => {
     const outliers = foods.filter(({ measures }) =>
-      measures.some(([measureUnit, grams]) => measureUnit === unit && isOutside(grams, range)),
+      measures.some(([measureUnit, grams]) => measureUnit === unit && isOutOfRange(grams, range)),
     );
     expect(listIds(outliers)).toEqual([]);
   });
@@ -57,10 +57,10 @@ describe('USDA numbers', () => {
     .sort((first, second) => first.text.length - second.text.length || first.usdaNumber - second.usdaNumber);
 
   function containsInOrder(words, keywords) {
-    let position = 0;
+    let nextIndex = 0;
     return keywords.every((keyword) => {
-      position = words.indexOf(keyword, position) + 1;
-      return position > 0;
+      nextIndex = words.indexOf(keyword, nextIndex) + 1;
+      return nextIndex > 0;
     });
   }
 
@@ -77,7 +77,7 @@ describe('recipes', () => {
   test('weigh between 40% and 100% of their ingredients once cooked', () => {
     const outliers = recipes.filter(({ source: { ingredients, cookedGrams } }) => {
       const rawGrams = ingredients.reduce((sum, { grams }) => sum + grams, 0);
-      return isOutside(cookedGrams, [0.4 * rawGrams, Math.ceil(rawGrams)]);
+      return isOutOfRange(cookedGrams, [0.4 * rawGrams, Math.ceil(rawGrams)]);
     });
     expect(listIds(outliers)).toEqual([]);
   });
@@ -92,7 +92,7 @@ describe('recipes', () => {
     ['bread', [160, 450]],
     ['sweets', [80, 550]],
   ])('in %s have a plausible energy density', (group, range) => {
-    const outliers = recipes.filter((food) => food.group === group && isOutside(food.per100g.kcal, range));
+    const outliers = recipes.filter((food) => food.group === group && isOutOfRange(food.per100g.kcal, range));
     expect(listIds(outliers)).toEqual([]);
   });
 

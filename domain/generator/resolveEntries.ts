@@ -10,14 +10,17 @@ interface Composition {
 }
 
 /** A nutrient that is unknown for one ingredient is unknown for the recipe. */
-function mixNutrients(ingredients: { per100g: Nutrients; grams: number }[], cookedGrams: number): Nutrients {
-  const mixAmount = (nutrient: keyof Nutrients) =>
+function calculateRecipeNutrients(
+  ingredients: { per100g: Nutrients; grams: number }[],
+  cookedGrams: number,
+): Nutrients {
+  const calculateAmountPer100g = (nutrient: keyof Nutrients) =>
     ingredients.reduce((sum, { per100g, grams }) => sum + (per100g[nutrient] ?? 0) * grams, 0) / cookedGrams;
   const amountEntries = OPTIONAL_NUTRIENTS.map((nutrient) => {
     const isKnown = ingredients.every(({ per100g }) => per100g[nutrient] !== null);
-    return [nutrient, isKnown ? roundHalfUp(mixAmount(nutrient), 2) : null];
+    return [nutrient, isKnown ? roundHalfUp(calculateAmountPer100g(nutrient), 2) : null];
   });
-  return { kcal: roundHalfUp(mixAmount('kcal')), ...Object.fromEntries(amountEntries) };
+  return { kcal: roundHalfUp(calculateAmountPer100g('kcal')), ...Object.fromEntries(amountEntries) };
 }
 
 /** Gives each entry the nutrients of its USDA row or its recipe. A recipe also inherits its ingredients' allergens. */
@@ -36,7 +39,7 @@ export function resolveEntries(entries: Entry[], usdaFoods: Map<string, FoodReco
       return { ...getComposition(entry), grams: ingredient.grams };
     });
     return {
-      per100g: mixNutrients(ingredients, source.cookedGrams),
+      per100g: calculateRecipeNutrients(ingredients, source.cookedGrams),
       allergens: [...allergens, ...ingredients.flatMap((ingredient) => ingredient.allergens)],
     };
   }

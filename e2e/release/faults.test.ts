@@ -31,7 +31,7 @@ async function sendWithRetry(serverUrls, requestIndex, { account, route, input }
  * one server is killed. Returns the final responses in request order, with SMTP running again.
  */
 async function sendUnderFaults({ server, databaseClient }, requests) {
-  const secondServer = await server.startAnother();
+  const secondServer = await server.startProcess();
   const dropConnections = () =>
     databaseClient.query(`select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`);
@@ -166,7 +166,7 @@ test('under faults, every synced entry follows its patient through exactly one t
 });
 
 test('the sign-in throttle holds across two servers', async ({ server, nutritionist }) => {
-  const clients = [server, await server.startAnother()].map(({ url }) => createApiClient(url));
+  const clients = [server, await server.startProcess()].map(({ url }) => createApiClient(url));
   const body = { email: nutritionist.user.email, password: 'wrong password' };
 
   const responses = await Promise.all(

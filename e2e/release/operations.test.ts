@@ -57,7 +57,7 @@ test('a pg_dump backup restores to a working server', async ({ server, nutrition
     await runCommand('pg_dump', ['--format=custom', `--file=${dumpPath}`, server.databaseUrl]);
     await runCommand('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${restoredUrl}`, dumpPath]);
 
-    const restoredServer = await server.startAnother({ DATABASE_URL: restoredUrl });
+    const restoredServer = await server.startProcess({ DATABASE_URL: restoredUrl });
     const restoredPatient = await signInUser(restoredServer.url, patient.user.email);
     expect((await restoredPatient.call(measurementRoutes.list, { params })).items).toEqual([measurement]);
   } finally {

@@ -20,12 +20,12 @@ export async function createGrantedNutritionist(server) {
 }
 
 export const test = browserTest.extend({
-  /** The production build. `startAnother(environment)` starts a further process, on the same database by default. */
+  /** The production build. `startProcess(environment)` starts a further process, on the same database by default. */
   server: async ({}, provide) => {
     const databaseUrl = await createTemporaryDatabase();
     const inbox = await startInbox();
     const serverProcesses = [];
-    async function startAnother(environment) {
+    async function startProcess(environment) {
       const serverProcess = await startProductionServer({
         DATABASE_URL: databaseUrl,
         SMTP_URL: inbox.smtpUrl,
@@ -35,7 +35,7 @@ export const test = browserTest.extend({
       return serverProcess;
     }
 
-    await provide({ ...(await startAnother()), databaseUrl, inbox, startAnother });
+    await provide({ ...(await startProcess()), databaseUrl, inbox, startProcess });
 
     await Promise.all(serverProcesses.map(({ stop }) => stop('SIGKILL')));
     await inbox.stop();

@@ -5,7 +5,7 @@ export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   column: { gap: spacing.md },
-  tightColumn: { gap: spacing.xs },
+  compactColumn: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   spacedRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   wrappingRow: {

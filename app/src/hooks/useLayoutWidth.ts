@@ -5,12 +5,12 @@ import type { LayoutChangeEvent } from 'react-native';
 export function useLayoutWidth(): { width: number; onLayout(event: LayoutChangeEvent): void } {
   const [width, setWidth] = useState(0);
 
-  function onLayout({ nativeEvent }: LayoutChangeEvent) {
+  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
     // A browser measures a hidden tab as 0 px wide; keeping the last width avoids a redraw on return.
     if (nativeEvent.layout.width > 0) {
       setWidth(Math.floor(nativeEvent.layout.width));
     }
   }
 
-  return { width, onLayout };
+  return { width, onLayout: handleLayout };
 }

@@ -82,11 +82,11 @@ export function buildLineChart(options: LineChartOptions): LineChartGeometry | n
     x: dateAxis.getPosition(date),
     y: valueAxis.getPosition(value),
   }));
-  const isCrowded = points.length * LAYOUT.markerSpacing * fontSize > plot.right - plot.left;
+  const areMarkersTooDense = points.length * LAYOUT.markerSpacing * fontSize > plot.right - plot.left;
   return {
     plot,
     points,
-    markers: isCrowded ? points.slice(-1) : points,
+    markers: areMarkersTooDense ? points.slice(-1) : points,
     path: line()(downsamplePoints(points).map(({ x, y }) => [x, y])) ?? '',
     dateTicks: dateAxis.ticks,
     valueTicks: valueAxis.ticks,

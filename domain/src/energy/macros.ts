@@ -46,8 +46,8 @@ export function calculateMacroGrams(amounts: MacroAmounts, basis: MacroBasis): M
   const getGrams = (macronutrient: Macronutrient) =>
     (amounts[macronutrient] ?? 0) * getGramsPerUnit(macronutrient, basis);
   const blankCount = MACRONUTRIENTS.filter((macronutrient) => amounts[macronutrient] === null).length;
-  const givenKcal = MACRONUTRIENTS.reduce((sum, name) => sum + getGrams(name) * KCAL_PER_GRAM[name], 0);
-  const remainingKcal = roundHalfUp(basis.dailyKcal - givenKcal, 6);
+  const assignedKcal = MACRONUTRIENTS.reduce((sum, name) => sum + getGrams(name) * KCAL_PER_GRAM[name], 0);
+  const remainingKcal = roundHalfUp(basis.dailyKcal - assignedKcal, 6);
   const isConsistent =
     blankCount === 0
       ? Math.abs(remainingKcal) <= basis.dailyKcal * TOTAL_TOLERANCES[basis.macroUnit]

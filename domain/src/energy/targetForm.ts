@@ -41,7 +41,7 @@ export const targetFormSchema = targetInputSchema
 
 export type TargetFormValues = z.output<typeof targetFormSchema>;
 
-function keepInRange(value: number | null | undefined, range: NumberRange): number | null {
+function getNumberInRange(value: number | null | undefined, range: NumberRange): number | null {
   return typeof value === 'number' && isInRange(value, range) ? value : null;
 }
 
@@ -51,8 +51,8 @@ export function buildEnergyInputs(fileInputs: Partial<EnergyInputs>, values: Tar
     ...fileInputs,
     lifeStage: values.lifeStage,
     activityLevel: values.activityLevel,
-    activityFactor: keepInRange(values.activityFactor, ACTIVITY_FACTOR_RANGE),
-    gestationWeeks: keepInRange(values.gestationWeeks, GESTATION_WEEKS_RANGE),
+    activityFactor: getNumberInRange(values.activityFactor, ACTIVITY_FACTOR_RANGE),
+    gestationWeeks: getNumberInRange(values.gestationWeeks, GESTATION_WEEKS_RANGE),
     prePregnancyClass: values.prePregnancyClass,
   };
 }

@@ -15,8 +15,8 @@ const LEADING_RESULT_COUNT = 2;
 
 const NO_FOODS: Food[] = [];
 
-function pickItems<Item>(items: Item[], positions: number[]): Item[] {
-  return positions.map((position) => items[position]).filter((item) => item !== undefined);
+function pickItems<Item>(items: Item[], indexes: number[]): Item[] {
+  return indexes.map((index) => items[index]).filter((item) => item !== undefined);
 }
 
 /** Returns a look-up by id that builds its map on first use. */

@@ -30,7 +30,7 @@ export function listCurrentGoals(goals: readonly Goal[]): Goal[] {
 
 /** Returns the goal whose line the chart of `metric` draws: the newest active one, or else the newest achieved one. */
 export function findChartGoal(goals: readonly Goal[], metric: Metric): Goal | undefined {
-  const findNewest = (status: Goal['status']) =>
+  const findNewestGoal = (status: Goal['status']) =>
     goals.findLast((goal) => goal.metric === metric && goal.status === status);
-  return findNewest('active') ?? findNewest('achieved');
+  return findNewestGoal('active') ?? findNewestGoal('achieved');
 }

@@ -112,12 +112,12 @@ function addEffects(errors: number[], { effects }: StepVariable, stepCount: numb
 }
 
 /** Raises the weight of each goal that is out of tolerance. Returns `undefined` when no weight changes. */
-function raiseWeights(goals: Goal[], weights: number[], errors: number[]): number[] | undefined {
-  const raisedWeights = goals.map(({ maxWeight }, index) => {
+function increaseWeights(goals: Goal[], weights: number[], errors: number[]): number[] | undefined {
+  const increasedWeights = goals.map(({ maxWeight }, index) => {
     const multiplier = Math.abs(errors[index] ?? 0) > 1 ? WEIGHT_MULTIPLIER : 1;
     return Math.min((weights[index] ?? 0) * multiplier, maxWeight);
   });
-  return raisedWeights.some((weight, index) => weight !== weights[index]) ? raisedWeights : undefined;
+  return increasedWeights.some((weight, index) => weight !== weights[index]) ? increasedWeights : undefined;
 }
 
 /**
@@ -136,10 +136,10 @@ export function solveSteps(stepVariables: StepVariable[], goals: Goal[]): number
   let weights = goals.map(() => INITIAL_WEIGHT);
   for (;;) {
     errors = minimizeCost(variables, weights, errors);
-    const raisedWeights = raiseWeights(goals, weights, errors);
-    if (!raisedWeights) {
+    const increasedWeights = increaseWeights(goals, weights, errors);
+    if (!increasedWeights) {
       return variables.map(({ steps }) => steps);
     }
-    weights = raisedWeights;
+    weights = increasedWeights;
   }
 }

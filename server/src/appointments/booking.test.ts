@@ -139,14 +139,14 @@ test.each([
 });
 
 test.each(['done', 'noShow'])('a past visit is listed until it is marked %s', async (status) => {
-  const listUnmarked = async () => (await practice.nutritionist.call(appointmentRoutes.listUnmarked)).items;
+  const listUnmarkedVisits = async () => (await practice.nutritionist.call(appointmentRoutes.listUnmarked)).items;
   await bookVisit();
   const visit = await bookVisit({ startsAt: PAST_START });
-  expect(await listUnmarked()).toEqual([visit]);
+  expect(await listUnmarkedVisits()).toEqual([visit]);
 
   await sendMark(practice.nutritionist, visit, status);
 
-  expect(await listUnmarked()).toEqual([]);
+  expect(await listUnmarkedVisits()).toEqual([]);
 });
 
 test.each([

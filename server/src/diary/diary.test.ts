@@ -142,8 +142,8 @@ describe('when the record changes holder', () => {
     const newNutritionist = await createNutritionist(server.url);
     const entries = buildEntries(30);
     const transfer = transferPatient(patient, newNutritionist);
-    for (const racingEntry of entries) {
-      await syncEntries(patient, [racingEntry]);
+    for (const concurrentEntry of entries) {
+      await syncEntries(patient, [concurrentEntry]);
     }
     await transfer;
     expect(await fetchEntries(newNutritionist, patient.patientId)).toMatchObject(entries);

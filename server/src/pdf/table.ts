@@ -62,7 +62,7 @@ function listUnbrokenRows(rows: RowLayout[], index: number): RowLayout[] {
 }
 
 /** Starts a new page unless `rows` fit on the current one. */
-function keepTogether(pdf: Pdf, rows: RowLayout[]): void {
+function ensureSpaceForRows(pdf: Pdf, rows: RowLayout[]): void {
   ensureSpace(pdf, Math.min(rows.length, 3) * MIN_ROW_HEIGHT);
   ensureSpace(
     pdf,
@@ -103,11 +103,11 @@ export function drawTable(pdf: Pdf, { columns, rows }: Table): void {
     }
   }
 
-  keepTogether(pdf, [headerRow, ...listUnbrokenRows(bodyRows, 0)]);
+  ensureSpaceForRows(pdf, [headerRow, ...listUnbrokenRows(bodyRows, 0)]);
   drawHeader();
   drawAcrossPages(pdf, drawHeader, () => {
     for (const [index, row] of bodyRows.entries()) {
-      keepTogether(pdf, listUnbrokenRows(bodyRows, index));
+      ensureSpaceForRows(pdf, listUnbrokenRows(bodyRows, index));
       drawRow(pdf, row, row.isGroupHeader ? PDF_COLORS.neutralFill : undefined);
     }
   });

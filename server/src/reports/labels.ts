@@ -84,10 +84,10 @@ export const SOURCE_NAMES: Record<Measurement['source'], LocalizedText> = {
 };
 
 /** Returns a column header such as "Protein (g)". */
-export function appendUnit(name: LocalizedText, unit: string): LocalizedText {
+export function buildUnitHeader(name: LocalizedText, unit: string): LocalizedText {
   return unit ? { en: `${name.en} (${unit})`, es: `${name.es} (${unit})` } : name;
 }
 
 export function getNutrientHeader(nutrient: Nutrient): LocalizedText {
-  return appendUnit(NUTRIENT_NAMES[nutrient], NUTRIENT_UNITS[nutrient]);
+  return buildUnitHeader(NUTRIENT_NAMES[nutrient], NUTRIENT_UNITS[nutrient]);
 }

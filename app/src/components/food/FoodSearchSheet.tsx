@@ -107,7 +107,7 @@ export function FoodSearchSheet({
   );
   return (
     <Sheet {...sheetProps} isFullHeight footer={footer}>
-      <View style={layoutStyles.tightColumn}>
+      <View style={layoutStyles.compactColumn}>
         <SearchField ref={searchFieldRef} label={t('foods.search')} value={text} onChange={changeText} autoFocus />
         {status === 'failed' && <Banner tone="warning" message={t('foods.searchUnavailable')} />}
         {list && (

@@ -38,7 +38,7 @@ function MacroBar({ macronutrient, totals, target }: IntakeProps & { macronutrie
   const fullBarGrams = targetGrams || totals.kcal / KCAL_PER_GRAM[macronutrient];
   const amount = grams === null ? '–' : formatNumber(grams, language);
   return (
-    <View style={layoutStyles.tightColumn}>
+    <View style={layoutStyles.compactColumn}>
       <View style={layoutStyles.spacedRow}>
         <AppText variant="caption" color="secondary">
           {name}

@@ -15,12 +15,12 @@ import { UnmarkedVisitsButton } from './UnmarkedVisits';
 import type { AgendaDate } from './useAgendaDate';
 import { useVisitsByDate } from './useVisitsByDate';
 import { VisitCard } from './VisitCard';
-import type { SheetOpener } from './VisitSheets';
+import type { OpenSheetProps } from './VisitSheets';
 
 /** A date is the heading of the visits that follow it. */
 type AgendaItem = CalendarDate | WithClockTime<Appointment>;
 
-export function AgendaList({ date, today, selectDate, onOpenSheet }: AgendaDate & SheetOpener) {
+export function AgendaList({ date, today, selectDate, onOpenSheet }: AgendaDate & OpenSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const bottomPadding = useBottomPadding(!useIsWide());

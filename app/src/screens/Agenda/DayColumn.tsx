@@ -13,9 +13,9 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { useOpenPatient } from '../../navigation/useOpenPatient';
 import { getHeight, getOffset } from './gridGeometry';
 import { styles } from './styles';
-import type { SheetOpener } from './VisitSheets';
+import type { OpenSheetProps } from './VisitSheets';
 
-interface DayColumnProps extends SheetOpener {
+interface DayColumnProps extends OpenSheetProps {
   date: CalendarDate;
   firstHour: number;
   openRanges: TimeRange[];

@@ -9,12 +9,12 @@ import { useFormatVisitTime } from '../../hooks/useVisitTime';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { styles } from './styles';
 import { useMarkVisit } from './useMarkVisit';
-import type { SheetOpener } from './VisitSheets';
+import type { OpenSheetProps } from './VisitSheets';
 
 /** Each visit that is marked makes room for the next. */
 const MAX_VISIBLE_COUNT = 20;
 
-export function UnmarkedVisitsButton({ onOpenSheet }: SheetOpener) {
+export function UnmarkedVisitsButton({ onOpenSheet }: OpenSheetProps) {
   const { t } = useTranslation();
   const count = useUnmarkedAppointments().data?.length ?? 0;
   if (count === 0) {
@@ -31,7 +31,7 @@ export function UnmarkedVisitsButton({ onOpenSheet }: SheetOpener) {
   );
 }
 
-function UnmarkedVisit({ appointment, onOpenSheet }: { appointment: Appointment } & SheetOpener) {
+function UnmarkedVisit({ appointment, onOpenSheet }: { appointment: Appointment } & OpenSheetProps) {
   const { t } = useTranslation();
   const guardWrite = useWriteGuard();
   const markVisit = useMarkVisit(appointment);
@@ -60,7 +60,7 @@ function UnmarkedVisit({ appointment, onOpenSheet }: { appointment: Appointment 
   );
 }
 
-export function UnmarkedVisitsSheet({ onOpenSheet, onClose }: SheetOpener & { onClose(): void }) {
+export function UnmarkedVisitsSheet({ onOpenSheet, onClose }: OpenSheetProps & { onClose(): void }) {
   const { t } = useTranslation();
   const { data: appointments } = useUnmarkedAppointments();
   const isEmpty = appointments?.length === 0;

@@ -6,9 +6,9 @@ import { useConfirmCancellation } from '../../hooks/useConfirmCancellation';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { VisitRow } from '../PatientVisits/VisitRow';
 import { useMarkVisit } from './useMarkVisit';
-import type { SheetOpener } from './VisitSheets';
+import type { OpenSheetProps } from './VisitSheets';
 
-interface VisitActionSheetProps extends SheetOpener {
+interface VisitActionSheetProps extends OpenSheetProps {
   appointment: Appointment;
   onClose(): void;
 }

@@ -8,9 +8,9 @@ import { layoutStyles } from '../../constants/layoutStyles';
 import { tones } from '../../constants/theme';
 import { useOpenPatient } from '../../navigation/useOpenPatient';
 import { styles } from './styles';
-import type { SheetOpener } from './VisitSheets';
+import type { OpenSheetProps } from './VisitSheets';
 
-function VisitCardContent({ visit, onOpenSheet }: { visit: WithClockTime<Appointment> } & SheetOpener) {
+function VisitCardContent({ visit, onOpenSheet }: { visit: WithClockTime<Appointment> } & OpenSheetProps) {
   const { t } = useTranslation();
   const openPatient = useOpenPatient();
   const tone = APPOINTMENT_TONES[visit.status];

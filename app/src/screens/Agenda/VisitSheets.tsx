@@ -11,22 +11,22 @@ export type VisitSheet =
   | { kind: 'editor'; appointment?: Appointment; date?: CalendarDate; time?: ClockTime }
   | { kind: 'unmarked' };
 
-export interface SheetOpener {
+export interface OpenSheetProps {
   onOpenSheet(sheet: VisitSheet): void;
 }
 
 /** Renders the open sheet. Opening another one replaces it. */
 export function VisitSheets({ sheet, onChange }: { sheet?: VisitSheet; onChange(sheet?: VisitSheet): void }) {
-  const close = () => onChange(undefined);
+  const closeSheet = () => onChange(undefined);
   switch (sheet?.kind) {
     case 'actions':
-      return <VisitActionSheet appointment={sheet.appointment} onOpenSheet={onChange} onClose={close} />;
+      return <VisitActionSheet appointment={sheet.appointment} onOpenSheet={onChange} onClose={closeSheet} />;
     case 'finish':
-      return <FinishVisitSheet appointment={sheet.appointment} onClose={close} />;
+      return <FinishVisitSheet appointment={sheet.appointment} onClose={closeSheet} />;
     case 'editor':
-      return <AppointmentEditor {...sheet} onClose={close} />;
+      return <AppointmentEditor {...sheet} onClose={closeSheet} />;
     case 'unmarked':
-      return <UnmarkedVisitsSheet onOpenSheet={onChange} onClose={close} />;
+      return <UnmarkedVisitsSheet onOpenSheet={onChange} onClose={closeSheet} />;
     default:
       return null;
   }

@@ -12,7 +12,7 @@ import { getHourRange, getOffset } from './gridGeometry';
 import { styles } from './styles';
 import type { AgendaDate } from './useAgendaDate';
 import { useVisitsByDate } from './useVisitsByDate';
-import type { SheetOpener } from './VisitSheets';
+import type { OpenSheetProps } from './VisitSheets';
 
 const INITIAL_SCROLL_TIME = '08:00';
 
@@ -38,7 +38,7 @@ function GridHeader({ date, today, selectDate }: AgendaDate) {
   );
 }
 
-export function WeekGrid({ onOpenSheet, ...agendaDate }: AgendaDate & SheetOpener) {
+export function WeekGrid({ onOpenSheet, ...agendaDate }: AgendaDate & OpenSheetProps) {
   const practice = usePractice();
   const currentTime = formatTime(useNow(), practice.timeZone);
   const scrollRef = useRef<ScrollView>(null);

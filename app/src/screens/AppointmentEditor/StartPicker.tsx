@@ -100,7 +100,7 @@ export function StartPicker({ value, onChange, durationMin, movedVisitId, errors
   }
 
   return (
-    <View style={layoutStyles.tightColumn}>
+    <View style={layoutStyles.compactColumn}>
       <Columns minWidth={136}>
         <FieldFrame label={t('common.date')} error={errors?.date}>
           <DateTimeInput

@@ -18,7 +18,7 @@ export function ScheduledTargetRow({ target }: { target: PlanTarget }) {
     date: formatDate(target.startDate, language),
   });
 
-  async function requestCancellation() {
+  async function confirmCancellation() {
     const title = t('diaryReview.cancelTarget');
     if (await askConfirmation({ title, message, confirmLabel: t('common.delete'), isDestructive: true })) {
       await cancelTarget(target.id);
@@ -29,7 +29,7 @@ export function ScheduledTargetRow({ target }: { target: PlanTarget }) {
     <Banner
       icon="calendar-clock"
       message={message}
-      action={<Button variant="text" label={t('common.delete')} {...guardWrite(requestCancellation)} />}
+      action={<Button variant="text" label={t('common.delete')} {...guardWrite(confirmCancellation)} />}
     />
   );
 }

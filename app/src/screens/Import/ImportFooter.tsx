@@ -24,7 +24,7 @@ export function ImportFooter({ error, problemCount, canSave, onSave }: ImportFoo
   return (
     <View style={[styles.footer, columnStyle, bottomPadding]}>
       {error && <Banner tone="danger" message={describeError(error)} />}
-      <View style={isWide ? styles.wideActions : layoutStyles.tightColumn}>
+      <View style={isWide ? styles.wideActions : layoutStyles.compactColumn}>
         {problemCount > 0 && (
           <AppText variant="small" color="warning" align="center">
             {t('imports.problemCount', { count: problemCount })}

@@ -35,7 +35,7 @@ export function IndicatorsCard({ measurements }: { measurements: Measurement[] }
     <Card title={t('measurements.indicators.title')}>
       <Columns minWidth={120}>
         {indicators.map((indicator) => (
-          <View key={indicator.kind} style={layoutStyles.tightColumn}>
+          <View key={indicator.kind} style={layoutStyles.compactColumn}>
             <AppText variant="caption" color="muted">
               {t(`measurements.indicators.kinds.${indicator.kind}`)}
               {indicator.date !== latestDate && ` · ${formatDate(indicator.date, language)}`}

@@ -55,7 +55,7 @@ export function MeasurementSheet({ measurement, measurements, onClose }: Measure
   const { control } = form;
   const date = useWatch({ control, name: 'date' });
 
-  async function requestRemoval(removed: Measurement) {
+  async function confirmRemoval(removed: Measurement) {
     const isConfirmed = await askConfirmation({
       title: t('measurements.removeTitle'),
       message: t('measurements.removeMessage', { date: formatDate(removed.date, language) }),
@@ -78,7 +78,7 @@ export function MeasurementSheet({ measurement, measurements, onClose }: Measure
           variant="danger"
           icon="trash-can-outline"
           label={t('measurements.remove')}
-          {...guardWrite(() => requestRemoval(measurement))}
+          {...guardWrite(() => confirmRemoval(measurement))}
         />
       )}
     </FormSheet>

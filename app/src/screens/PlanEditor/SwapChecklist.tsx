@@ -59,7 +59,7 @@ export function SwapChecklist({ item, onChange }: { item: PlanItem; onChange(swa
   }
 
   return (
-    <View style={layoutStyles.tightColumn}>
+    <View style={layoutStyles.compactColumn}>
       <AppText role="heading" variant="strong">
         {t('plans.swaps')}
       </AppText>

@@ -22,7 +22,7 @@ export function TimeRangeInput({ label, value, onChange }: TimeRangeInputProps) 
   const result = validateInput(timeRangeSchema, value, useLanguage());
   const inputProps = { mode: 'time', isInvalid: !result.success } as const;
   return (
-    <View style={layoutStyles.tightColumn}>
+    <View style={layoutStyles.compactColumn}>
       <View style={layoutStyles.row}>
         <View style={layoutStyles.fill}>
           <DateTimeInput

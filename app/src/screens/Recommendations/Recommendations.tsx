@@ -18,7 +18,7 @@ export function Recommendations() {
   const [editor, setEditor] = useState<{ recommendation?: Recommendation }>();
   const writeButton = <Button icon="plus" label={t('recommendations.write')} {...guardWrite(() => setEditor({}))} />;
 
-  async function requestWithdrawal({ id, title }: Recommendation) {
+  async function confirmWithdrawal({ id, title }: Recommendation) {
     const isConfirmed = await askConfirmation({
       title: t('recommendations.withdrawTitle'),
       message: t('recommendations.withdrawMessage', { title }),
@@ -43,7 +43,7 @@ export function Recommendations() {
           variant="text"
           icon="close-circle-outline"
           label={t('recommendations.withdraw')}
-          {...guardWrite(() => requestWithdrawal(recommendation))}
+          {...guardWrite(() => confirmWithdrawal(recommendation))}
         />
       </RecommendationCard>
     );

@@ -5,7 +5,7 @@ import { AppText, Card, Columns, StatTile } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { usePracticeToday } from '../../hooks/useClock';
 import { GoalProgress } from '../Goals';
-import { DaysLoggedCard, IntakeCard, TopFoodsCard } from './DiaryCards';
+import { AverageIntakeCard, DaysLoggedCard, TopFoodsCard } from './DiaryCards';
 import { useBriefTexts } from './useBriefTexts';
 
 function GoalsCard({ goals }: { goals: GoalChange[] }) {
@@ -61,7 +61,7 @@ export function BriefCards({ brief }: { brief: Brief }) {
           <DaysLoggedCard diary={diary} />
         </View>
         <View style={layoutStyles.column}>
-          <IntakeCard diary={diary} />
+          <AverageIntakeCard diary={diary} />
           {diary.topFoods.length > 0 && <TopFoodsCard diary={diary} />}
         </View>
       </Columns>

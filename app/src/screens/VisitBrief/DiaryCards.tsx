@@ -34,14 +34,14 @@ export function DaysLoggedCard({ diary }: { diary: DiarySummary }) {
           value={String(loggedDayCount)}
           caption={t('visits.brief.ofDays', { count: dayCount })}
         />
-        <View style={[layoutStyles.fill, layoutStyles.tightColumn]}>
+        <View style={[layoutStyles.fill, layoutStyles.compactColumn]}>
           <FigureRow label={t('visits.brief.completeDays')} value={completeDayCount} />
           <FigureRow label={t('visits.brief.partialDays')} value={partialDayCount} />
           <FigureRow label={t('visits.brief.emptyDays')} value={dayCount - loggedDayCount} />
         </View>
       </View>
       {missedMeals.length > 0 && (
-        <View style={layoutStyles.tightColumn}>
+        <View style={layoutStyles.compactColumn}>
           <AppText variant="label">{t('visits.brief.missedMeals')}</AppText>
           {missedMeals.map(({ meal, dayCount: count }) => (
             <FigureRow key={meal} label={MEAL_NAMES[meal][language]} value={t('visits.brief.missedDays', { count })} />
@@ -57,7 +57,7 @@ export function DaysLoggedCard({ diary }: { diary: DiarySummary }) {
   );
 }
 
-export function IntakeCard({ diary }: { diary: DiarySummary }) {
+export function AverageIntakeCard({ diary }: { diary: DiarySummary }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatAverageLabel, formatTargetComparison } = useBriefTexts();

@@ -12,7 +12,7 @@ export interface NamedFood {
 }
 
 export type IndexedName = [
-  foodPosition: number,
+  foodIndex: number,
   language: Language,
   tokenCount: number,
   headToken: string,
@@ -28,12 +28,12 @@ export interface NameIndex extends TokenIndex {
 export function buildNameIndex(foods: NamedFood[]): NameIndex {
   const names: IndexedName[] = [];
   const documents: string[][] = [];
-  foods.forEach((food, foodPosition) => {
+  foods.forEach((food, foodIndex) => {
     for (const language of LANGUAGES) {
       food.names[language].forEach((name, index) => {
         const tokens = listTokens(name);
         const priority = food.commonness + (index === 0 ? DISPLAYED_NAME_BONUS : 0);
-        names.push([foodPosition, language, tokens.length, findHeadToken(splitWords(name), language), priority]);
+        names.push([foodIndex, language, tokens.length, findHeadToken(splitWords(name), language), priority]);
         documents.push(tokens);
       });
     }

@@ -12,7 +12,7 @@ const SCORE_WEIGHTS = {
   termInOtherName: 2.5,
 };
 
-/** Positions of foods, best first. */
+/** Indexes of foods, best first. */
 export interface RankedFoods {
   /** Foods with a name that has every required term. */
   complete: number[];
@@ -21,7 +21,7 @@ export interface RankedFoods {
 }
 
 interface NameMatch {
-  foodPosition: number;
+  foodIndex: number;
   terms: QueryTerm[];
   requiredCount: number;
   /** Whether a required term is the name's head noun, so that "red wine" never offers "red grapes". */
@@ -35,11 +35,11 @@ function matchNames(index: NameIndex, terms: QueryTerm[], language: Language): N
   const matches = new Map<IndexedName, NameMatch>();
 
   function addTerm(name: IndexedName, term: QueryTerm, token: string, quality: number) {
-    const [foodPosition, nameLanguage, tokenCount, headToken, priority] = name;
+    const [foodIndex, nameLanguage, tokenCount, headToken, priority] = name;
     let match = matches.get(name);
     if (!match) {
       const score = SCORE_WEIGHTS.priority * priority + (nameLanguage === language ? SCORE_WEIGHTS.language : 0);
-      match = { foodPosition, terms: [], requiredCount: 0, isConfident: false, score };
+      match = { foodIndex, terms: [], requiredCount: 0, isConfident: false, score };
       matches.set(name, match);
     }
     // A term counts once for each name, and its best token comes first.
@@ -66,15 +66,15 @@ function matchNames(index: NameIndex, terms: QueryTerm[], language: Language): N
 }
 
 function compareMatches(first: NameMatch, second: NameMatch): number {
-  return second.score - first.score || first.foodPosition - second.foodPosition;
+  return second.score - first.score || first.foodIndex - second.foodIndex;
 }
 
 /** Keeps each food's best name, with a bonus for terms in its other names: "gammon steak" for "gammon; ham steak". */
 function rankByFood(matches: NameMatch[]): NameMatch[] {
   const matchesByFood = new Map<number, NameMatch>();
   for (const match of matches.sort(compareMatches)) {
-    const best = matchesByFood.get(match.foodPosition) ?? match;
-    matchesByFood.set(match.foodPosition, best);
+    const best = matchesByFood.get(match.foodIndex) ?? match;
+    matchesByFood.set(match.foodIndex, best);
     for (const term of match.terms) {
       if (!term.isRequired || best.terms.includes(term)) continue;
       best.terms.push(term);
@@ -85,9 +85,9 @@ function rankByFood(matches: NameMatch[]): NameMatch[] {
 }
 
 /** Moves up the best match of each term, so that "celery with peanut butter" offers both foods. */
-function promoteTermLeaders(matches: NameMatch[], terms: QueryTerm[]): NameMatch[] {
-  const leaders = new Set(terms.map((term) => matches.find((match) => match.terms.includes(term))));
-  return [...matches.filter((match) => leaders.has(match)), ...matches.filter((match) => !leaders.has(match))];
+function promoteBestTermMatches(matches: NameMatch[], terms: QueryTerm[]): NameMatch[] {
+  const bestMatches = new Set(terms.map((term) => matches.find((match) => match.terms.includes(term))));
+  return [...matches.filter((match) => bestMatches.has(match)), ...matches.filter((match) => !bestMatches.has(match))];
 }
 
 export function rankFoods(index: NameIndex, terms: QueryTerm[], language: Language): RankedFoods {
@@ -96,12 +96,12 @@ export function rankFoods(index: NameIndex, terms: QueryTerm[], language: Langua
   const completeMatches = matches.filter((match) => match.requiredCount === requiredTerms.length);
   const partialMatches = matches.filter((match) => match.requiredCount < requiredTerms.length && match.isConfident);
   return {
-    complete: rankByFood(completeMatches).map((match) => match.foodPosition),
-    partial: promoteTermLeaders(rankByFood(partialMatches), requiredTerms).map((match) => match.foodPosition),
+    complete: rankByFood(completeMatches).map((match) => match.foodIndex),
+    partial: promoteBestTermMatches(rankByFood(partialMatches), requiredTerms).map((match) => match.foodIndex),
   };
 }
 
-/** For a query that names several foods, returns the position of the best match of each. */
+/** For a query that names several foods, returns the food index of the best match of each. */
 export function findComponents(index: NameIndex, phrases: QueryTerm[][], language: Language): number[] {
   if (phrases.length < 2) return [];
   return phrases.flatMap((terms) => {

@@ -4,7 +4,7 @@ import { NEGATION_SUFFIX, stemWord, type Word } from './tokenize';
 import { buildSpellingIndex, findTypoMatches, type SpellingIndex } from './typos';
 import { listWordVariants } from './wordVariants';
 
-const QUALITY = { exact: 1, synonym: 0.93, soundAlike: 0.9, variant: 0.85, minPrefix: 0.55, maxPrefix: 0.75 };
+const QUALITY = { exact: 1, synonym: 0.93, phonetic: 0.9, variant: 0.85, minPrefix: 0.55, maxPrefix: 0.75 };
 const QUALITY_LOSS_PER_ERROR = 0.15;
 
 export const MIN_CONFIDENT_QUALITY = QUALITY.variant;
@@ -84,7 +84,7 @@ function matchTypos(index: TokenIndex, { text, token }: Word): TokenMatch[] {
   return [
     ...matchTokens(index, listWordVariants(text).flatMap(listEquivalentTokens), QUALITY.variant),
     ...findTypoMatches(index, token).map(({ position, errorCount }) =>
-      createMatch(index, position, QUALITY.soundAlike - QUALITY_LOSS_PER_ERROR * errorCount),
+      createMatch(index, position, QUALITY.phonetic - QUALITY_LOSS_PER_ERROR * errorCount),
     ),
   ];
 }

@@ -19,7 +19,7 @@ import type { Recommendation } from '@mesura/domain/recommendations';
 import type { VisitNote } from '@mesura/domain/visits';
 import { createFieldColumn, type CsvColumn } from '../../csv/csvTable';
 import type { DayTotals } from '../diaryQueries';
-import { appendUnit, getNutrientHeader, LABELS, SOURCE_NAMES } from '../labels';
+import { buildUnitHeader, getNutrientHeader, LABELS, SOURCE_NAMES } from '../labels';
 
 // A report and the practice's export share these columns.
 
@@ -36,7 +36,7 @@ export const EVALUATION_COLUMNS: CsvColumn<Evaluation>[] = [
   AUTHOR_COLUMN,
   { header: HABIT_NAMES.mealsPerDay, getValue: ({ habits }) => habits.mealsPerDay },
   ...(['waterLitres', 'sleepHours'] as const).map((habit) => ({
-    header: appendUnit(HABIT_NAMES[habit], HABIT_RANGES[habit].unit),
+    header: buildUnitHeader(HABIT_NAMES[habit], HABIT_RANGES[habit].unit),
     getValue: ({ habits }: Evaluation) => habits[habit],
   })),
   {
@@ -58,7 +58,9 @@ export const EVALUATION_COLUMNS: CsvColumn<Evaluation>[] = [
 
 export const MEASUREMENT_COLUMNS: CsvColumn<Measurement>[] = [
   DATE_COLUMN,
-  ...METRICS.map((metric) => createFieldColumn(appendUnit(METRIC_NAMES[metric], METRIC_RANGES[metric].unit), metric)),
+  ...METRICS.map((metric) =>
+    createFieldColumn(buildUnitHeader(METRIC_NAMES[metric], METRIC_RANGES[metric].unit), metric),
+  ),
   { header: LABELS.source, getValue: ({ source }) => SOURCE_NAMES[source] },
 ];
 
