@@ -9,15 +9,13 @@ interface CheckboxProps {
   label: string;
   isChecked: boolean;
   onChange(isChecked: boolean): void;
-  disabled?: boolean;
 }
 
-export function Checkbox({ label, isChecked, onChange, disabled }: CheckboxProps) {
+export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
-      disabled={disabled}
       onPress={() => onChange(!isChecked)}
       style={[layoutStyles.row, styles.checkbox]}
     >

@@ -6,8 +6,8 @@ import { layoutStyles } from '../../constants/layoutStyles';
 import { useNextAppointment, usePatientAppointments } from '../../hooks/useAppointments';
 import { usePatientId } from '../../hooks/usePatientId';
 import { PermissionPrompt } from '../../notifications/PermissionPrompt';
-import { styles } from '../PatientVisits/styles';
 import { UpcomingVisitCard } from '../PatientVisits/UpcomingVisitCard';
+import { styles } from './styles';
 
 export function NextAppointmentCard() {
   const { t } = useTranslation();

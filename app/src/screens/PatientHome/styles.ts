@@ -1,3 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 
-export const styles = StyleSheet.create({ linkButton: { alignSelf: 'flex-start' } });
+export const styles = StyleSheet.create({
+  cardHeader: { marginVertical: -spacing.sm },
+  linkButton: { alignSelf: 'flex-start' },
+});
