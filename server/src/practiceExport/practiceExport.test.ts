@@ -71,10 +71,15 @@ test.each([
   expect((await fetchExport())[fileName][0]).toMatchObject(expectedCells);
 });
 
-test('the language and the separator apply, and no value is rounded', async () => {
-  await addMeasurement(nutritionist, patient.patientId, { weightKg: 70.456 });
+test('the requested language and separator apply', async () => {
+  await addMeasurement(nutritionist, patient.patientId, { weightKg: 70.5 });
   const files = await fetchExport({ language: 'es', separator: 'semicolon' }, ';');
-  expect(files['measurements.csv']).toMatchObject([{ Fecha: '2024-03-01', 'Peso (kg)': '70,456' }]);
+  expect(files['measurements.csv']).toMatchObject([{ Fecha: '2024-03-01', 'Peso (kg)': '70,5' }]);
+});
+
+test('a value is exported without rounding', async () => {
+  await addMeasurement(nutritionist, patient.patientId, { weightKg: 70.456 });
+  expect((await fetchExport())['measurements.csv']).toMatchObject([{ 'Weight (kg)': '70.456' }]);
 });
 
 test('nothing of a transferred patient is exported', async () => {

@@ -27,9 +27,14 @@ test('a change keeps the settings that it omits', async () => {
   expect((await sendChanges({ slotMinutes: 20 })).body).toMatchObject({ ...changes, slotMinutes: 20 });
 });
 
-test('new work hours close the days that they omit, and may end at 24:00', async () => {
-  const workHours = { sat: ['16:00', '24:00'] };
-  expect((await sendChanges({ workHours })).body.workHours).toEqual(workHours);
+test('new work hours close the days that they omit', async () => {
+  const { body } = await sendChanges({ workHours: { sat: ['09:00', '13:00'] } });
+  expect(Object.keys(body.workHours)).toEqual(['sat']);
+});
+
+test('work hours may end at 24:00', async () => {
+  const { body } = await sendChanges({ workHours: { sat: ['16:00', '24:00'] } });
+  expect(body.workHours.sat).toEqual(['16:00', '24:00']);
 });
 
 test.each([
