@@ -62,7 +62,6 @@ export const targets = {
     partialBreastfeeding: { en: 'Partial breastfeeding, 7–12 months', es: 'Lactancia parcial, 7–12 meses' },
   },
   gestationWeeks: { en: 'Weeks of pregnancy', es: 'Semanas de embarazo' },
-  prePregnancyClass: { en: 'BMI before pregnancy', es: 'IMC antes del embarazo' },
   prePregnancyClasses: {
     underweight: { en: 'Underweight', es: 'Bajo peso' },
     normal: { en: 'Normal', es: 'Normal' },

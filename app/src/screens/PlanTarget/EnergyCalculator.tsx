@@ -47,7 +47,7 @@ function LifeStageFields({ form: { control, watch } }: { form: TargetForm }) {
           <ChoiceField
             control={control}
             name="prePregnancyClass"
-            label={t('targets.prePregnancyClass')}
+            label={t('targets.inputs.prePregnancyClass')}
             options={classOptions}
           />
         </>
