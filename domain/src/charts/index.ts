@@ -1,2 +1,1 @@
-export type { ChartTick } from './axes';
 export * from './lineChart';

@@ -1,3 +1,2 @@
 export { InviteCode } from './InviteCode';
 export { PatientDetails } from './PatientDetails';
-export { PatientDetailsSheet } from './PatientDetailsSheet';

@@ -4,7 +4,7 @@ import { beforeEach } from 'vitest';
 import { createLinkedPatient, createNutritionist } from '../../../../dev/testing';
 
 /** A Monday, at 08:00 in Madrid. */
-export const NOW = '2027-03-01T07:00:00.000Z';
+const NOW = '2027-03-01T07:00:00.000Z';
 
 /** The Thursday after `NOW`, at 10:00 in Madrid. */
 export const VISIT_START = '2027-03-04T09:00:00.000Z';
