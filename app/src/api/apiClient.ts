@@ -9,7 +9,7 @@ import {
 import { i18n } from '../i18n';
 import { ApiError, NetworkError } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 const GATEWAY_STATUSES = [502, 503, 504];
 

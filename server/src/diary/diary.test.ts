@@ -1,6 +1,7 @@
 import { accountRoutes } from '@mesura/domain/accounts';
 import { diaryRoutes, MAX_SYNC_BATCH_SIZE, WATER_SOURCE_ID } from '@mesura/domain/diary';
 import { patientRoutes } from '@mesura/domain/patients';
+import { diaryCommentRoutes } from '@mesura/domain/visits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   createLinkedPatient,
@@ -10,6 +11,7 @@ import {
   signUpUser,
   transferPatient,
 } from '../../../dev/testing';
+import { addComment } from '../visits/testing/visitFixtures';
 import { buildEntry, fetchEntries, syncEntries } from './testing/diaryFixtures';
 
 const LATER = '2024-03-02T09:00:00.000Z';
@@ -155,6 +157,14 @@ describe('when the record changes holder', () => {
     const { patientId: ownRecordId } = await patient.call(accountRoutes.get);
     expect(await fetchEntries(nutritionist, patient.patientId)).toEqual([]);
     expect(await fetchEntries(patient, ownRecordId)).toMatchObject([entry]);
+  });
+
+  test("the comments on an unlinked account's entries leave the record", async () => {
+    const params = { id: patient.patientId };
+    await syncEntries(patient, [entry]);
+    await addComment(nutritionist, patient.patientId, { date: entry.date });
+    await nutritionist.call(patientRoutes.unlink, { params });
+    expect((await nutritionist.call(diaryCommentRoutes.list, { params })).items).toEqual([]);
   });
 });
 
