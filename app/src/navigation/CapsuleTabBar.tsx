@@ -16,7 +16,8 @@ export function CapsuleTabBar({ tabs, selectedTab, onSelect }: TabListProps) {
   const { t } = useTranslation();
   const bottom = useSafeAreaInsets().bottom + spacing.md;
   const windowWidth = useWindowDimensions().width;
-  const margin = windowWidth < NARROW_SCREEN_WIDTH ? spacing.xs : spacing.lg;
+  const isNarrow = windowWidth < NARROW_SCREEN_WIDTH;
+  const margin = isNarrow ? spacing.xs : spacing.lg;
   const tabWidth = (Math.min(MAX_WIDTH, windowWidth - 2 * margin) - 2 * (PADDING + BORDER_WIDTH)) / tabs.length;
   const highlightOffset = tabWidth * tabs.findIndex((tab) => tab === selectedTab);
   const [translateX] = useState(() => new Animated.Value(highlightOffset));
@@ -47,7 +48,7 @@ export function CapsuleTabBar({ tabs, selectedTab, onSelect }: TabListProps) {
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={1.2}
-            style={styles.label}
+            style={[styles.label, isNarrow && styles.narrowLabel]}
           >
             {t(`tabs.${tab}.label`)}
           </AppText>
@@ -80,4 +81,5 @@ const styles = StyleSheet.create({
   },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radii.capsule - PADDING },
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+  narrowLabel: { fontSize: 10 },
 });

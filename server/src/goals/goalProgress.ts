@@ -17,7 +17,11 @@ const readings = sql`
   where measurements.patient_id = goals.patient_id and ${metricValue} is not null
   window later_readings as (order by date desc, entry_order desc rows between unbounded preceding and 1 preceding)`;
 
-const meetsTarget = sql`sign(goals.target_value - goals.start_value) * (reading.value - goals.target_value) >= 0`;
+const meetsTarget = sql`
+  case when goals.target_value > goals.start_value
+    then reading.value >= goals.target_value
+    else reading.value <= goals.target_value
+  end`;
 
 /** Admits a visit that is entered late, but not old history, whether it predates the goal or is imported later. */
 const wasLatestSinceGoalWasSet = sql`
@@ -30,7 +34,13 @@ export const latestValue = sql<number | null>`(
   limit 1
 )`;
 
+/** Spares most goals the window function of `readings`. */
+const wasTargetEverMet = sql`exists (
+  select from (select ${metricValue} as value from measurements where measurements.patient_id = goals.patient_id) reading
+  where ${meetsTarget}
+)`;
+
 export const achievedDate = sql<CalendarDate | null>`(
   select min(reading.date) from (${readings}) reading
-  where ${meetsTarget} and (reading.date > goals.start_date or ${wasLatestSinceGoalWasSet})
+  where ${wasTargetEverMet} and ${meetsTarget} and (reading.date > goals.start_date or ${wasLatestSinceGoalWasSet})
 )`;

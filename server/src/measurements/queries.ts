@@ -1,4 +1,5 @@
 import { calculateBmi, type Measurement, type MeasurementInput } from '@mesura/domain/measurements';
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { createIdConflictError, keepExistingRow } from '../db/idempotentInsert';
 import { ApiError, NO_ACCESS } from '../http/errors';
@@ -16,14 +17,15 @@ const COLUMNS = [
   'source',
 ] as const;
 
-export function listMeasurements(db: Database, patientId: string): Promise<Measurement[]> {
-  return db
-    .selectFrom('measurements')
-    .select(COLUMNS)
-    .where('patientId', '=', patientId)
-    .orderBy('date')
-    .orderBy('entryOrder')
-    .execute();
+const JSON_FIELDS = sql.join(COLUMNS.map((column) => sql`${sql.ref(column)} as "${sql.raw(column)}"`));
+
+/** Has PostgreSQL return one JSON array, which parses faster than hundreds of rows. */
+export async function listMeasurements(db: Database, patientId: string): Promise<Measurement[]> {
+  const { rows } = await sql<{ items: Measurement[] | null }>`
+    select json_agg(measurement) as items
+    from (select ${JSON_FIELDS} from measurements where patient_id = ${patientId} order by date, entry_order) measurement
+  `.execute(db);
+  return rows[0]?.items ?? [];
 }
 
 export function getMeasurement(db: Database, patientId: string, measurementId: string): Promise<Measurement> {
