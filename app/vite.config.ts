@@ -33,7 +33,7 @@ export default defineConfig(({ command }) => {
       outDir: resolvePath('dist'),
       emptyOutDir: true,
       chunkSizeWarningLimit: 4000,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
+      rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { bundlerTimings: false } },
     },
   };
 });

@@ -9,7 +9,7 @@ const FOCUS_REFETCH_DELAY_MS = 100;
 
 type ApiQueryOptions<Output, Data> = Pick<
   UseQueryOptions<Output, Error, Data>,
-  'select' | 'refetchInterval' | 'refetchIntervalInBackground'
+  'enabled' | 'select' | 'refetchInterval' | 'refetchIntervalInBackground'
 >;
 
 /** Reads `route`, cached under the key `[url]`. A hidden screen loads it once, and refetches when it gains focus. */

@@ -4,7 +4,9 @@ import { useReadCache } from '../api/ApiProvider';
 import { purgePatients } from '../api/purgePatients';
 import { useApiMutation } from '../api/useApiMutation';
 import { selectItems, useApiQuery } from '../api/useApiQuery';
+import { useIdleTickCount } from './useIdleTickCount';
 
+const TRANSFER_CHECK_START_TICK = 2;
 const TRANSFER_CHECK_INTERVAL_MS = 120_000;
 
 export function usePatients() {
@@ -44,10 +46,11 @@ function selectTransferredIds({ items }: { items: PatientRow[] }): string[] {
 /** Watches the patient list, whatever the screen, and removes each transferred patient from the read cache. */
 export function usePurgeTransferredPatients(): void {
   const readCache = useReadCache();
+  const isFirstScreenLoaded = useIdleTickCount(TRANSFER_CHECK_START_TICK) === TRANSFER_CHECK_START_TICK;
   const { data: transferredIds } = useApiQuery(
     patientRoutes.list,
     { query: {} },
-    { select: selectTransferredIds, refetchInterval: TRANSFER_CHECK_INTERVAL_MS },
+    { enabled: isFirstScreenLoaded, select: selectTransferredIds, refetchInterval: TRANSFER_CHECK_INTERVAL_MS },
   );
 
   useEffect(() => {

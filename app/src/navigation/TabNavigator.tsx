@@ -1,9 +1,10 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { type ComponentType, startTransition, useEffect, useState } from 'react';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type ViewStyle } from 'react-native';
 import { TabBarInsetContext } from '../components';
 import { sizes, spacing } from '../constants/theme';
+import { useIdleTickCount } from '../hooks/useIdleTickCount';
 import { useIsWide } from '../hooks/useIsWide';
 import { CapsuleTabBar } from './CapsuleTabBar';
 import { renderScreenLayout } from './RootStack';
@@ -11,21 +12,8 @@ import type { TabListProps, TabName } from './tabs';
 
 const Tab = createBottomTabNavigator();
 
-const PRELOAD_INTERVAL_MS = 400;
-
 /** A browser only covers an unselected tab. Hiding it takes it out of the keyboard's reach. */
 const HIDDEN_SCENE_STYLE = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
-
-/** Mounts the tabs one at a time, so that each opens at once and has its data before the device goes offline. */
-function usePreloadedTabCount(tabCount: number): number {
-  const [preloadedTabCount, setPreloadedTabCount] = useState(0);
-  useEffect(() => {
-    const preloadNextTab = () => startTransition(() => setPreloadedTabCount(Math.min(preloadedTabCount + 1, tabCount)));
-    const timer = setTimeout(preloadNextTab, PRELOAD_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [preloadedTabCount, tabCount]);
-  return preloadedTabCount;
-}
 
 interface TabNavigatorProps<Name extends TabName> {
   tabs: readonly Name[];
@@ -45,7 +33,8 @@ export function TabNavigator<Name extends TabName>({
 }: TabNavigatorProps<Name>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const preloadedTabCount = usePreloadedTabCount(tabs.length);
+  // The tabs mount one at a time, so that each opens at once and has its data before the device goes offline.
+  const preloadedTabCount = useIdleTickCount(tabs.length);
   const TabBar = isWide ? WideTabBar : CapsuleTabBar;
 
   function renderTabBar({ state, navigation }: BottomTabBarProps) {
