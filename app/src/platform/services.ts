@@ -1,6 +1,6 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { ComponentType } from 'react';
-import type { TextProps } from 'react-native';
+import type { TextProps, ViewProps } from 'react-native';
 import type { FilePicker } from './filePicker';
 import type { FileService } from './files';
 import type { NotificationService } from './notifications';
@@ -18,6 +18,11 @@ export interface DateTimeInputProps {
   maxDate?: string;
   isClearable?: boolean;
   isInvalid?: boolean;
+}
+
+export interface DragAreaProps extends Pick<ViewProps, 'style' | 'children'> {
+  /** Called when the finger lifts. `translationX` is positive to the right. */
+  onHorizontalDrag(translationX: number): void;
 }
 
 export interface TextSharingService {
@@ -41,5 +46,6 @@ export interface Services {
   /** Absent in a build without billing. */
   subscriptions?: SubscriptionService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  DragArea: ComponentType<DragAreaProps>;
   IconFont: ComponentType<TextProps & { name: IconName; size: number; color: string }>;
 }

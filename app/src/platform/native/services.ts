@@ -4,6 +4,7 @@ import { storageNames } from '../../constants/storageKeys';
 import type { Services } from '../services';
 import { createKeychainStore } from './credentialStore';
 import { DateTimeInput } from './DateTimeInput';
+import { DragArea } from './DragArea';
 import { filePicker } from './filePicker';
 import { files } from './files';
 import { notifications } from './notifications';
@@ -21,6 +22,7 @@ export function createNativeServices(serverUrl: string): Services {
     notifications,
     textSharing,
     DateTimeInput,
+    DragArea,
     IconFont: MaterialDesignIcons,
   };
 }

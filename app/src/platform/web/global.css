@@ -1,6 +1,7 @@
 html {
   background: #121212;
   color-scheme: dark;
+  overscroll-behavior-x: none;
   scrollbar-color: #4a4a4a transparent;
 }
 /* With a full-height body, React Navigation injects an inline style that the Content-Security-Policy forbids. */

@@ -3,6 +3,7 @@ import { storageNames } from '../../constants/storageKeys';
 import type { Services } from '../services';
 import { createBrowserStorage } from './browserStorage';
 import { DateTimeInput } from './DateTimeInput';
+import { DragArea } from './DragArea';
 import { filePicker } from './filePicker';
 import { files } from './files';
 import { loadIconFont } from './iconFont';
@@ -19,6 +20,7 @@ export function createWebServices(): Services {
     notifications,
     textSharing,
     DateTimeInput,
+    DragArea,
     IconFont: loadIconFont(),
   };
 }
