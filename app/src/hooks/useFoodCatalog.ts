@@ -1,9 +1,10 @@
 import { loadFoodCatalog } from '@mesura/domain/foods';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useIdleTickCount } from './useIdleTickCount';
 
 /** Lets the first screen load and render before the table competes for the network and the JavaScript thread. */
-const PRELOAD_DELAY_MS = 1000;
+const PRELOAD_TICK = 3;
 
 const CATALOG_QUERY = queryOptions({
   queryKey: ['foodCatalog'],
@@ -22,8 +23,10 @@ export function useFoodCatalog() {
 
 export function usePreloadFoodCatalog(): void {
   const queryClient = useQueryClient();
+  const isFirstScreenLoaded = useIdleTickCount(PRELOAD_TICK) === PRELOAD_TICK;
   useEffect(() => {
-    const timer = setTimeout(() => queryClient.prefetchQuery(CATALOG_QUERY), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [queryClient]);
+    if (isFirstScreenLoaded) {
+      queryClient.prefetchQuery(CATALOG_QUERY);
+    }
+  }, [isFirstScreenLoaded, queryClient]);
 }
