@@ -1,9 +1,8 @@
 import { accountRoutes } from '@mesura/domain/accounts';
 import { type PropsWithChildren, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../api/useApiQuery';
 import { Button, CenteredPage, QueryView } from '../components';
-import { useSetLanguage } from '../i18n/useLanguage';
+import { useSetLanguage, useTranslation } from '../i18n/LanguageProvider';
 import { useSession } from './SessionProvider';
 import { AccountContext } from './useAccount';
 

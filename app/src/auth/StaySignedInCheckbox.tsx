@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Checkbox } from '../components';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { useServices } from '../platform/useServices';
 
 export function StaySignedInCheckbox(props: { isChecked: boolean; onChange(isChecked: boolean): void }) {

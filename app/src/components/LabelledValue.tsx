@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { AppText } from './AppText';
 
 /** A read-only field. A blank value reads "Not recorded". */

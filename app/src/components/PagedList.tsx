@@ -1,5 +1,5 @@
 import { type ComponentType, type PropsWithChildren, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { Button } from './Button';
 import { DividedList } from './ListRow';
 

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { describeError, NetworkError } from '../api/errors';
 import { colors, spacing } from '../constants/theme';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 

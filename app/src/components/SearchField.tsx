@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { sizes, spacing } from '../constants/theme';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { INPUT_APPEARANCE, inputStyles } from './form/inputStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

@@ -1,10 +1,10 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../constants/layoutStyles';
 import { colors, radii, spacing } from '../constants/theme';
 import { useIsWide } from '../hooks/useIsWide';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { useIsScreenFocused } from '../navigation/useIsScreenFocused';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

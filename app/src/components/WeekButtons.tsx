@@ -1,7 +1,7 @@
 import { addCalendarDays, type CalendarDate } from '@mesura/domain/dates';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { IconButton } from './IconButton';
 
 interface WeekButtonsProps extends PropsWithChildren {

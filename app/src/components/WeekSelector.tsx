@@ -1,7 +1,7 @@
 import { type CalendarDate, formatDate, listWeekDates } from '@mesura/domain/dates';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones } from '../constants/theme';
-import { useLanguage } from '../i18n/useLanguage';
+import { useLanguage } from '../i18n/LanguageProvider';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 

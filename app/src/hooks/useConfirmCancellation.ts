@@ -1,7 +1,7 @@
 import type { Appointment } from '@mesura/domain/appointments';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../auth/useAccount';
 import { useOverlay } from '../components';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { useCancelAppointment } from './useAppointments';
 import { useFormatVisitTime } from './useVisitTime';
 

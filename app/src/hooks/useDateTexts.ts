@@ -1,6 +1,5 @@
 import { type CalendarDate, countDaysBetween, formatDate } from '@mesura/domain/dates';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../i18n/LanguageProvider';
 import { usePracticeToday } from './useClock';
 
 const MAX_DAYS_WITHOUT_YEAR = 180;

@@ -1,7 +1,7 @@
 import { formatTimeZone, formatVisitTime } from '@mesura/domain/appointments';
 import type { DateStyle, Instant } from '@mesura/domain/dates';
 import { useMemo } from 'react';
-import { useLanguage } from '../i18n/useLanguage';
+import { useLanguage } from '../i18n/LanguageProvider';
 import { getDeviceTimeZone } from '../utils/device';
 import { usePracticeTimeZone } from './useClock';
 

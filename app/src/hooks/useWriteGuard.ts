@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../api/ConnectionProvider';
 import { useAccount } from '../auth/useAccount';
 import { useOverlay } from '../components';
+import { useTranslation } from '../i18n/LanguageProvider';
 
 interface GuardedProps {
   disabled: boolean;

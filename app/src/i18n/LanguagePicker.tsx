@@ -1,7 +1,6 @@
 import { type Language, LANGUAGE_NAMES, LANGUAGES } from '@mesura/domain/language';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../components';
-import { useLanguage } from './useLanguage';
+import { useLanguage, useTranslation } from './LanguageProvider';
 
 const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 

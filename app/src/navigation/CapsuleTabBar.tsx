@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Touchable } from '../components';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { TabIcon } from './TabIcon';
 import type { TabListProps } from './tabs';
 

@@ -1,7 +1,7 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePurgeTransferredPatients } from '../hooks/usePatients';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { NotificationProvider } from '../notifications/NotificationProvider';
 import { Agenda } from '../screens/Agenda';
 import { Import } from '../screens/Import';

@@ -1,9 +1,9 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../auth/useAccount';
 import { DiaryProvider } from '../diary/DiaryProvider';
 import { PatientIdContext } from '../hooks/usePatientId';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { NotificationProvider } from '../notifications/NotificationProvider';
 import { Diary } from '../screens/Diary';
 import { LinkNutritionist } from '../screens/LinkNutritionist';

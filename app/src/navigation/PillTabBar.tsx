@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Touchable, useColumnStyle } from '../components';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { useTranslation } from '../i18n/LanguageProvider';
 import type { TabListProps } from './tabs';
 
 export function PillTabBar({ tabs, selectedTab, onSelect }: TabListProps) {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Logo, Touchable } from '../components';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { TabIcon } from './TabIcon';
 import type { TabListProps } from './tabs';
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { ForgotPassword } from '../screens/ForgotPassword';
 import { SignUp } from '../screens/SignUp';
 import { Welcome } from '../screens/Welcome';

@@ -1,11 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, type ViewStyle } from 'react-native';
 import { TabBarInsetContext } from '../components';
 import { sizes, spacing } from '../constants/theme';
 import { useIdleTickCount } from '../hooks/useIdleTickCount';
 import { useIsWide } from '../hooks/useIsWide';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { CapsuleTabBar } from './CapsuleTabBar';
 import { renderScreenLayout } from './RootStack';
 import type { TabListProps, TabName } from './tabs';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '../components';
+import { useTranslation } from '../i18n/LanguageProvider';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Offers the system's permission dialog until the user has answered it. */

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useSession } from '../auth/SessionProvider';
 import { useAccount } from '../auth/useAccount';
 import { storageKeys } from '../constants/storageKeys';
-import { useLanguage } from '../i18n/useLanguage';
+import { useLanguage } from '../i18n/LanguageProvider';
 import type { KeyValueStorage } from '../platform/storage';
 import { useServices } from '../platform/useServices';
 import { getDeviceTimeZone } from '../utils/device';

@@ -6,7 +6,7 @@ import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { colors, typography } from '../../constants/theme';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage } from '../../i18n/LanguageProvider';
 import { AppText } from '../AppText';
 import { ChartAxes } from './ChartAxes';
 import { useChartFontScale } from './ChartText';

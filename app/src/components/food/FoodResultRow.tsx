@@ -1,11 +1,10 @@
 import type { Serving } from '@mesura/domain/diary';
 import { scaleNutrients } from '@mesura/domain/nutrients';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, IconButton } from '..';
 import { colors } from '../../constants/theme';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { ServingRow } from './ServingRow';
 import { styles } from './styles';
 

@@ -1,7 +1,6 @@
 import { createUsualServing, type Serving } from '@mesura/domain/diary';
 import type { Food } from '@mesura/domain/foods';
 import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, type TextInput, View } from 'react-native';
 import {
   AppText,
@@ -17,6 +16,7 @@ import {
   Spinner,
 } from '..';
 import { layoutStyles } from '../../constants/layoutStyles';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { PagedList } from '../PagedList';
 import { FoodResultRow } from './FoodResultRow';
 import { PortionSheet } from './PortionSheet';

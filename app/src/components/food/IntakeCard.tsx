@@ -10,12 +10,11 @@ import {
   type Nutrients,
 } from '@mesura/domain/nutrients';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, ProgressBar, ProgressRing } from '..';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { colors } from '../../constants/theme';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 const MACRO_COLORS: Record<Macronutrient, string> = {

@@ -1,12 +1,11 @@
 import { type Meal, MEAL_NAMES } from '@mesura/domain/diary';
 import { formatNutrient } from '@mesura/domain/nutrients';
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, DividedList, Icon, IconButton, type IconName } from '..';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { colors } from '../../constants/theme';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 const MEAL_ICONS: Record<Meal, IconName> = {

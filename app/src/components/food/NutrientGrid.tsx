@@ -1,8 +1,7 @@
 import { formatNutrient, NUTRIENT_NAMES, type Nutrients, OPTIONAL_NUTRIENTS } from '@mesura/domain/nutrients';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, LabelledValue } from '..';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 const LISTED_NUTRIENTS = ['kcal', ...OPTIONAL_NUTRIENTS] as const;

@@ -1,9 +1,8 @@
 import { calculatePortionGrams, formatHouseholdQuantity, stepPortionGrams } from '@mesura/domain/diary';
 import type { Portion } from '@mesura/domain/foods';
 import { formatShortNumber } from '@mesura/domain/numbers';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup, FieldFrame } from '..';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { Stepper } from './Stepper';
 
 interface PortionPickerProps {

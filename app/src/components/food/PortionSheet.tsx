@@ -3,11 +3,10 @@ import type { Portion } from '@mesura/domain/foods';
 import { isInRange } from '@mesura/domain/numbers';
 import { formatNutrient, MACRONUTRIENTS, NUTRIENT_NAMES, scaleNutrients } from '@mesura/domain/nutrients';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, FormSheet, NumberField, type SheetProps, useSchemaForm } from '..';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { PortionPicker } from './PortionPicker';
 
 const PREVIEW_NUTRIENTS = ['kcal', ...MACRONUTRIENTS] as const;

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Touchable } from '..';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 interface ServingRowProps extends PropsWithChildren {

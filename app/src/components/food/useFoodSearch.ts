@@ -1,7 +1,7 @@
 import type { Food } from '@mesura/domain/foods';
 import { useMemo } from 'react';
 import { useFoodCatalog } from '../../hooks/useFoodCatalog';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage } from '../../i18n/LanguageProvider';
 
 const RESULT_LIMIT = 40;
 

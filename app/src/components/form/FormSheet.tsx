@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/ConnectionProvider';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { Banner } from '../Banner';
 import type { ButtonVariant } from '../Button';
 import { useOverlay } from '../overlay/useOverlay';

@@ -1,7 +1,7 @@
 import { type Ref, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { sizes } from '../../constants/theme';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { IconButton } from '../IconButton';
 import { FieldFrame } from './FieldFrame';
 import { FormContext } from './formContext';

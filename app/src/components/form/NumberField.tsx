@@ -1,8 +1,7 @@
 import { formatEditableNumber, type NumberRange, type ParsedDecimal, parseDecimal } from '@mesura/domain/numbers';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { LabelledInput } from './LabelledInput';
 import { type FieldProps, useField } from './useField';
 

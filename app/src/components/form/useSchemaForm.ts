@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, set, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { ApiError, describeError } from '../../api/errors';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage } from '../../i18n/LanguageProvider';
 import type { FormHandle } from './formContext';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> {

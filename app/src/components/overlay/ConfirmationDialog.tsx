@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Columns } from '../Columns';

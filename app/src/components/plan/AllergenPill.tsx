@@ -1,7 +1,7 @@
 import type { Allergies } from '@mesura/domain/evaluations';
 import { describeAllergenFlag, findAllergenFlag, type PlanFood } from '@mesura/domain/plans';
 import { Pill } from '..';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage } from '../../i18n/LanguageProvider';
 
 /** Renders nothing when `allergies` does not flag `food`. */
 export function AllergenPill({ food, allergies }: { food: PlanFood; allergies: Allergies }) {

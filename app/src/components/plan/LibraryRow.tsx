@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, type IconName, ListRow, useOverlay } from '..';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 interface LibraryRowProps {
   icon: IconName;

@@ -1,10 +1,9 @@
 import { formatWeekdays, type Menu } from '@mesura/domain/plans';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, ChipGroup } from '..';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 interface MenuSelectorProps extends PropsWithChildren {
   menus: Menu[];

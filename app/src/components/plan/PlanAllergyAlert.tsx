@@ -1,11 +1,10 @@
 import { describeAllergies } from '@mesura/domain/evaluations';
 import { listAllergenFlags } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '..';
 import { useAccount } from '../../auth/useAccount';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useCurrentPlan } from '../../hooks/usePlans';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 /** Warns either role when a new allergy, or a correction to a food's allergens, concerns the plan in force. */
 export function PlanAllergyAlert() {

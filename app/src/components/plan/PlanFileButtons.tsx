@@ -1,11 +1,11 @@
 import { planRoutes, type PlanVersion } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '..';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useExportDefaults } from '../../hooks/useExportDefaults';
 import { useFileActions } from '../../hooks/useFileActions';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 /** Prints or shares a published plan with its shopping list. */
 export function PlanFileButtons({ version }: { version: PlanVersion }) {

@@ -1,9 +1,8 @@
 import type { Allergies } from '@mesura/domain/evaluations';
 import { getServingAmount, type PlanServing } from '@mesura/domain/plans';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '..';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { ServingRow } from '../food/ServingRow';
 import { AllergenPill } from './AllergenPill';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { sizes, spacing } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { IconButton } from '../IconButton';

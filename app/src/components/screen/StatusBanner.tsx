@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { AccountContext } from '../../auth/useAccount';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 

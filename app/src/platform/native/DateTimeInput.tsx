@@ -2,12 +2,11 @@ import { formatDate, getCalendarDate, parseCalendarDate } from '@mesura/domain/d
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { AppText, Button, Icon, IconButton, Sheet, Touchable } from '../../components';
 import { inputStyles } from '../../components/form/inputStyles';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import type { DateTimeInputProps } from '../services';
 
 const DEFAULT_TIME = '09:00';

@@ -1,10 +1,10 @@
 import { type PropsWithChildren, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, ChipGroup, FloatingButton, Screen, useColumnStyle } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { AgendaHeader } from './AgendaHeader';
 import { AgendaList } from './AgendaList';
 import { styles } from './styles';

@@ -1,12 +1,11 @@
 import { type CalendarDate, formatDate } from '@mesura/domain/dates';
 import { calendarDateSchema } from '@mesura/domain/validation';
 import { type PropsWithChildren, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Button, DateField, FormSheet, IconButton, ScreenHeader, useSchemaForm, WeekButtons } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useTimeZoneLabel } from '../../hooks/useVisitTime';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import type { AgendaDate } from './useAgendaDate';
 
 const dateFormSchema = z.object({ date: calendarDateSchema });

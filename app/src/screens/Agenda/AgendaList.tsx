@@ -1,7 +1,6 @@
 import { AGENDA_DAY_COUNT, type Appointment, type WithClockTime } from '@mesura/domain/appointments';
 import { addCalendarDays, type CalendarDate, countDaysBetween, formatDate } from '@mesura/domain/dates';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, EmptyState, LongList, QueryView, useBottomPadding, WeekSelector } from '../../components';
 import { DaySwipeArea } from '../../components/DaySwipeArea';
@@ -9,7 +8,7 @@ import { APPOINTMENT_TONES } from '../../constants/appointmentTones';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { tones } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 import { UnmarkedVisitsButton } from './UnmarkedVisits';
 import type { AgendaDate } from './useAgendaDate';

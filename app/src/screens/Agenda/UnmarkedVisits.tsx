@@ -1,12 +1,12 @@
 import type { Appointment } from '@mesura/domain/appointments';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Columns, Icon, IconButton, ListRow, Sheet, Touchable } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useUnmarkedAppointments } from '../../hooks/useAppointments';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 import { useMarkVisit } from './useMarkVisit';
 import type { OpenSheetProps } from './VisitSheets';

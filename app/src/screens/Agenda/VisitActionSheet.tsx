@@ -1,9 +1,9 @@
 import { type Appointment, canMarkDone, hasStarted, isLive } from '@mesura/domain/appointments';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet, type ListRowProps } from '../../components';
 import { useNow, usePracticeTimeZone } from '../../hooks/useClock';
 import { useConfirmCancellation } from '../../hooks/useConfirmCancellation';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { VisitRow } from '../PatientVisits/VisitRow';
 import { useMarkVisit } from './useMarkVisit';
 import type { OpenSheetProps } from './VisitSheets';

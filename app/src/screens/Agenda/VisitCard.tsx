@@ -1,11 +1,11 @@
 import type { Appointment, WithClockTime } from '@mesura/domain/appointments';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, IconButton, Pill, Touchable } from '../../components';
 import { APPOINTMENT_TONES } from '../../constants/appointmentTones';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { tones } from '../../constants/theme';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useOpenPatient } from '../../navigation/useOpenPatient';
 import { styles } from './styles';
 import type { OpenSheetProps } from './VisitSheets';

@@ -6,7 +6,7 @@ import { usePractice } from '../../auth/useAccount';
 import { AppText, QueryView, Touchable } from '../../components';
 import { useNow } from '../../hooks/useClock';
 import { useWeekSlots } from '../../hooks/useWeekSlots';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage } from '../../i18n/LanguageProvider';
 import { DayColumn } from './DayColumn';
 import { getHourRange, getOffset } from './gridGeometry';
 import { styles } from './styles';

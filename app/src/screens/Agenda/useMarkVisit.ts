@@ -1,7 +1,7 @@
 import { type Appointment, type StatusChange, statusChangeSchema } from '@mesura/domain/appointments';
-import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../components';
 import { useMarkAppointment } from '../../hooks/useAppointments';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 /** Returns a function that sets the visit's status and offers to undo that. */
 export function useMarkVisit(appointment: Appointment): (status: StatusChange['status']) => Promise<void> {

@@ -1,8 +1,8 @@
 import { DEFAULT_DURATION_MIN, DURATION_RANGE, durationSchema } from '@mesura/domain/appointments';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChipGroup, FormSheet, NumberField, TextField, useField } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { PatientField } from './PatientField';
 import { StartField } from './StartField';
 import { styles } from './styles';

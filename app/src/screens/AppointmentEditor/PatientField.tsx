@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { LabelledValue, QueryView, SearchChoiceField } from '../../components';
 import { usePatients } from '../../hooks/usePatients';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import type { AppointmentFormControl } from './useAppointmentForm';
 
 export function PatientField({ control, isFixed }: { control: AppointmentFormControl; isFixed: boolean }) {

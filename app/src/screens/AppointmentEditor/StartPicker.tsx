@@ -3,7 +3,6 @@ import { addCalendarDays, type CalendarDate, formatDate } from '@mesura/domain/d
 import type { ClockTime } from '@mesura/domain/practices';
 import { calendarDateSchema } from '@mesura/domain/validation';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, Chip, ChipGroup, Columns, FieldFrame, QueryView, WeekButtons, WeekSelector } from '../../components';
@@ -13,7 +12,7 @@ import { useAgenda } from '../../hooks/useAppointments';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useTimeZoneLabel } from '../../hooks/useVisitTime';
 import { useWeekSlots } from '../../hooks/useWeekSlots';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useServices } from '../../platform/useServices';
 
 const FOLLOW_UP_WEEK_COUNTS = [1, 2, 4];

@@ -9,13 +9,13 @@ import { type CalendarDate, formatTime, getCalendarDate } from '@mesura/domain/d
 import { type ClockTime, clockTimeSchema, type Practice } from '@mesura/domain/practices';
 import { calendarDateSchema } from '@mesura/domain/validation';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { usePractice } from '../../auth/useAccount';
 import { useOverlay, useSchemaForm } from '../../components';
 import { useBookAppointment, useUpdateAppointment } from '../../hooks/useAppointments';
 import { useClientId } from '../../hooks/useClientId';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useNotificationPermission } from '../../notifications/useNotificationPermission';
 
 const formSchema = bookingSchema

@@ -1,8 +1,8 @@
 import type { PatientAttention } from '@mesura/domain/attention';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Avatar, Card, EmptyState, Icon, LongList, Touchable, useBottomPadding } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useOpenPatient } from '../../navigation/useOpenPatient';
 import { getAttentionTone } from './reasonAppearances';
 import { ReasonList } from './ReasonList';

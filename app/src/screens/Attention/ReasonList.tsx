@@ -1,9 +1,9 @@
 import type { AttentionReason, PatientAttention } from '@mesura/domain/attention';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, DividedList, Icon, IconButton } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { tones } from '../../constants/theme';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { REASON_APPEARANCES } from './reasonAppearances';
 import { styles } from './styles';
 import type { ReasonActions } from './useReasonActions';

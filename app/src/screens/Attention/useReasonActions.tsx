@@ -1,9 +1,9 @@
 import { type ReasonKind, SNOOZE_DAYS } from '@mesura/domain/attention';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../components';
 import { useResendInvite, useSetSnoozed } from '../../hooks/useAttention';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useOpenPatient } from '../../navigation/useOpenPatient';
 import { AppointmentEditor } from '../AppointmentEditor';
 

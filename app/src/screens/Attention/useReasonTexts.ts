@@ -1,8 +1,7 @@
 import type { AttentionReason } from '@mesura/domain/attention';
 import { formatMetricChange, METRIC_NAMES } from '@mesura/domain/measurements';
-import { useTranslation } from 'react-i18next';
 import { useDateTexts } from '../../hooks/useDateTexts';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 export type ReasonTexts = ReturnType<typeof useReasonTexts>;
 

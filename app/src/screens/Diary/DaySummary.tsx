@@ -2,7 +2,6 @@ import { calculateRemainingKcal, type DiaryDay, findTargetOnDate } from '@mesura
 import { formatNumber } from '@mesura/domain/numbers';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Banner, Button, Card, Pill, Sheet, Spinner } from '../../components';
 import { IntakeCard } from '../../components/food/IntakeCard';
@@ -13,7 +12,7 @@ import { useQueuedChanges } from '../../diary/useDiaryQueue';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useTargets } from '../../hooks/useTargets';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 export function DaySummary({ day, weekQuery }: { day: DiaryDay; weekQuery: UseQueryResult }) {

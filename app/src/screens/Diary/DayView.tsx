@@ -1,7 +1,6 @@
 import { addCalendarDays, type CalendarDate } from '@mesura/domain/dates';
 import { type DiaryEntry, type EntrySlot, isWaterEntry, MEALS } from '@mesura/domain/diary';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Columns, Screen, ScrollContent, WeekSelector } from '../../components';
 import { DaySwipeArea } from '../../components/DaySwipeArea';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
@@ -10,6 +9,7 @@ import { useToday } from '../../hooks/useClock';
 import { useDateParam } from '../../hooks/useDateParam';
 import { useDiaryDay } from '../../hooks/useDiary';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { DiaryCommentCard } from '../DiaryComment';
 import { DaySummary } from './DaySummary';
 import { DiaryHeader } from './DiaryHeader';

@@ -1,9 +1,8 @@
 import { addCalendarDays, type CalendarDate, formatDate } from '@mesura/domain/dates';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, ScreenHeader } from '../../components';
 import { colors } from '../../constants/theme';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 interface DiaryHeaderProps {

@@ -1,11 +1,11 @@
 import { type DiaryDay, type DiaryEntry, type Meal, summarizeMeal } from '@mesura/domain/diary';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Pill, useOverlay } from '../../components';
 import { MealCard } from '../../components/food/MealCard';
 import { ServingRow } from '../../components/food/ServingRow';
 import type { DeviceEntry } from '../../diary/applyQueuedChanges';
 import { useDiaryActions } from '../../hooks/useDiary';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { AteAsPlannedButton } from '../Plan';
 import { styles } from './styles';
 

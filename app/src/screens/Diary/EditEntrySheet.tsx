@@ -1,11 +1,10 @@
 import { createServingEntry, type DiaryEntry, type EntrySlot, getEntryServing } from '@mesura/domain/diary';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, useOverlay } from '../../components';
 import { PortionSheet } from '../../components/food/PortionSheet';
 import { useDiaryActions } from '../../hooks/useDiary';
 import { useFoodCatalog } from '../../hooks/useFoodCatalog';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { FreeTextSheet } from './FreeTextSheet';
 import { SlotFields } from './SlotFields';
 

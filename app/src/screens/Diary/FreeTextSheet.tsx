@@ -6,9 +6,8 @@ import {
   GRAMS_RANGE,
 } from '@mesura/domain/diary';
 import { MACRONUTRIENTS, NUTRIENT_NAMES } from '@mesura/domain/nutrients';
-import { useTranslation } from 'react-i18next';
 import { Columns, FormSheet, NumberField, type SheetProps, TextField, useSchemaForm } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 interface FreeTextSheetProps extends Omit<SheetProps, 'isFullHeight'> {
   defaultValues: Partial<FreeTextFood>;

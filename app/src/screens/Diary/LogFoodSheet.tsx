@@ -8,13 +8,12 @@ import {
 } from '@mesura/domain/diary';
 import { formatNumber } from '@mesura/domain/numbers';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components';
 import { FoodSearchSheet, type ServingList } from '../../components/food/FoodSearchSheet';
 import { colors } from '../../constants/theme';
 import { useDiaryActions, useDiaryDay } from '../../hooks/useDiary';
 import { useFavouriteServings } from '../../hooks/useFavouriteServings';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { FreeTextSheet } from './FreeTextSheet';
 import { useRecentServings } from './useRecentServings';
 

@@ -1,9 +1,8 @@
 import { formatDate } from '@mesura/domain/dates';
 import type { DiaryEntry } from '@mesura/domain/diary';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '../../components';
 import { useQueuedChanges } from '../../diary/useDiaryQueue';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 /** Names the first entry that the server refused, because its day may not be the one on screen. */
 export function RefusedEntryBanner({ onOpenEntry }: { onOpenEntry(entry: DiaryEntry): void }) {

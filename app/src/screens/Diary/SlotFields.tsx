@@ -1,9 +1,8 @@
 import { addCalendarDays, formatDate } from '@mesura/domain/dates';
 import { type EntrySlot, MEAL_NAMES, MEALS } from '@mesura/domain/diary';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup, FieldFrame } from '../../components';
 import { Stepper } from '../../components/food/Stepper';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 export function SlotFields({ slot, onChange }: { slot: EntrySlot; onChange(slot: EntrySlot): void }) {
   const { t } = useTranslation();

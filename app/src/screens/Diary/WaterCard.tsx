@@ -1,11 +1,10 @@
 import { createWaterEntry, type DiaryDay, formatWaterVolume, WATER_GLASS_ML } from '@mesura/domain/diary';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Icon, IconButton } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { colors } from '../../constants/theme';
 import { useDiaryActions } from '../../hooks/useDiary';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 export function WaterCard({ day }: { day: DiaryDay }) {

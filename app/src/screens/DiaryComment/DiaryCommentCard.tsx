@@ -1,6 +1,5 @@
 import type { CalendarDate } from '@mesura/domain/dates';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../auth/useAccount';
 import { AppText, Button, Card, IconButton, Pill, useOverlay } from '../../components';
@@ -8,6 +7,7 @@ import { layoutStyles } from '../../constants/layoutStyles';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useDeleteDiaryComment, useDiaryComments } from '../../hooks/useVisits';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { DiaryCommentSheet } from './DiaryCommentSheet';
 
 export function DiaryCommentCard({ date }: { date: CalendarDate }) {

@@ -1,11 +1,10 @@
 import { type CalendarDate, formatDate } from '@mesura/domain/dates';
 import { diaryCommentInputSchema } from '@mesura/domain/visits';
-import { useTranslation } from 'react-i18next';
 import { FormSheet, Pill, TextField, useSchemaForm } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useCreateDiaryComment } from '../../hooks/useVisits';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 export function DiaryCommentSheet({ date, onClose }: { date: CalendarDate; onClose(): void }) {
   const { t } = useTranslation();

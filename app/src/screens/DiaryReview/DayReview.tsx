@@ -1,13 +1,12 @@
 import { formatDate } from '@mesura/domain/dates';
 import { type DiaryDay, formatWaterVolume, MEALS, type PlanTarget, summarizeMeal } from '@mesura/domain/diary';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, EmptyState, Pill } from '../../components';
 import { IntakeCard } from '../../components/food/IntakeCard';
 import { MealCard } from '../../components/food/MealCard';
 import { ServingRow } from '../../components/food/ServingRow';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { DiaryCommentCard } from '../DiaryComment';
 
 export function DayReview({ day, target }: { day: DiaryDay; target: PlanTarget | undefined }) {

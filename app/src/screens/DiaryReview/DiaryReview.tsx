@@ -1,6 +1,6 @@
 import { type NavigationProp, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup, ScrollContent } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import type { ProfileTabParams } from '../../navigation/types';
 import { PlanOverview } from '../PlanOverview';
 import { WeekReview } from './WeekReview';

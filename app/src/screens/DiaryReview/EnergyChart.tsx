@@ -3,12 +3,11 @@ import { type DiaryDay, findTargetOnDate, type PlanTarget } from '@mesura/domain
 import { formatNumber } from '@mesura/domain/numbers';
 import { formatNutrient } from '@mesura/domain/nutrients';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Touchable } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { PLOT_HEIGHT, styles } from './styles';
 
 const AXIS_STEP_KCAL = 500;

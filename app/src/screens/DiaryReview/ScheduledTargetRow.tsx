@@ -1,11 +1,10 @@
 import { formatDate } from '@mesura/domain/dates';
 import type { PlanTarget } from '@mesura/domain/diary';
 import { formatNumber } from '@mesura/domain/numbers';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, useOverlay } from '../../components';
 import { useCancelTarget } from '../../hooks/useTargets';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 export function ScheduledTargetRow({ target }: { target: PlanTarget }) {
   const { t } = useTranslation();

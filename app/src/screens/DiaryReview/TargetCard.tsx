@@ -3,12 +3,11 @@ import { findTargetOnDate, type PlanTarget } from '@mesura/domain/diary';
 import { formatNutrient } from '@mesura/domain/nutrients';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Card, QueryView } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { TargetSheet } from '../PlanTarget';
 import { ScheduledTargetRow } from './ScheduledTargetRow';
 

@@ -2,7 +2,6 @@ import { addCalendarDays, type CalendarDate, formatDate, listWeekDates } from '@
 import { averageLoggedDays, findTargetOnDate, listLoggedDays, summarizeDay } from '@mesura/domain/diary';
 import type { Language } from '@mesura/domain/language';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Card, Columns, Pill, QueryView, WeekButtons } from '../../components';
 import { NutrientGrid } from '../../components/food/NutrientGrid';
@@ -13,7 +12,7 @@ import { useDiaryWeek } from '../../hooks/useDiary';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useTargets } from '../../hooks/useTargets';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { DayReview } from './DayReview';
 import { EnergyChart } from './EnergyChart';
 import { styles } from './styles';

@@ -1,12 +1,11 @@
 import { describeAllergies, getCurrentAllergies } from '@mesura/domain/evaluations';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Pill, Sheet } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useEvaluations } from '../../hooks/useEvaluations';
 import { usePatientId } from '../../hooks/usePatientId';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 /** Keeps the fixed header to two lines of allergies on a phone. */
 const MAX_CHARACTER_COUNT = 60;

@@ -1,7 +1,6 @@
 import { describeAnswers, type DescribedAnswer, type EvaluationAnswers } from '@mesura/domain/evaluations';
-import { useTranslation } from 'react-i18next';
 import { Card, Columns, LabelledValue } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 function renderAnswer({ label, value }: DescribedAnswer) {

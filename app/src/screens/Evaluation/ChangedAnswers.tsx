@@ -1,8 +1,7 @@
 import { type Evaluation, listChangedAnswers } from '@mesura/domain/evaluations';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 export function ChangedAnswers({ previous, current }: { previous: Evaluation; current: Evaluation }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, QueryView, ScrollContent, TabToolbar } from '../../components';
 import { useEvaluations } from '../../hooks/useEvaluations';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { EvaluationOverview } from './EvaluationOverview';
 import { EvaluationSheet } from './EvaluationSheet';
 

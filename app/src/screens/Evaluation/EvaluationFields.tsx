@@ -8,7 +8,6 @@ import {
   SMOKING_STATUS_NAMES,
 } from '@mesura/domain/evaluations';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   AppText,
@@ -20,7 +19,7 @@ import {
   VisibleToPatientPill,
 } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 interface FieldsProps {
   control: Control<EvaluationInput, unknown, EvaluationInput>;

@@ -1,8 +1,7 @@
 import { formatDate } from '@mesura/domain/dates';
 import type { Evaluation } from '@mesura/domain/evaluations';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { AnswerCards } from './AnswerCards';
 import { VersionsCard } from './VersionsCard';
 

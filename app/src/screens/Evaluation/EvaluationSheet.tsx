@@ -1,13 +1,12 @@
 import { formatDate } from '@mesura/domain/dates';
 import { type Evaluation, evaluationInputSchema } from '@mesura/domain/evaluations';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Banner, DateField, FormSheet, useSchemaForm } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useCreateEvaluation } from '../../hooks/useEvaluations';
 import { usePatientId } from '../../hooks/usePatientId';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { ClinicalHistoryFields, HabitFields } from './EvaluationFields';
 
 /** The form of a new version, which starts from the answers of `current`. */

@@ -1,10 +1,9 @@
 import { formatDate } from '@mesura/domain/dates';
 import type { Evaluation } from '@mesura/domain/evaluations';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ListRow, PagedList, Pill, Sheet } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { AnswerCards } from './AnswerCards';
 import { ChangedAnswers } from './ChangedAnswers';
 

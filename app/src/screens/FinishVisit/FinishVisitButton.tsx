@@ -1,11 +1,11 @@
 import { type Appointment, canMarkDone, isLive } from '@mesura/domain/appointments';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { usePatientAppointments } from '../../hooks/useAppointments';
 import { useNow, usePracticeTimeZone } from '../../hooks/useClock';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { FinishVisitSheet } from './FinishVisitSheet';
 
 /** Shows only while the patient has an unmarked visit with this practice, today or earlier. */

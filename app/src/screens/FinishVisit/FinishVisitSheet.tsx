@@ -1,6 +1,5 @@
 import { type Appointment, isUpcoming } from '@mesura/domain/appointments';
 import type { Measurement } from '@mesura/domain/measurements';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Avatar, FormSheet, Pill, Sheet, Spinner, TextField, VisibleToPatientPill } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
@@ -9,6 +8,7 @@ import { useNow } from '../../hooks/useClock';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { PatientIdContext } from '../../hooks/usePatientId';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { StartField } from '../AppointmentEditor';
 import { MeasurementFields } from '../Measurements';
 import { NoteField } from '../VisitBrief/NoteField';

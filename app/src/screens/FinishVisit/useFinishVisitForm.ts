@@ -6,13 +6,13 @@ import { recommendationInputSchema } from '@mesura/domain/recommendations';
 import { calendarDateSchema } from '@mesura/domain/validation';
 import { visitOutcomeSchema } from '@mesura/domain/visits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { usePractice } from '../../auth/useAccount';
 import { useOverlay, useSchemaForm } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useFinishVisit } from '../../hooks/useVisits';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useJumpConfirmation } from '../Measurements';
 
 const DEFAULT_FOLLOW_UP_DAYS = 14;

@@ -1,6 +1,5 @@
 import { resetRequestSchema } from '@mesura/domain/accounts';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   AppText,
@@ -14,6 +13,7 @@ import {
 } from '../../components';
 import { sizes } from '../../constants/theme';
 import { useAuthActions } from '../../hooks/useAuthActions';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { NewPasswordForm } from './NewPasswordForm';
 import { styles } from './styles';
 

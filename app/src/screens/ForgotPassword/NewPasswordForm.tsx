@@ -1,7 +1,7 @@
 import { PASSWORD_LENGTH, passwordResetSchema, RESET_CODE_TTL_MINUTES } from '@mesura/domain/accounts';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, Form, SubmitButton, TextField, useSchemaForm } from '../../components';
 import { useAuthActions } from '../../hooks/useAuthActions';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 export function NewPasswordForm({ email, onRestart }: { email: string; onRestart(): void }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { CalendarDate } from '@mesura/domain/dates';
 import type { Goal } from '@mesura/domain/goals';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, useOverlay } from '../../components';
 import { useUpdateGoal } from '../../hooks/useGoals';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { GoalProgress } from './GoalProgress';
 import { styles } from './styles';
 

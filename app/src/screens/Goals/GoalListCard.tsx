@@ -1,9 +1,9 @@
 import type { Goal } from '@mesura/domain/goals';
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, QueryView } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useGoals } from '../../hooks/useGoals';
 import { usePatientId } from '../../hooks/usePatientId';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { GoalProgress } from './GoalProgress';
 
 /** The patient's read-only view of their goals: all of them, or those that `selectGoals` returns. */

@@ -1,12 +1,11 @@
 import { type CalendarDate, formatDate } from '@mesura/domain/dates';
 import { type Goal, isGoalOverdue } from '@mesura/domain/goals';
 import { formatShortMetricValue } from '@mesura/domain/measurements';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Pill, ProgressBar } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { colors } from '../../constants/theme';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 export function GoalProgress({ goal, today }: { goal: Goal; today: CalendarDate }) {

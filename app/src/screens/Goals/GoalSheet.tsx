@@ -1,7 +1,6 @@
 import { type Goal, GOAL_METRICS, goalInputSchema, type GoalMetric } from '@mesura/domain/goals';
 import { findLatestValue, type Measurement, METRIC_RANGES } from '@mesura/domain/measurements';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   ChipGroup,
   Columns,
@@ -16,6 +15,7 @@ import {
 import { useClientId } from '../../hooks/useClientId';
 import { useCreateGoal, useUpdateGoal } from '../../hooks/useGoals';
 import { usePatientId } from '../../hooks/usePatientId';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 interface GoalSheetProps {
   /** The goal to edit. Without it the form adds one. */

@@ -1,12 +1,12 @@
 import type { Goal } from '@mesura/domain/goals';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText, Button, Columns, EmptyState, QueryView, ScrollContent, TabToolbar } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useGoals } from '../../hooks/useGoals';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { GoalCard } from './GoalCard';
 import { GoalSheet } from './GoalSheet';
 

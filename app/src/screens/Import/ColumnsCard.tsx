@@ -6,10 +6,9 @@ import {
   remapColumn,
 } from '@mesura/domain/imports';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, DividedList, ListRow, Pill } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { FieldSheet } from './FieldSheet';
 import { styles } from './styles';
 

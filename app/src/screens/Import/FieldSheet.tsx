@@ -1,9 +1,8 @@
 import { formatFieldName, type ImportField, PATIENT_FIELDS, READING_FIELDS } from '@mesura/domain/imports';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipGroup, FieldFrame, Sheet } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 const SCALE_GROUPS = [{ labelKey: 'imports.readingFields', fields: READING_FIELDS }] as const;
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, Icon } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { colors } from '../../constants/theme';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 interface FileCardProps {

@@ -4,11 +4,10 @@ import {
   METRIC_NAMES,
   METRIC_RANGES,
 } from '@mesura/domain/measurements';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Form, NumberField, SubmitButton, useSchemaForm } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { QuestionCard } from './QuestionCard';
 
 const heightSchema = measurementInputSchema.pick({ heightCm: true });

@@ -1,10 +1,10 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '@mesura/domain/imports';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { Screen, ScreenHeader, useOverlay } from '../../components';
 import type { ImportFile } from '../../hooks/useImports';
 import { usePatient } from '../../hooks/usePatients';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import type { RootScreenProps } from '../../navigation/types';
 import { useServices } from '../../platform/useServices';
 import { ImportIntro } from './ImportIntro';

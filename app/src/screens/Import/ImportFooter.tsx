@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError } from '../../api/errors';
 import { AppText, Banner, Button, useBottomPadding, useColumnStyle } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 interface ImportFooterProps {

@@ -1,7 +1,7 @@
 import { MAX_IMPORT_MEGABYTES } from '@mesura/domain/imports';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Columns, DividedList, EmptyState, ListRow, ScrollContent } from '../../components';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { COLUMN_MIN_WIDTH, styles } from './styles';
 
 interface ImportIntroProps {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, ProgressBar } from '../../components';
 import { useImportProgress } from '../../hooks/useImports';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 export function ImportProgress({ fileName }: { fileName: string }) {

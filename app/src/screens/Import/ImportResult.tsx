@@ -1,8 +1,8 @@
 import type { ImportSummary } from '@mesura/domain/imports';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Columns, EmptyState, ScrollContent } from '../../components';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useOpenPatient } from '../../navigation/useOpenPatient';
 import { ImportTotals } from './ImportTotals';
 import { ProblemsCard } from './ProblemsCard';

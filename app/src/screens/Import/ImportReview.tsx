@@ -1,9 +1,9 @@
 import type { ImportQuery } from '@mesura/domain/imports';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ApiError, describeError } from '../../api/errors';
 import { Banner, Columns, EmptyState, QueryView, ScrollContent, Spinner } from '../../components';
 import { type ImportFile, useImportPreview, useSaveImport } from '../../hooks/useImports';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { ColumnsCard } from './ColumnsCard';
 import { FileCard } from './FileCard';
 import { ImportFooter } from './ImportFooter';

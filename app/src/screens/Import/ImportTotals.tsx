@@ -1,8 +1,7 @@
 import type { ImportSummary } from '@mesura/domain/imports';
 import { formatNumber } from '@mesura/domain/numbers';
-import { useTranslation } from 'react-i18next';
 import { Columns, StatTile } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 export interface SummaryProps {
   summary: ImportSummary;

@@ -3,9 +3,8 @@ import type { ImportedPatient } from '@mesura/domain/imports';
 import type { Language } from '@mesura/domain/language';
 import { SEX_NAMES } from '@mesura/domain/patients';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText, ListRow, PagedList, Pill, Sheet } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { MeasurementPreview } from './MeasurementPreview';
 import { INITIAL_ROW_COUNT } from './styles';
 

@@ -1,7 +1,6 @@
 import { formatFieldName } from '@mesura/domain/imports';
-import { useTranslation } from 'react-i18next';
 import { Banner, Card } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { ImportTotals, type SummaryProps } from './ImportTotals';
 import { MeasurementPreview } from './MeasurementPreview';
 import { PatientPreview } from './PatientPreview';

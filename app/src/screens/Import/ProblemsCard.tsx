@@ -1,9 +1,8 @@
 import type { ImportSummary } from '@mesura/domain/imports';
 import { formatNumber } from '@mesura/domain/numbers';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, PagedList, Pill } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { INITIAL_ROW_COUNT, styles } from './styles';
 
 export function ProblemsCard({ summary: { problems, problemCount } }: { summary: ImportSummary }) {

@@ -1,8 +1,7 @@
 import { formatDate } from '@mesura/domain/dates';
 import { DATE_ORDERS, type ImportQuery, type ImportSummary, NAMESAKE_POLICIES } from '@mesura/domain/imports';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup, type ChoiceOption } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { HeightQuestion } from './HeightQuestion';
 import { QuestionCard } from './QuestionCard';
 

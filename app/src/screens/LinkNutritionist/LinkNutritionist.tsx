@@ -1,5 +1,4 @@
 import { type InviteRedemption, inviteRedemptionSchema } from '@mesura/domain/invites';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { useAccount } from '../../auth/useAccount';
@@ -20,6 +19,7 @@ import {
 import { sizes } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
 import { useBirthDateChallenge, usePreviewInvite, useRedeemInvite } from '../../hooks/useInvites';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import type { RootScreenProps } from '../../navigation/types';
 import { styles } from './styles';
 import { TransferPreview } from './TransferPreview';

@@ -1,11 +1,10 @@
 import { formatDate, formatTime, getCalendarDate } from '@mesura/domain/dates';
 import type { InvitePreview } from '@mesura/domain/invites';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../auth/useAccount';
 import { AppText, Banner, Card, Icon, type IconName, Pill } from '../../components';
 import { usePracticeTimeZone } from '../../hooks/useClock';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 function Consequence({ icon, text }: { icon: IconName; text: string }) {

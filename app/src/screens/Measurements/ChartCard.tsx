@@ -1,9 +1,9 @@
 import { findChartGoal, type Goal } from '@mesura/domain/goals';
 import { listMetricValues, type Measurement, type Metric, METRICS } from '@mesura/domain/measurements';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Card, ChipGroup, EmptyState } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { MetricChart } from './MetricChart';
 import { styles } from './styles';
 

@@ -4,13 +4,12 @@ import type { Language } from '@mesura/domain/language';
 import { formatMetricValue, type Measurement } from '@mesura/domain/measurements';
 import { formatNumber } from '@mesura/domain/numbers';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Columns, Pill } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { usePatientId } from '../../hooks/usePatientId';
 import { usePatient } from '../../hooks/usePatients';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 const REFERENCE_CLASSES: IndicatorClass[] = ['normal', 'notIncreased', 'healthy'];
 

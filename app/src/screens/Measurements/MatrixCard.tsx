@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, QueryView } from '../../components';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { usePatientId } from '../../hooks/usePatientId';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { MatrixTable } from './MatrixTable';
 
 /** The progress matrix of the patient on screen. `action` is shown once there is a measurement. */

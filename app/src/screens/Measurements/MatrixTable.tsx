@@ -8,13 +8,12 @@ import {
   type Measurement,
 } from '@mesura/domain/measurements';
 import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components';
 import { useChartFontScale } from '../../components/chart/ChartText';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { MatrixGrid, MIN_COLUMN_WIDTH, ROW_HEIGHT } from './MatrixGrid';
 import { styles } from './styles';
 

@@ -9,9 +9,8 @@ import {
 import { calendarDateSchema } from '@mesura/domain/validation';
 import { useState } from 'react';
 import { type Control, type Path, useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button, Columns, NumberField, Pill } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { SkinfoldSheet } from './SkinfoldSheet';
 import { styles } from './styles';
 

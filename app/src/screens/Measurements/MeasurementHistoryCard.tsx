@@ -1,10 +1,9 @@
 import { formatDate } from '@mesura/domain/dates';
 import { formatMetricValue, formatShortMetricValue, type Measurement } from '@mesura/domain/measurements';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, Icon, ListRow, type ListRowProps, PagedList } from '../../components';
 import { colors } from '../../constants/theme';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 const DETAIL_METRICS = ['heightCm', 'waistCm', 'hipCm', 'bodyFatPct'] as const;
 

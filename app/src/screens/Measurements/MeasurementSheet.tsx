@@ -1,14 +1,13 @@
 import { formatDate } from '@mesura/domain/dates';
 import { type Measurement, measurementInputSchema } from '@mesura/domain/measurements';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button, DateField, FormSheet, useOverlay, useSchemaForm, VisibleToPatientPill } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useCreateMeasurement, useDeleteMeasurement, useUpdateMeasurement } from '../../hooks/useMeasurements';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { MeasurementFields } from './MeasurementFields';
 import { useJumpConfirmation } from './useJumpConfirmation';
 

@@ -1,12 +1,12 @@
 import type { Measurement } from '@mesura/domain/measurements';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Deferred, EmptyState, QueryView, ScrollContent, TabToolbar } from '../../components';
 import { useGoals } from '../../hooks/useGoals';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { ImportScaleButton } from '../Import';
 import { PrintMatrixButton } from '../Reports/PrintMatrixButton';
 import { ChartCard } from './ChartCard';

@@ -8,10 +8,9 @@ import {
   type Metric,
 } from '@mesura/domain/measurements';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components';
 import { LineChart } from '../../components/chart/LineChart';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 const PERIODS = ['all', 'year', 'quarter'] as const;
 

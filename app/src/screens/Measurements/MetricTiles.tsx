@@ -8,11 +8,10 @@ import {
 } from '@mesura/domain/measurements';
 import { formatSignedNumber } from '@mesura/domain/numbers';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Columns, StatTile } from '../../components';
 import { useToday } from '../../hooks/useClock';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 /** In order of importance: a narrow screen shows the first few. */
 const TILE_METRICS: Metric[] = ['weightKg', 'bmi', 'waistCm', 'bodyFatPct'];

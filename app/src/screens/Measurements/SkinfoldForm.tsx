@@ -3,9 +3,8 @@ import { formatMetricValue } from '@mesura/domain/measurements';
 import { formatShortNumber } from '@mesura/domain/numbers';
 import { type PropsWithChildren, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Banner, Columns, FormSheet, NumberField, useSchemaForm } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 export interface SkinfoldFormProps extends PropsWithChildren {
   equation: DensityEquation;

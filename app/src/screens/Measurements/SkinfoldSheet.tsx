@@ -1,10 +1,10 @@
 import { listDensityEquations } from '@mesura/domain/bodyComposition';
 import { calculateAge, type CalendarDate } from '@mesura/domain/dates';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, ChipGroup, FieldFrame, Sheet } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { usePatient } from '../../hooks/usePatients';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { SkinfoldForm, type SkinfoldFormProps } from './SkinfoldForm';
 
 type SkinfoldSheetProps = Pick<SkinfoldFormProps, 'onEstimate' | 'onClose'> & { date: CalendarDate };

@@ -6,9 +6,8 @@ import {
   type MeasurementSeries,
   type MetricReading,
 } from '@mesura/domain/measurements';
-import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 /** Returns a function that resolves to true when `reading` is plausible beside `measurements`, or is confirmed. */
 export function useJumpConfirmation(): (reading: MetricReading, measurements: MeasurementSeries) => Promise<boolean> {

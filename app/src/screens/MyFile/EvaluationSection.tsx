@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, QueryView } from '../../components';
 import { useEvaluations } from '../../hooks/useEvaluations';
 import { usePatientId } from '../../hooks/usePatientId';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { EvaluationOverview } from '../Evaluation/EvaluationOverview';
 
 export function EvaluationSection() {

@@ -1,10 +1,9 @@
 import { formatDate, getCalendarDate } from '@mesura/domain/dates';
 import type { FileEvent } from '@mesura/domain/patients';
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, type IconName, ListRow, PagedList, QueryView } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useFileHistory } from '../../hooks/usePatients';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 const EVENT_ICONS: Record<FileEvent['action'], IconName> = {
   linked: 'link-variant',

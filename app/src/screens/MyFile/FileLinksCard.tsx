@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Card, DividedList, ListRow } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 export function FileLinksCard() {

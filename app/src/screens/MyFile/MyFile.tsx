@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../auth/useAccount';
 import { Columns, IconButton, Screen, ScreenHeader, ScrollContent } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { GoalListCard } from '../Goals/GoalListCard';
 import { EvaluationSection } from './EvaluationSection';
 import { FileHistoryCard } from './FileHistoryCard';

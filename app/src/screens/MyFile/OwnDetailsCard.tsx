@@ -1,9 +1,8 @@
 import { formatDate } from '@mesura/domain/dates';
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, Columns, LabelledValue, QueryView } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { usePatient } from '../../hooks/usePatients';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 export function OwnDetailsCard() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, QueryView } from '../../components';
 import { useGoals } from '../../hooks/useGoals';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { usePatientId } from '../../hooks/usePatientId';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { ChartCard } from '../Measurements/ChartCard';
 import { IndicatorsCard } from '../Measurements/IndicatorsCard';
 import { MatrixCard } from '../Measurements/MatrixCard';

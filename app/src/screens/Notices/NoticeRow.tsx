@@ -1,11 +1,10 @@
 import { formatVisitTime } from '@mesura/domain/appointments';
 import type { Notice, NoticeContent } from '@mesura/domain/notices';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, type IconName, Touchable } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { type Tone, tones } from '../../constants/theme';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { describeNotice } from '../../notifications/describeNotice';
 import { styles } from './styles';
 

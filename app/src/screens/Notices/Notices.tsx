@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { useAccount } from '../../auth/useAccount';
@@ -18,6 +17,7 @@ import {
 import { sizes } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useInbox, useMarkNoticesRead, useUnreadCount } from '../../hooks/useNotices';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { PermissionPrompt } from '../../notifications/PermissionPrompt';
 import { useNotificationPermission } from '../../notifications/useNotificationPermission';
 import { useOpenNotice } from '../../notifications/useOpenNotice';

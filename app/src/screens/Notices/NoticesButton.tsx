@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Touchable } from '../../components';
 import { useUnreadCount } from '../../hooks/useNotices';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 import { UnreadBadge } from './UnreadBadge';
 

@@ -1,11 +1,10 @@
 import { buildOwnFoods, FOOD_GROUP_NAMES, type OwnFood, type Product, type Recipe } from '@mesura/domain/plans';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { Button, Columns, EmptyState, PagedList, QueryView, Sheet } from '../../components';
 import { LibraryRow } from '../../components/plan/LibraryRow';
 import { useDeleteOwnFood, useOwnFoods, useSaveOwnFood } from '../../hooks/useOwnFoods';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { ProductSheet } from './ProductSheet';
 import { RecipeSheet } from './RecipeSheet';
 

@@ -1,8 +1,8 @@
 import { createUsualServing } from '@mesura/domain/diary';
 import { type ComponentProps, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FoodSearchSheet, type ServingList } from '../../components/food/FoodSearchSheet';
 import { useFoodCatalog } from '../../hooks/useFoodCatalog';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 const COMMON_FOOD_COUNT = 60;
 

@@ -2,7 +2,6 @@ import { ALLERGEN_NAMES, ALLERGENS } from '@mesura/domain/allergens';
 import { GRAMS_RANGE } from '@mesura/domain/diary';
 import { MACRONUTRIENTS, NUTRIENT_NAMES } from '@mesura/domain/nutrients';
 import { type Product, productSchema } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Checkbox,
@@ -14,7 +13,7 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useFoodGroupField } from './useFoodGroupField';
 
 const LABEL_NUTRIENTS = ['kcal', ...MACRONUTRIENTS] as const;

@@ -2,7 +2,6 @@ import type { Serving } from '@mesura/domain/diary';
 import type { Food } from '@mesura/domain/foods';
 import { describeTotals, getServingAmount, type Recipe, recipeSchema, SERVING_COUNT_RANGE } from '@mesura/domain/plans';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChoiceField,
@@ -15,7 +14,7 @@ import {
 } from '../../components';
 import { PortionSheet } from '../../components/food/PortionSheet';
 import { ServingRow } from '../../components/food/ServingRow';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { PracticeFoodSearchSheet } from './PracticeFoodSearchSheet';
 import { useFoodGroupField } from './useFoodGroupField';
 

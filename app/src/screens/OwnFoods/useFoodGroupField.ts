@@ -1,7 +1,6 @@
 import { FOOD_GROUPS } from '@mesura/domain/foods';
 import { FOOD_GROUP_NAMES } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 /** Returns the props of the `ChoiceField` for a food's group. */
 export function useFoodGroupField() {

@@ -1,9 +1,9 @@
 import type { Patient } from '@mesura/domain/patients';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { AppText, Banner, Button, Card, useOverlay } from '../../components';
 import { useReissueInvite, useUnlinkAccount } from '../../hooks/usePatients';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { InviteCode } from './InviteCode';
 
 function LinkedAccount({ patient }: { patient: Patient }) {

@@ -1,10 +1,9 @@
 import { formatDate } from '@mesura/domain/dates';
 import type { Patient } from '@mesura/domain/patients';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, Columns, LabelledValue } from '../../components';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { PatientDetailsSheet } from './PatientDetailsSheet';
 
 export function DetailsCard({ patient }: { patient: Patient }) {

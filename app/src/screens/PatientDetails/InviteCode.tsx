@@ -1,11 +1,10 @@
 import { formatDate, getCalendarDate } from '@mesura/domain/dates';
 import type { Patient } from '@mesura/domain/patients';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, Banner, Button, Columns, useOverlay } from '../../components';
 import { useNow } from '../../hooks/useClock';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useServices } from '../../platform/useServices';
 import { styles } from './styles';
 

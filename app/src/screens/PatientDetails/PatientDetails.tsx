@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { sizes } from '../../constants/theme';
 import { PatientIdContext } from '../../hooks/usePatientId';
 import { usePatient } from '../../hooks/usePatients';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import type { RootScreenProps } from '../../navigation/types';
 import { FileHistoryCard } from '../MyFile';
 import { VisitListCard } from '../PatientVisits';

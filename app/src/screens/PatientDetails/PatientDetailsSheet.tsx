@@ -1,8 +1,8 @@
 import { type Patient, patientDetailsSchema, SEXES } from '@mesura/domain/patients';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, FormSheet, Pill, TextField, useSchemaForm } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useUpdatePatient } from '../../hooks/usePatients';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 export function PatientDetailsSheet({ patient, onClose }: { patient: Patient; onClose(): void }) {
   const { t } = useTranslation();

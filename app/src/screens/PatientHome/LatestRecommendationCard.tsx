@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, QueryView } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useRecommendations } from '../../hooks/useRecommendations';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { RecommendationCard } from '../Recommendations/RecommendationCard';
 
 export function LatestRecommendationCard() {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Card, Pill, QueryView } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useNextAppointment, usePatientAppointments } from '../../hooks/useAppointments';
 import { usePatientId } from '../../hooks/usePatientId';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { PermissionPrompt } from '../../notifications/PermissionPrompt';
 import { UpcomingVisitCard } from '../PatientVisits/UpcomingVisitCard';
 import { styles } from './styles';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../auth/useAccount';
 import { AppText, Button, Card, Columns, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { NoticesButton } from '../Notices';
 import { GoalSummaryCard } from './GoalSummaryCard';
 import { LatestRecommendationCard } from './LatestRecommendationCard';

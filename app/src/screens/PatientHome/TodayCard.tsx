@@ -2,7 +2,6 @@ import { calculateRemainingKcal, type EntrySlot, findTargetOnDate, suggestNextMe
 import { formatNumber } from '@mesura/domain/numbers';
 import { formatNutrient } from '@mesura/domain/nutrients';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, ProgressRing } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
@@ -11,7 +10,7 @@ import { useNow, useToday } from '../../hooks/useClock';
 import { useDiaryDay } from '../../hooks/useDiary';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useTargets } from '../../hooks/useTargets';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { LogFoodSheet } from '../Diary';
 
 export function TodayCard() {

@@ -1,10 +1,9 @@
 import type { ReasonKind } from '@mesura/domain/attention';
 import { formatNumber } from '@mesura/domain/numbers';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Columns, QueryView, Screen, ScreenHeader, StatTile, useColumnStyle } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { AttentionList } from '../Attention';
 import { useListedPatients } from './useListedPatients';
 

@@ -1,8 +1,8 @@
 import { patientDetailsSchema } from '@mesura/domain/patients';
-import { useTranslation } from 'react-i18next';
 import { AppText, Button, FormSheet, Sheet, TextField, useSchemaForm } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { useCreatePatient } from '../../hooks/usePatients';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useOpenPatient } from '../../navigation/useOpenPatient';
 import { InviteCode } from '../PatientDetails';
 

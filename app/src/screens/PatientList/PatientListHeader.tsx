@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, Button } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { usePatientListState } from './PatientListProvider';
 import { styles } from './styles';
 

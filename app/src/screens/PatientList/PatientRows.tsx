@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { LongList, useBottomPadding } from '../../components';
 import { useDateTexts } from '../../hooks/useDateTexts';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useOpenPatient } from '../../navigation/useOpenPatient';
 import { REASON_APPEARANCES, useReasonTexts } from '../Attention';
 import { PatientListRow, type PatientListRowProps } from './PatientListRow';

@@ -1,9 +1,9 @@
 import { createNormalizedNameMatcher } from '@mesura/domain/text';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Banner, Button, ChipGroup, EmptyState, QueryView, SearchField, useBottomPadding } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { AttentionList } from '../Attention';
 import { NoPatients } from './NoPatients';
 import { PATIENT_FILTERS, usePatientListState } from './PatientListProvider';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '../../components';
 import { usePatientAttention, useSetArchived } from '../../hooks/useAttention';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 export function ArchivedBanner() {
   const { t } = useTranslation();

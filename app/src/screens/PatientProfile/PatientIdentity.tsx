@@ -1,7 +1,6 @@
 import { calculateAge } from '@mesura/domain/dates';
 import type { Patient } from '@mesura/domain/patients';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, Avatar, ScreenHeader } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
@@ -10,6 +9,7 @@ import { usePracticeToday } from '../../hooks/useClock';
 import { useDateTexts } from '../../hooks/useDateTexts';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { AllergyPill } from '../Evaluation';
 import { styles } from './styles';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Deferred, QueryView, Screen, ScreenHeader } from '../../components';
 import { PatientIdContext } from '../../hooks/usePatientId';
 import { usePatient } from '../../hooks/usePatients';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { PillTabBar } from '../../navigation/PillTabBar';
 import { TabNavigator } from '../../navigation/TabNavigator';
 import { PROFILE_TABS } from '../../navigation/tabs';

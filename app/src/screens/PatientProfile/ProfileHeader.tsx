@@ -1,11 +1,11 @@
 import type { Patient } from '@mesura/domain/patients';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { BookVisitButton } from '../AppointmentEditor';
 import { FinishVisitButton } from '../FinishVisit';
 import { ArchivedBanner } from './ArchivedBanner';

@@ -1,9 +1,9 @@
 import type { Patient } from '@mesura/domain/patients';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet, type ListRowProps } from '../../components';
 import { usePatientAttention, useSetArchived } from '../../hooks/useAttention';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 export function ProfileMenu({ patient: { id: patientId, name }, onClose }: { patient: Patient; onClose(): void }) {
   const { t } = useTranslation();

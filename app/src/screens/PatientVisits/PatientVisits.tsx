@@ -1,11 +1,11 @@
 import { type Appointment, isUpcoming } from '@mesura/domain/appointments';
-import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, Pill, QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { APPOINTMENT_TONES } from '../../constants/appointmentTones';
 import { sizes } from '../../constants/theme';
 import { usePatientAppointments } from '../../hooks/useAppointments';
 import { useNow } from '../../hooks/useClock';
 import { usePatientId } from '../../hooks/usePatientId';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { UpcomingVisitCard } from './UpcomingVisitCard';
 import { VisitList } from './VisitList';
 

@@ -1,13 +1,13 @@
 import type { Appointment } from '@mesura/domain/appointments';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { useAccount } from '../../auth/useAccount';
 import { AppText, Banner, Button, Card, Columns } from '../../components';
 import { useConfirmCancellation } from '../../hooks/useConfirmCancellation';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 import { useChangeRules } from './useChangeRules';
 

@@ -1,6 +1,6 @@
 import type { Appointment } from '@mesura/domain/appointments';
-import { useTranslation } from 'react-i18next';
 import { AppText, PagedList } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { VisitRow, type VisitRowProps } from './VisitRow';
 
 const INITIAL_ROW_COUNT = 8;

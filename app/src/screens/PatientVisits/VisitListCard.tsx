@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, QueryView } from '../../components';
 import { usePatientAppointments } from '../../hooks/useAppointments';
 import { usePatientId } from '../../hooks/usePatientId';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { type VisitSheet, VisitSheets } from '../Agenda/VisitSheets';
 import { BookVisitButton } from '../AppointmentEditor';
 import { VisitList } from './VisitList';

@@ -1,10 +1,10 @@
 import type { Appointment } from '@mesura/domain/appointments';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, IconButton, Pill } from '../../components';
 import { APPOINTMENT_TONES } from '../../constants/appointmentTones';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 export interface VisitRowProps {

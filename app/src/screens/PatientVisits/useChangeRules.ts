@@ -4,10 +4,10 @@ import {
   CHANGE_CUTOFF_HOURS,
   getChangeDeadline,
 } from '@mesura/domain/appointments';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../auth/useAccount';
 import { useNow } from '../../hooks/useClock';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 interface ChangeRules {
   canCancel: boolean;

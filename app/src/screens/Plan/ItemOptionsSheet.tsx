@@ -6,11 +6,10 @@ import {
   type PlanItem,
   type PlanServing,
 } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, LabelledValue, Sheet } from '../../components';
 import { FoodOptionRow } from '../../components/plan/FoodOptionRow';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 interface ItemOptionsSheetProps {
   item: PlanItem;

@@ -1,8 +1,7 @@
 import { createServingEntry, type EntrySlot, MEAL_NAMES, type Serving } from '@mesura/domain/diary';
-import { useTranslation } from 'react-i18next';
 import { Button, useOverlay } from '../../components';
 import { useDiaryActions } from '../../hooks/useDiary';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 /** Writes `servings` as ordinary diary entries, online or not. */
 export function LogMealButton({ servings, slot }: { servings: Serving[]; slot: EntrySlot }) {

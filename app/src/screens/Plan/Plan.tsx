@@ -1,13 +1,12 @@
 import { describePlanVersion, type MealPlan } from '@mesura/domain/plans';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup, EmptyState, QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { PlanFileButtons } from '../../components/plan/PlanFileButtons';
 import { useToday } from '../../hooks/useClock';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useCurrentPlan } from '../../hooks/usePlans';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { PlannedDay } from './PlannedDay';
 import { ShoppingList } from './ShoppingList';
 

@@ -2,13 +2,12 @@ import type { CalendarDate } from '@mesura/domain/dates';
 import { isWaterEntry, MEALS } from '@mesura/domain/diary';
 import { describeTotals, findMenuOnDate, isLoggableDate, type MealPlan } from '@mesura/domain/plans';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, type DayMarker, EmptyState, WeekSelector } from '../../components';
 import { MealGrid } from '../../components/plan/MealGrid';
 import { colors } from '../../constants/theme';
 import { useDiaryDay } from '../../hooks/useDiary';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { PlannedMeal } from './PlannedMeal';
 
 export function PlannedDay({ plan, today }: { plan: MealPlan; today: CalendarDate }) {

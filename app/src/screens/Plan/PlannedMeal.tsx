@@ -10,13 +10,13 @@ import {
   sumServingAmounts,
 } from '@mesura/domain/plans';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '../../components';
 import { MealCard } from '../../components/food/MealCard';
 import { MealFooter } from '../../components/plan/MealFooter';
 import { PlanItemRow } from '../../components/plan/PlanItemRow';
 import { layoutStyles } from '../../constants/layoutStyles';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { ItemOptionsSheet } from './ItemOptionsSheet';
 import { LogMealButton } from './LogMealButton';
 import { styles } from './styles';

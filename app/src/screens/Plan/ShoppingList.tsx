@@ -7,10 +7,9 @@ import {
   splitShoppingList,
 } from '@mesura/domain/plans';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, Columns, DividedList } from '../../components';
 import { FoodOptionRow } from '../../components/plan/FoodOptionRow';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 import { useCheckedFoodIds } from './useCheckedFoodIds';
 

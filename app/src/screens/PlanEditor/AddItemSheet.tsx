@@ -7,11 +7,10 @@ import {
   upsertItem,
   upsertMenu,
 } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { ApiError } from '../../api/errors';
 import { AllergenPill } from '../../components/plan/AllergenPill';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { PracticeFoodSearchSheet } from '../OwnFoods';
 import { useEditor } from './editorContext';
 

@@ -2,12 +2,11 @@ import { formatDate } from '@mesura/domain/dates';
 import type { DiaryDay } from '@mesura/domain/diary';
 import { formatNutrient } from '@mesura/domain/nutrients';
 import { convertDiaryEntries, type PlanItem } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, ListRow, PagedList, QueryView, useOverlay } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useRecentDiaryDays } from '../../hooks/useRecentDiaryDays';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 export function DiaryDaysCard({ onSelect }: { onSelect(items: PlanItem[]): void }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useState, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Screen, useBottomInset, useColumnStyle } from '../../components';
 import { MealGrid } from '../../components/plan/MealGrid';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { AllergyPill } from '../Evaluation';
 import { MoreActionsButton } from './MoreActionsButton';
 import type { DraftState } from './draftStore';

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { usePatient } from '../../hooks/usePatients';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 export function EditorHeader({ status, children }: PropsWithChildren<{ status?: string }>) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { NUTRIENT_NAMES } from '@mesura/domain/nutrients';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 import type { AppliedFit } from './useFit';
 

@@ -1,7 +1,7 @@
 import { type DailyTarget, hasFoods } from '@mesura/domain/plans';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Checkbox } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { TargetSheet } from '../PlanTarget';
 import { useEditor } from './editorContext';
 

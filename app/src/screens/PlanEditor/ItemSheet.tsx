@@ -1,9 +1,8 @@
 import { type Menu, type PlanItem, removeItem, resizeItem, upsertItem, upsertMenu } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { Button, Checkbox } from '../../components';
 import { PortionSheet } from '../../components/food/PortionSheet';
 import { AllergenPill } from '../../components/plan/AllergenPill';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 import { SwapChecklist } from './SwapChecklist';
 import { useUndoableEdit } from './useUndoableEdit';

@@ -1,9 +1,9 @@
 import { hasFoods } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 import { styles } from './styles';
 

@@ -8,13 +8,12 @@ import {
   upsertMenu,
 } from '@mesura/domain/plans';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Pill } from '../../components';
 import { MealCard } from '../../components/food/MealCard';
 import { MealFooter } from '../../components/plan/MealFooter';
 import { PlanItemRow } from '../../components/plan/PlanItemRow';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { AddItemSheet } from './AddItemSheet';
 import { useEditor } from './editorContext';
 import { ItemSheet } from './ItemSheet';

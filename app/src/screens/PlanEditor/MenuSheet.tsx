@@ -1,8 +1,7 @@
 import { formatWeekday, type Menu, menuDetailsSchema } from '@mesura/domain/plans';
 import { WEEKDAYS } from '@mesura/domain/practices';
-import { useTranslation } from 'react-i18next';
 import { FormSheet, MultiChoiceField, type SheetProps, TextField, useSchemaForm } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 interface MenuSheetProps extends Pick<SheetProps, 'title' | 'footer' | 'onClose'> {
   menu: Menu;

@@ -1,10 +1,10 @@
 import { listUnassignedWeekdays, MAX_MENU_COUNT, type Menu, removeMenu, upsertMenu } from '@mesura/domain/plans';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { Button, IconButton } from '../../components';
 import { MenuSelector } from '../../components/plan/MenuSelector';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 import { MenuSheet } from './MenuSheet';
 import { useUndoableEdit } from './useUndoableEdit';

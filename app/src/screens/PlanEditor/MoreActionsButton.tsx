@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet, IconButton, useOverlay } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useDiscardPlanDraft } from '../../hooks/usePlans';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { OwnFoodsSheet } from '../OwnFoods';
 import { useEditor } from './editorContext';
 import { TemplateSheet } from './TemplateSheet';

@@ -1,6 +1,6 @@
 import { noteFormSchema } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { FormSheet, TextField, useSchemaForm, VisibleToPatientPill } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 interface NoteSheetProps {
   title: string;

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, IconButton } from '../../components';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 
 export function NotesCard({ onEdit }: { onEdit(): void }) {

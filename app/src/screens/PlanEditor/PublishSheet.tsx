@@ -14,7 +14,6 @@ import {
   sumServingAmounts,
 } from '@mesura/domain/plans';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Banner,
@@ -30,7 +29,7 @@ import {
 import { useClientId } from '../../hooks/useClientId';
 import { usePatientId } from '../../hooks/usePatientId';
 import { usePublishPlan } from '../../hooks/usePlans';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 
 function MenuSummaryRow({ menu }: { menu: Menu }) {

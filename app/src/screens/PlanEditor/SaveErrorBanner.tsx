@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError, hasErrorCode, NetworkError } from '../../api/errors';
 import { Banner, Button } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 import { useUndoableEdit } from './useUndoableEdit';
 

@@ -1,12 +1,11 @@
 import { describePlanVersion, type PlanContent, type PlanItem } from '@mesura/domain/plans';
 import { WEEKDAYS } from '@mesura/domain/practices';
-import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { Card, Columns, DividedList, ListRow, ScrollContent } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useCurrentPlan } from '../../hooks/usePlans';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { DiaryDaysCard } from './DiaryDaysCard';
 import { TemplatesCard } from './TemplatesCard';
 

@@ -10,13 +10,12 @@ import {
 } from '@mesura/domain/plans';
 import { createNameMatcher } from '@mesura/domain/text';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, PagedList, QueryView, SearchField } from '../../components';
 import { FoodOptionRow } from '../../components/plan/FoodOptionRow';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useFoodCatalog } from '../../hooks/useFoodCatalog';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 
 const INITIAL_ROW_COUNT = 8;

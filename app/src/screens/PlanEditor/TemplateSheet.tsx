@@ -1,8 +1,8 @@
 import { templateDetailsSchema } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { FormSheet, TextField, useOverlay, useSchemaForm } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { useCreatePlanTemplate } from '../../hooks/usePlanTemplates';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 
 export function TemplateSheet({ onClose }: { onClose(): void }) {

@@ -1,10 +1,9 @@
 import { formatNutrient } from '@mesura/domain/nutrients';
 import type { PlanContent, TemplateSummary } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, PagedList, QueryView } from '../../components';
 import { LibraryRow } from '../../components/plan/LibraryRow';
 import { useDeletePlanTemplate, useLoadPlanTemplate, usePlanTemplates } from '../../hooks/usePlanTemplates';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 export function TemplatesCard({ onSelect }: { onSelect(content: PlanContent): void }) {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { NUTRIENT_NAMES } from '@mesura/domain/nutrients';
 import { describeTargetMiss, listTargetMisses, listUnknownMacros, type Menu, sumServings } from '@mesura/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Pill } from '../../components';
 import { IntakeCard } from '../../components/food/IntakeCard';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 
 export function TotalsCard({ menu, onEditTarget }: { menu: Menu; onEditTarget(): void }) {

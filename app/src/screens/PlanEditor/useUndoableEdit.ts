@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useEditor } from './editorContext';
 
 /** Returns a function that runs `applyEdit` and shows `message` with an undo action. */

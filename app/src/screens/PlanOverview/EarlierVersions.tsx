@@ -1,10 +1,9 @@
 import { formatDate } from '@mesura/domain/dates';
-import { useTranslation } from 'react-i18next';
 import { Card, ListRow, PagedList } from '../../components';
 import { PlanFileButtons } from '../../components/plan/PlanFileButtons';
 import { usePatientId } from '../../hooks/usePatientId';
 import { usePlanVersions } from '../../hooks/usePlans';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 export function EarlierVersions() {
   const { t } = useTranslation();

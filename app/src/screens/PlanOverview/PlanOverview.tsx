@@ -1,6 +1,5 @@
 import { describePlanVersion } from '@mesura/domain/plans';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Card, EmptyState, Pill, QueryView } from '../../components';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
@@ -9,7 +8,7 @@ import { layoutStyles } from '../../constants/layoutStyles';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useCurrentPlan, useHasPlanDraft } from '../../hooks/usePlans';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { EarlierVersions } from './EarlierVersions';
 import { PublishedMenus } from './PublishedMenus';
 

@@ -1,11 +1,10 @@
 import { type CalendarDate, formatDate } from '@mesura/domain/dates';
 import { type EnergyResult, formatTerms } from '@mesura/domain/energy';
 import { formatShortNumber, formatSignedNumber } from '@mesura/domain/numbers';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Banner, Card } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 interface EnergyCalculationProps {

@@ -12,9 +12,8 @@ import {
   PRE_PREGNANCY_CLASSES,
 } from '@mesura/domain/energy';
 import { ACTIVITY_LEVEL_NAMES, ACTIVITY_LEVELS } from '@mesura/domain/evaluations';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, Columns, NumberField } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { EnergyCalculation } from './EnergyCalculation';
 import type { TargetForm } from './useTargetForm';
 

@@ -7,9 +7,8 @@ import {
   NO_MACROS,
 } from '@mesura/domain/energy';
 import { formatNutrient, MACRONUTRIENTS, NUTRIENT_NAMES } from '@mesura/domain/nutrients';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup, Columns, FieldFrame, NumberField } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import type { TargetForm } from './useTargetForm';
 
 export function MacroFields({ form, grams }: { form: TargetForm; grams: MacroAmounts | null }) {

@@ -1,12 +1,11 @@
 import { type PlanTarget, TARGET_KCAL_RANGE } from '@mesura/domain/diary';
 import { describeMacros } from '@mesura/domain/plans';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField, FormSheet, NumberField, Sheet, Spinner } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useSetTarget } from '../../hooks/useTargets';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { EnergyCalculator } from './EnergyCalculator';
 import { MacroFields } from './MacroFields';
 import { useTargetForm } from './useTargetForm';

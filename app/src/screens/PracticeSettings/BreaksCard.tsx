@@ -1,10 +1,10 @@
 import { MAX_BREAK_COUNT, timeRangeSchema } from '@mesura/domain/practices';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, DividedList, FormSheet, useSchemaForm } from '../../components';
 import { useUpdatePractice } from '../../hooks/usePracticeSettings';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { RemovableRow } from './RemovableRow';
 import { type EditorProps, SettingsCard } from './SettingsCard';
 import { TimeRangeInput } from './TimeRangeInput';

@@ -1,6 +1,5 @@
 import { practiceSettingsSchema, SLOT_MINUTES_RANGE } from '@mesura/domain/practices';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../auth/useAccount';
 import {
   Columns,
@@ -12,6 +11,7 @@ import {
   useSchemaForm,
 } from '../../components';
 import { useTimeZones, useUpdatePractice } from '../../hooks/usePracticeSettings';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { getDeviceTimeZone } from '../../utils/device';
 import { type EditorProps, SettingsCard } from './SettingsCard';
 

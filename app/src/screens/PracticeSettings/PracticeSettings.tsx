@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Banner, Columns, Screen, ScreenHeader, ScrollContent } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { BreaksCard } from './BreaksCard';
 import { GeneralCard } from './GeneralCard';
 import { TimeOffCard } from './TimeOffCard';

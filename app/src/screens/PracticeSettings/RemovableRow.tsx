@@ -1,10 +1,10 @@
 import type { PracticeSettings } from '@mesura/domain/practices';
 import { useIsMutating } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { usePractice } from '../../auth/useAccount';
 import { IconButton, ListRow, useOverlay } from '../../components';
 import { useUpdatePractice } from '../../hooks/usePracticeSettings';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 interface RemovableRowProps {
   label: string;

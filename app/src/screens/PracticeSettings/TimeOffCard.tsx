@@ -2,13 +2,12 @@ import type { DateRange } from '@mesura/domain/appointments';
 import { formatDate } from '@mesura/domain/dates';
 import type { Language } from '@mesura/domain/language';
 import { timeOffSchema } from '@mesura/domain/practices';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, DateField, DividedList, FormSheet, useSchemaForm } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useUpdatePractice } from '../../hooks/usePracticeSettings';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { RemovableRow } from './RemovableRow';
 import { type EditorProps, SettingsCard } from './SettingsCard';
 

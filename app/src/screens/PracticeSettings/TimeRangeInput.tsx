@@ -1,10 +1,9 @@
 import { type TimeRange, timeRangeSchema } from '@mesura/domain/practices';
 import { validateInput } from '@mesura/domain/validation';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useServices } from '../../platform/useServices';
 
 interface TimeRangeInputProps {

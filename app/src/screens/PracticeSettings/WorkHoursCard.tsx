@@ -1,11 +1,11 @@
 import { practiceSettingsSchema, type TimeRange, type Weekday, WEEKDAYS } from '@mesura/domain/practices';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, Checkbox, DividedList, FormSheet, useSchemaForm } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useUpdatePractice } from '../../hooks/usePracticeSettings';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { type EditorProps, SettingsCard } from './SettingsCard';
 import { styles } from './styles';
 import { TimeRangeInput } from './TimeRangeInput';

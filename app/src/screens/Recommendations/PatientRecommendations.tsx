@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader, ScrollContent } from '../../components';
 import { sizes } from '../../constants/theme';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { RecommendationCard } from './RecommendationCard';
 import { RecommendationList } from './RecommendationList';
 

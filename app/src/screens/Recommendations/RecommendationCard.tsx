@@ -1,10 +1,9 @@
 import { formatDate, getCalendarDate, type Instant } from '@mesura/domain/dates';
 import type { Recommendation } from '@mesura/domain/recommendations';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Pill } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 interface RecommendationCardProps extends PropsWithChildren {

@@ -1,9 +1,9 @@
 import type { Recommendation } from '@mesura/domain/recommendations';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, QueryView, TabToolbar } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useRecommendations } from '../../hooks/useRecommendations';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 interface RecommendationListProps {
   emptyMessage: string;

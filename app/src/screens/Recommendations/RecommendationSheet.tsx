@@ -6,12 +6,11 @@ import {
   recommendationInputSchema,
 } from '@mesura/domain/recommendations';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormSheet, TextField, useSchemaForm, VisibleToPatientPill } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useCorrectRecommendation, usePublishRecommendation } from '../../hooks/useRecommendations';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 interface RecommendationSheetProps {
   /** The recommendation to correct. Without it the form publishes a new one. */

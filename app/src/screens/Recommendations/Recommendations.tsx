@@ -1,10 +1,10 @@
 import type { Recommendation } from '@mesura/domain/recommendations';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ScrollContent, useOverlay } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useWithdrawRecommendation } from '../../hooks/useRecommendations';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { RecommendationCard } from './RecommendationCard';
 import { RecommendationList } from './RecommendationList';
 import { RecommendationSheet } from './RecommendationSheet';

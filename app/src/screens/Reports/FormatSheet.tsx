@@ -1,7 +1,7 @@
 import { LANGUAGE_NAMES, LANGUAGES } from '@mesura/domain/language';
 import { CSV_SEPARATORS, PAPER_SIZES } from '@mesura/domain/reports';
-import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, Sheet } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import type { ReportFormProps } from './useReportForm';
 
 export function FormatSheet({ form: { control }, onClose }: ReportFormProps & { onClose(): void }) {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader, ScrollContent } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { ReportForm } from './ReportForm';
 
 export function PatientReport() {

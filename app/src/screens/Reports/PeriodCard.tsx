@@ -2,10 +2,9 @@ import { formatDate } from '@mesura/domain/dates';
 import { getPresetRange, RANGE_PRESETS, type RangePreset } from '@mesura/domain/reports';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, ChipGroup, Columns, DateField } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 import type { ReportFormProps } from './useReportForm';
 

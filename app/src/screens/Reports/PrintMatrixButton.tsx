@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { Button } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useReportActions } from '../../hooks/useReports';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 export function PrintMatrixButton() {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import { toggleValue } from '@mesura/domain/collections';
 import { REPORT_SECTIONS, SECTION_NAMES, SHARED_SECTIONS } from '@mesura/domain/reports';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../auth/useAccount';
 import { Banner, Card, Chip } from '../../components';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 import type { ReportFormProps } from './useReportForm';
 

@@ -1,10 +1,10 @@
 import { type Appointment, appointmentRoutes } from '@mesura/domain/appointments';
 import type { Instant } from '@mesura/domain/dates';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { FormSheet, LabelledValue, useOverlay, useSchemaForm } from '../../components';
 import { useRescheduleAppointment } from '../../hooks/useAppointments';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 interface ConfirmMoveSheetProps {
   appointment: Appointment;

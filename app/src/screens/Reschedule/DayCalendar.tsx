@@ -1,10 +1,9 @@
 import { type DateRange, getWeekRange } from '@mesura/domain/appointments';
 import { addCalendarDays, type CalendarDate, countDaysBetween, formatDate, listWeekDates } from '@mesura/domain/dates';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Touchable } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 interface DayCalendarProps {

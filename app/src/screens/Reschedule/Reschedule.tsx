@@ -1,11 +1,11 @@
 import { type Appointment, isLive } from '@mesura/domain/appointments';
 import type { Instant } from '@mesura/domain/dates';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { usePatientAppointments, useRescheduleSlots } from '../../hooks/useAppointments';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import type { RootScreenProps } from '../../navigation/types';
 import { useChangeRules } from '../PatientVisits/useChangeRules';
 import { ConfirmMoveSheet } from './ConfirmMoveSheet';

@@ -1,12 +1,11 @@
 import { getSlotRange, groupByDate, SLOT_DAY_COUNT } from '@mesura/domain/appointments';
 import { type CalendarDate, formatDate, type Instant } from '@mesura/domain/dates';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { AppText, Card, ChipGroup, Columns, EmptyState } from '../../components';
 import { useNow, usePracticeTimeZone } from '../../hooks/useClock';
 import { useTimeZoneLabel } from '../../hooks/useVisitTime';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { DayCalendar } from './DayCalendar';
 
 export function SlotPicker({ slots, onSelect }: { slots: { startsAt: Instant }[]; onSelect(startsAt: Instant): void }) {

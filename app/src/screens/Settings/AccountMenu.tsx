@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { Card, DividedList, ListRow, useOverlay } from '../../components';
 import { useAuthActions } from '../../hooks/useAuthActions';
 import { useDeviceData } from '../../hooks/useDeviceData';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { styles } from './styles';

@@ -1,7 +1,7 @@
 import { PASSWORD_LENGTH, passwordChangeSchema } from '@mesura/domain/accounts';
-import { useTranslation } from 'react-i18next';
 import { AppText, FormSheet, TextField, useOverlay, useSchemaForm } from '../../components';
 import { useAuthActions } from '../../hooks/useAuthActions';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 export function ChangePasswordSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();

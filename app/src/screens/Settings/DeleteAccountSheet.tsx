@@ -1,9 +1,9 @@
 import { accountDeletionSchema } from '@mesura/domain/accounts';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../auth/useAccount';
 import { AppText, Banner, FormSheet, TextField, useSchemaForm } from '../../components';
 import { useAuthActions } from '../../hooks/useAuthActions';
 import { useDeviceData } from '../../hooks/useDeviceData';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { PracticeExportRow } from './PracticeExportRow';
 
 export function DeleteAccountSheet({ onClose }: { onClose(): void }) {

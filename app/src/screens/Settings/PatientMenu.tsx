@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../auth/useAccount';
 import { Card, ListRow } from '../../components';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 export function PatientMenu() {

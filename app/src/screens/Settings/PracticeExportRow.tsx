@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { Icon, ListRow, usePressHandler } from '../../components';
 import { colors } from '../../constants/theme';
 import { useExportPractice } from '../../hooks/useReports';
+import { useTranslation } from '../../i18n/LanguageProvider';
 
 export function PracticeExportRow() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../auth/useAccount';
 import { Card, DividedList, ListRow } from '../../components';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { PracticeExportRow } from './PracticeExportRow';
 import { styles } from './styles';
 

@@ -1,6 +1,5 @@
 import type { Language } from '@mesura/domain/language';
 import { useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { describeError } from '../../api/errors';
@@ -10,6 +9,7 @@ import { layoutStyles } from '../../constants/layoutStyles';
 import { sizes } from '../../constants/theme';
 import { useUpdateAccount } from '../../hooks/useAuthActions';
 import { LanguagePicker } from '../../i18n/LanguagePicker';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { AccountMenu } from './AccountMenu';
 import { PatientMenu } from './PatientMenu';
 import { PracticeMenu } from './PracticeMenu';

@@ -1,7 +1,6 @@
 import { PASSWORD_LENGTH, type SignUp as SignUpValues, signUpSchema } from '@mesura/domain/accounts';
 import { ROLES } from '@mesura/domain/contract';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StaySignedInCheckbox } from '../../auth/StaySignedInCheckbox';
 import {
@@ -20,7 +19,7 @@ import { sizes } from '../../constants/theme';
 import { useAuthActions } from '../../hooks/useAuthActions';
 import { useToday } from '../../hooks/useClock';
 import { useBirthDateChallenge } from '../../hooks/useInvites';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import type { RootScreenProps } from '../../navigation/types';
 import { getDeviceTimeZone } from '../../utils/device';
 import { styles } from './styles';

@@ -1,10 +1,10 @@
 import type { PlanId } from '@mesura/domain/subscriptions';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, Banner, Button, Card, Columns, QueryView, useOverlay } from '../../components';
 import { usePurchasePlan, useRestorePurchase, useSubscriptionPlans } from '../../hooks/useSubscription';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import type { SubscriptionService } from '../../platform/subscriptions';
 import { styles } from './styles';
 

@@ -1,12 +1,11 @@
 import { formatDate, getCalendarDate } from '@mesura/domain/dates';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, Button, Card, Icon, Pill } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { colors } from '../../constants/theme';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 const STATUS_TONES = { none: 'neutral', active: 'accent', expired: 'warning' } as const;
 

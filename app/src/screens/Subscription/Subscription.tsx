@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useAccount } from '../../auth/useAccount';
 import { AppText, Button, Card, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { sizes } from '../../constants/theme';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { useServices } from '../../platform/useServices';
 import { PlanOffers } from './PlanOffers';
 import { StatusCard } from './StatusCard';

@@ -1,9 +1,9 @@
 import type { Brief, GoalChange } from '@mesura/domain/visits';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Columns, StatTile } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { usePracticeToday } from '../../hooks/useClock';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { GoalProgress } from '../Goals';
 import { AverageIntakeCard, DaysLoggedCard, TopFoodsCard } from './DiaryCards';
 import { useBriefTexts } from './useBriefTexts';

@@ -2,11 +2,10 @@ import { MEAL_NAMES } from '@mesura/domain/diary';
 import { formatNumber } from '@mesura/domain/numbers';
 import { formatNutrient } from '@mesura/domain/nutrients';
 import type { DiarySummary } from '@mesura/domain/visits';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, DividedList, ListRow, ProgressRing } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 import { useBriefTexts } from './useBriefTexts';
 

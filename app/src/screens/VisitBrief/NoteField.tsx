@@ -1,9 +1,9 @@
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, TextField } from '../../components';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useBrief } from '../../hooks/useVisits';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 import { useBriefTexts } from './useBriefTexts';
 

@@ -1,11 +1,11 @@
 import { type VisitNote, visitNoteInputSchema } from '@mesura/domain/visits';
-import { useTranslation } from 'react-i18next';
 import { Button, DateField, FormSheet, useOverlay, useSchemaForm } from '../../components';
 import { useClientId } from '../../hooks/useClientId';
 import { usePracticeToday } from '../../hooks/useClock';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useCreateVisitNote, useDeleteVisitNote, useUpdateVisitNote } from '../../hooks/useVisits';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { NoteField } from './NoteField';
 
 /** Corrects `note`, or adds a note when it is omitted. */

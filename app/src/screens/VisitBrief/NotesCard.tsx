@@ -1,7 +1,6 @@
 import { formatDate } from '@mesura/domain/dates';
 import type { VisitNote } from '@mesura/domain/visits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../auth/useAccount';
 import { AppText, Button, Card, IconButton, PagedList, Pill, QueryView } from '../../components';
@@ -9,7 +8,7 @@ import { layoutStyles } from '../../constants/layoutStyles';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useVisitNotes } from '../../hooks/useVisits';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { NoteSheet } from './NoteSheet';
 import { styles } from './styles';
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { PatientIdContext } from '../../hooks/usePatientId';
 import { usePatient } from '../../hooks/usePatients';
 import { useBrief } from '../../hooks/useVisits';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import type { RootScreenProps } from '../../navigation/types';
 import { PatientAttentionCard } from '../Attention';
 import { FinishVisitButton } from '../FinishVisit';

@@ -8,9 +8,8 @@ import {
 import { formatNumber, formatSignedNumber } from '@mesura/domain/numbers';
 import { formatNutrient } from '@mesura/domain/nutrients';
 import type { Brief, DiarySummary, GoalChange, MetricChange } from '@mesura/domain/visits';
-import { useTranslation } from 'react-i18next';
 import { useDateTexts } from '../../hooks/useDateTexts';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 
 /** The wording of the brief, shared by its cards and by a note that starts from it. */
 export function useBriefTexts() {

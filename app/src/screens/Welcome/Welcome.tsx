@@ -1,6 +1,5 @@
 import { signInSchema } from '@mesura/domain/accounts';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '../../auth/SessionProvider';
 import { StaySignedInCheckbox } from '../../auth/StaySignedInCheckbox';
@@ -19,7 +18,7 @@ import {
 import { sizes } from '../../constants/theme';
 import { useAuthActions } from '../../hooks/useAuthActions';
 import { LanguagePicker } from '../../i18n/LanguagePicker';
-import { useSetLanguage } from '../../i18n/useLanguage';
+import { useSetLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import type { RootScreenProps } from '../../navigation/types';
 import { styles } from './styles';
 
