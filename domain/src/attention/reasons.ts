@@ -67,8 +67,9 @@ function listNewestGoalsByMetric(goals: readonly Goal[]): Goal[] {
 /** Lists the reasons why a patient needs attention, highest priority first. */
 export function listAttentionReasons(facts: AttentionFacts, today: CalendarDate): AttentionReason[] {
   const { birthDate, goals, measurements } = facts;
+  const rapidWeightChange = findRapidWeightChange(measurements, today);
   return [
-    isKnownAdult(birthDate, today) ? findRapidWeightChange(measurements, today) : null,
+    rapidWeightChange && isKnownAdult(birthDate, today) ? rapidWeightChange : null,
     findMissedVisit(facts),
     findQuietDiary(facts, today),
     ...goals.map((goal) => findGoalReversal(goal, measurements)),

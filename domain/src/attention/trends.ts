@@ -26,13 +26,19 @@ function findTrend(measurements: MeasurementSeries, metric: Metric): { latest?: 
 
 export function findRapidWeightChange(measurements: MeasurementSeries, today: CalendarDate): AttentionReason | null {
   const { latest, baseline } = findTrend(measurements, 'weightKg');
-  if (!latest || !baseline || countDaysBetween(latest.date, today) > rapidWeightChange.maxAgeDays) {
+  if (!latest || !baseline) {
     return null;
   }
   const changeKg = calculateChange(baseline.value, latest.value);
+  if (
+    Math.abs(changeKg) < rapidWeightChange.minChangeKg ||
+    countDaysBetween(latest.date, today) > rapidWeightChange.maxAgeDays
+  ) {
+    return null;
+  }
   const dayCount = countDaysBetween(baseline.date, latest.date);
   const weeklyPct = roundHalfUp(((Math.abs(changeKg) / baseline.value) * 100 * 7) / dayCount, 9);
-  const isRapid = Math.abs(changeKg) >= rapidWeightChange.minChangeKg && weeklyPct >= rapidWeightChange.minWeeklyPct;
+  const isRapid = weeklyPct >= rapidWeightChange.minWeeklyPct;
   return isRapid ? { kind: 'rapidWeightChange', metric: 'weightKg', change: changeKg, dayCount } : null;
 }
 
