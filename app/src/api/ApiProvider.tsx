@@ -27,7 +27,7 @@ function UserApiProvider({ children }: PropsWithChildren) {
   );
 
   useEffect(() => {
-    readCache.prune();
+    readCache.restore();
     const unsubscribe = focusManager.subscribe((isFocused) => isFocused && readCache.prune());
     return () => {
       unsubscribe();

@@ -25,7 +25,9 @@ export interface ReadCache {
   /** Removes the matching queries from storage and memory. Those on screen are fetched again. */
   purge(isMatch: (query: CachedQuery) => boolean): Promise<void>;
   /** Removes the queries that are too old for `role`, and the oldest ones beyond `MAX_ENTRY_COUNT`. */
-  prune(): Promise<void>;
+  prune(): Promise<unknown>;
+  /** Prunes, then loads the remaining queries into memory, so that a screen has its data at its first render. */
+  restore(): Promise<void>;
 }
 
 interface ReadCacheOptions {
@@ -39,6 +41,7 @@ interface ReadCacheOptions {
 /** Creates a query client whose queries are persisted one by one, under the user's own prefix. */
 export function createReadCache({ storage, userId, role, isWritable }: ReadCacheOptions): ReadCache {
   const prefix = storageKeys.getCachePrefix(userId);
+  let restoration: Promise<unknown> | undefined;
 
   async function storeEntry(key: string, value: string): Promise<void> {
     if (!isWritable() || value.length > MAX_ENTRY_LENGTH) {
@@ -82,6 +85,26 @@ export function createReadCache({ storage, userId, role, isWritable }: ReadCache
     queryClient.resetQueries({ predicate: (query) => query.state.data !== undefined && isMatch(query) });
   }
 
+  /** Resolves to the queries that remain. */
+  async function prune(): Promise<PersistedQuery[]> {
+    const isExpired = ({ state }: CachedQuery) => Date.now() - state.dataUpdatedAt > MAX_AGE_MS[role];
+    const newestFirst = (await listEntries()).sort(
+      (first, second) => second.query.state.dataUpdatedAt - first.query.state.dataUpdatedAt,
+    );
+    const keptEntries = newestFirst.slice(0, MAX_ENTRY_COUNT).filter(({ query }) => !isExpired(query));
+    await removeEntries(newestFirst.slice(keptEntries.length), isExpired);
+    return keptEntries.map(({ query }) => query);
+  }
+
+  /** Skips each query that a screen has already started, because the persister restores that one. */
+  function loadIntoMemory(queries: PersistedQuery[]): void {
+    for (const { queryKey, state } of queries) {
+      if (!queryClient.getQueryState(queryKey)) {
+        queryClient.setQueryData(queryKey, state.data, { updatedAt: state.dataUpdatedAt });
+      }
+    }
+  }
+
   return {
     queryClient,
     async store(queryKey, data) {
@@ -90,20 +113,18 @@ export function createReadCache({ storage, userId, role, isWritable }: ReadCache
       await persistQueryByKey(queryKey, queryClient);
     },
     async purge(isMatch) {
+      // A restore in progress would bring the removed queries back.
+      await restoration;
       await removeEntries(
         (await listEntries()).filter(({ query }) => isMatch(query)),
         isMatch,
       );
     },
-    async prune() {
-      const isExpired = ({ state }: CachedQuery) => Date.now() - state.dataUpdatedAt > MAX_AGE_MS[role];
-      const newestFirst = (await listEntries()).sort(
-        (first, second) => second.query.state.dataUpdatedAt - first.query.state.dataUpdatedAt,
-      );
-      await removeEntries(
-        newestFirst.filter(({ query }, index) => index >= MAX_ENTRY_COUNT || isExpired(query)),
-        isExpired,
-      );
+    prune,
+    restore() {
+      const result = prune().then(loadIntoMemory);
+      restoration = Promise.allSettled([result]);
+      return result;
     },
   };
 }
