@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { startTransition, useEffect, useState } from 'react';
 
-const TICK_INTERVAL_MS = 400;
+const DEFAULT_INTERVAL_MS = 400;
 
 /** Counts up to `maxTickCount` while no request is in flight, so that background work follows the visible screen. */
-export function useIdleTickCount(maxTickCount: number): number {
+export function useIdleTickCount(maxTickCount: number, intervalMs = DEFAULT_INTERVAL_MS): number {
   const queryClient = useQueryClient();
   const [tickCount, setTickCount] = useState(0);
 
@@ -17,9 +17,9 @@ export function useIdleTickCount(maxTickCount: number): number {
         clearInterval(timer);
         startTransition(() => setTickCount(tickCount + 1));
       }
-    }, TICK_INTERVAL_MS);
+    }, intervalMs);
     return () => clearInterval(timer);
-  }, [queryClient, tickCount, maxTickCount]);
+  }, [queryClient, tickCount, maxTickCount, intervalMs]);
 
   return tickCount;
 }

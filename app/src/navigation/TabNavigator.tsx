@@ -1,6 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
-import { Platform, type ViewStyle } from 'react-native';
 import { TabBarInsetContext } from '../components';
 import { sizes, spacing } from '../constants/theme';
 import { useIdleTickCount } from '../hooks/useIdleTickCount';
@@ -8,12 +7,12 @@ import { useIsWide } from '../hooks/useIsWide';
 import { useTranslation } from '../i18n/LanguageProvider';
 import { CapsuleTabBar } from './CapsuleTabBar';
 import { renderScreenLayout } from './RootStack';
+import { sceneStyles } from './sceneStyles';
 import type { TabListProps, TabName } from './tabs';
 
 const Tab = createBottomTabNavigator();
 
-/** A browser only covers an unselected tab. Hiding it takes it out of the keyboard's reach. */
-const HIDDEN_SCENE_STYLE = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+const PRELOAD_INTERVAL_MS = 150;
 
 interface TabNavigatorProps<Name extends TabName> {
   tabs: readonly Name[];
@@ -34,15 +33,11 @@ export function TabNavigator<Name extends TabName>({
   const { t } = useTranslation();
   const isWide = useIsWide();
   // The tabs mount one at a time, so that each opens at once and has its data before the device goes offline.
-  const preloadedTabCount = useIdleTickCount(tabs.length);
+  const tickCount = useIdleTickCount(tabs.length + 1, PRELOAD_INTERVAL_MS);
   const TabBar = isWide ? WideTabBar : CapsuleTabBar;
 
   function renderTabBar({ state, navigation }: BottomTabBarProps) {
-    return (
-      TabBar && (
-        <TabBar tabs={tabs} selectedTab={state.routeNames[state.index]} onSelect={(tab) => navigation.navigate(tab)} />
-      )
-    );
+    return TabBar && <TabBar tabs={tabs} selectedTab={state.routeNames[state.index]} onSelect={navigation.navigate} />;
   }
 
   return (
@@ -54,11 +49,13 @@ export function TabNavigator<Name extends TabName>({
         screenLayout={renderScreenLayout}
         screenOptions={({ navigation, route }) => {
           const { index, routeNames } = navigation.getState();
+          const tabIndex = routeNames.indexOf(route.name);
+          const unfocusedStyle = tickCount > tabs.length ? sceneStyles.hidden : sceneStyles.preloading;
           return {
             headerShown: false,
             tabBarPosition: isWide ? 'top' : 'bottom',
-            lazy: routeNames.indexOf(route.name) >= preloadedTabCount,
-            sceneStyle: route.name === routeNames[index] ? undefined : HIDDEN_SCENE_STYLE,
+            lazy: tabIndex >= tickCount,
+            sceneStyle: tabIndex === index ? sceneStyles.focused : unfocusedStyle,
           };
         }}
       >
