@@ -1,11 +1,12 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../constants/layoutStyles';
 import { colors, radii, spacing } from '../constants/theme';
 import { useIsWide } from '../hooks/useIsWide';
 import { useTranslation } from '../i18n/LanguageProvider';
 import { useIsScreenFocused } from '../navigation/useIsScreenFocused';
+import { useServices } from '../platform/useServices';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useOverlayHost } from './overlay/OverlayProvider';
@@ -29,17 +30,9 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
   const isWide = useIsWide();
   const isScreenFocused = useIsScreenFocused();
   const { overlays, isCovered } = useOverlayHost(isScreenFocused);
-  const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const { SlidingView } = useServices();
 
   // The modal itself is not animated: iOS cannot present one sheet while another is being dismissed.
-  useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: ENTRY_DURATION_MS,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [translateY]);
-
   return (
     <Modal
       visible={isScreenFocused}
@@ -60,13 +53,17 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
         behavior="padding"
         style={[styles.container, isWide && styles.wideContainer, { paddingTop: insets.top + spacing.xl }]}
       >
-        <Animated.View
+        <SlidingView
+          axis="Y"
+          offset={0}
+          initialOffset={ENTRY_OFFSET}
+          durationMs={ENTRY_DURATION_MS}
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             isWide && styles.wideSheet,
             isFullHeight && layoutStyles.fill,
-            { paddingBottom: insets.bottom, transform: [{ translateY }] },
+            { paddingBottom: insets.bottom },
           ]}
         >
           <View style={[layoutStyles.spacedRow, styles.header]}>
@@ -83,7 +80,7 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
             </ScrollView>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
+        </SlidingView>
       </KeyboardAvoidingView>
       {overlays}
     </Modal>

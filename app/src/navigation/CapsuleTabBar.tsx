@@ -1,58 +1,77 @@
-import { useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Touchable } from '../components';
 import { colors, radii, sizes, spacing } from '../constants/theme';
 import { useTranslation } from '../i18n/LanguageProvider';
+import { useServices } from '../platform/useServices';
 import { TabIcon } from './TabIcon';
-import type { TabListProps } from './tabs';
+import type { TabListProps, TabName } from './tabs';
 
 const MAX_WIDTH = 520;
 const NARROW_SCREEN_WIDTH = 360;
 const PADDING = 5;
 const BORDER_WIDTH = 1;
+const SLIDE_DURATION_MS = 160;
+
+interface CapsuleTabProps {
+  tab: TabName;
+  isSelected: boolean;
+  width: number;
+  isNarrow: boolean;
+  onSelect(tab: TabName): void;
+}
+
+const CapsuleTab = memo(({ tab, isSelected, width, isNarrow, onSelect }: CapsuleTabProps) => {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      role="tab"
+      aria-label={t(`tabs.${tab}.title`)}
+      aria-selected={isSelected}
+      onPress={() => onSelect(tab)}
+      style={[styles.tab, { width }]}
+    >
+      <TabIcon tab={tab} isSelected={isSelected} />
+      <AppText
+        color={isSelected ? 'text' : 'secondary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={[styles.label, isNarrow && styles.narrowLabel]}
+      >
+        {t(`tabs.${tab}.label`)}
+      </AppText>
+    </Touchable>
+  );
+});
 
 export function CapsuleTabBar({ tabs, selectedTab, onSelect }: TabListProps) {
-  const { t } = useTranslation();
+  const { SlidingView } = useServices();
   const bottom = useSafeAreaInsets().bottom + spacing.md;
   const windowWidth = useWindowDimensions().width;
   const isNarrow = windowWidth < NARROW_SCREEN_WIDTH;
   const margin = isNarrow ? spacing.xs : spacing.lg;
   const tabWidth = (Math.min(MAX_WIDTH, windowWidth - 2 * margin) - 2 * (PADDING + BORDER_WIDTH)) / tabs.length;
   const highlightOffset = tabWidth * tabs.findIndex((tab) => tab === selectedTab);
-  const [translateX] = useState(() => new Animated.Value(highlightOffset));
-
-  useEffect(() => {
-    Animated.timing(translateX, {
-      toValue: highlightOffset,
-      duration: 160,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [translateX, highlightOffset]);
 
   return (
     <View role="tablist" style={[styles.capsule, { bottom }]}>
-      <Animated.View style={[styles.highlight, { width: tabWidth, transform: [{ translateX }] }]} />
+      <SlidingView
+        axis="X"
+        offset={highlightOffset}
+        durationMs={SLIDE_DURATION_MS}
+        style={[styles.highlight, { width: tabWidth }]}
+      />
       {tabs.map((tab) => (
-        <Touchable
+        <CapsuleTab
           key={tab}
-          role="tab"
-          aria-label={t(`tabs.${tab}.title`)}
-          aria-selected={tab === selectedTab}
-          onPress={() => onSelect(tab)}
-          style={[styles.tab, { width: tabWidth }]}
-        >
-          <TabIcon tab={tab} isSelected={tab === selectedTab} />
-          <AppText
-            color={tab === selectedTab ? 'text' : 'secondary'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.2}
-            style={[styles.label, isNarrow && styles.narrowLabel]}
-          >
-            {t(`tabs.${tab}.label`)}
-          </AppText>
-        </Touchable>
+          tab={tab}
+          isSelected={tab === selectedTab}
+          width={tabWidth}
+          isNarrow={isNarrow}
+          onSelect={onSelect}
+        />
       ))}
     </View>
   );

@@ -25,6 +25,14 @@ export interface DragAreaProps extends Pick<ViewProps, 'style' | 'children'> {
   onHorizontalDrag(translationX: number): void;
 }
 
+/** A view that slides to `offset` when it mounts and whenever `offset` changes. */
+export interface SlidingViewProps extends ViewProps {
+  axis: 'X' | 'Y';
+  offset: number;
+  initialOffset?: number;
+  durationMs: number;
+}
+
 export interface TextSharingService {
   copyText(text: string): Promise<void>;
   /** Absent where the platform has no share sheet. */
@@ -47,5 +55,6 @@ export interface Services {
   subscriptions?: SubscriptionService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   DragArea: ComponentType<DragAreaProps>;
+  SlidingView: ComponentType<SlidingViewProps>;
   IconFont: ComponentType<TextProps & { name: IconName; size: number; color: string }>;
 }

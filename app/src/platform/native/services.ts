@@ -8,6 +8,7 @@ import { DragArea } from './DragArea';
 import { filePicker } from './filePicker';
 import { files } from './files';
 import { notifications } from './notifications';
+import { SlidingView } from './SlidingView';
 import { textSharing } from './textSharing';
 
 export function createNativeServices(serverUrl: string): Services {
@@ -23,6 +24,7 @@ export function createNativeServices(serverUrl: string): Services {
     textSharing,
     DateTimeInput,
     DragArea,
+    SlidingView,
     IconFont: MaterialDesignIcons,
   };
 }

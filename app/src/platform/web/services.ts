@@ -8,6 +8,7 @@ import { filePicker } from './filePicker';
 import { files } from './files';
 import { loadIconFont } from './iconFont';
 import { notifications } from './notifications';
+import { SlidingView } from './SlidingView';
 import { textSharing } from './textSharing';
 
 export function createWebServices(): Services {
@@ -21,6 +22,7 @@ export function createWebServices(): Services {
     textSharing,
     DateTimeInput,
     DragArea,
+    SlidingView,
     IconFont: loadIconFont(),
   };
 }
