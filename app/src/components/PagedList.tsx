@@ -8,20 +8,33 @@ const PAGE_SIZE = 20;
 interface PagedListProps<Item> {
   items: readonly Item[];
   initialCount: number;
+  /** When it changes, the list returns to `initialCount` rows. */
+  resetKey?: string;
   /** Must return an element with a `key`. */
   renderItem(item: Item, index: number): ReactElement;
   Container?: ComponentType<PropsWithChildren>;
 }
 
 /** A list inside scrolling content. It renders its first rows, and more on request. */
-export function PagedList<Item>({ items, initialCount, renderItem, Container = DividedList }: PagedListProps<Item>) {
+export function PagedList<Item>({
+  items,
+  initialCount,
+  resetKey,
+  renderItem,
+  Container = DividedList,
+}: PagedListProps<Item>) {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(initialCount);
+  const [expansion, setExpansion] = useState({ resetKey, count: initialCount });
+  const visibleCount = expansion.resetKey === resetKey ? expansion.count : initialCount;
   return (
     <Container>
       {items.slice(0, visibleCount).map(renderItem)}
       {items.length > visibleCount && (
-        <Button variant="text" label={t('common.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button
+          variant="text"
+          label={t('common.showMore')}
+          onPress={() => setExpansion({ resetKey, count: visibleCount + PAGE_SIZE })}
+        />
       )}
     </Container>
   );

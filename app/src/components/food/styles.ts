@@ -17,5 +17,5 @@ export const styles = StyleSheet.create({
   addedMark: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   resultRow: { flexDirection: 'row', alignItems: 'center' },
   resultDetails: { flex: 1, marginRight: spacing.xs },
-  results: { marginTop: -spacing.sm, marginBottom: -spacing.lg, marginRight: -spacing.sm },
+  results: { marginTop: spacing.xs, marginBottom: -spacing.lg, marginRight: -spacing.sm },
 });

@@ -7,22 +7,25 @@ import { AppText, Banner, Button, Card, Pill, Sheet, Spinner } from '../../compo
 import { IntakeCard } from '../../components/food/IntakeCard';
 import { NutrientGrid } from '../../components/food/NutrientGrid';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { listPendingChanges } from '../../diary/syncQueue';
-import { useQueuedChanges } from '../../diary/useDiaryQueue';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useTargets } from '../../hooks/useTargets';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
-export function DaySummary({ day, weekQuery }: { day: DiaryDay; weekQuery: UseQueryResult }) {
+interface DaySummaryProps {
+  day: DiaryDay;
+  weekQuery: UseQueryResult;
+  pendingCount: number;
+}
+
+export function DaySummary({ day, weekQuery, pendingCount }: DaySummaryProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isWide = useIsWide();
   const [isDetailOpen, setIsDetailOpen] = useState(false);
   const { data: targets } = useTargets(usePatientId());
   const target = findTargetOnDate(targets ?? [], day.date);
-  const pendingCount = listPendingChanges(useQueuedChanges()).length;
 
   function describeBalance() {
     if (!target) {

@@ -9,7 +9,7 @@ export function Diary() {
   const [openEntry, setOpenEntry] = useState<DiaryEntry | null>(null);
   return (
     <>
-      <DayView onOpenSlot={setOpenSlot} onOpenEntry={setOpenEntry} />
+      <DayView isCovered={openSlot !== null} onOpenSlot={setOpenSlot} onOpenEntry={setOpenEntry} />
       {openSlot && <LogFoodSheet slot={openSlot} onClose={() => setOpenSlot(null)} />}
       {openEntry && <EditEntrySheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
     </>

@@ -4,17 +4,17 @@ import {
   type EntrySlot,
   MEAL_NAMES,
   type Serving,
-  summarizeMeal,
 } from '@mesura/domain/diary';
-import { formatNumber } from '@mesura/domain/numbers';
 import { useMemo, useState } from 'react';
 import { IconButton } from '../../components';
-import { FoodSearchSheet, type ServingList } from '../../components/food/FoodSearchSheet';
+import type { ServingList } from '../../components/food/FoodResults';
+import { FoodSearchSheet } from '../../components/food/FoodSearchSheet';
 import { colors } from '../../constants/theme';
-import { useDiaryActions, useDiaryDay } from '../../hooks/useDiary';
+import { useDiaryActions } from '../../hooks/useDiary';
 import { useFavouriteServings } from '../../hooks/useFavouriteServings';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { FreeTextSheet } from './FreeTextSheet';
+import { MealTotal } from './MealTotal';
 import { useRecentServings } from './useRecentServings';
 
 /** Adds foods to one meal: by search, from the recent and favourite foods, or as free text. */
@@ -22,11 +22,9 @@ export function LogFoodSheet({ slot, onClose }: { slot: EntrySlot; onClose(): vo
   const { t } = useTranslation();
   const language = useLanguage();
   const { addEntries } = useDiaryActions();
-  const { day, knownEntries } = useDiaryDay(slot.date);
-  const recentServings = useRecentServings(slot.meal, knownEntries);
+  const recentServings = useRecentServings(slot);
   const { favourites, setIsFavourite } = useFavouriteServings();
   const [freeTextName, setFreeTextName] = useState<string | null>(null);
-  const { entries, kcal } = summarizeMeal(day, slot.meal);
   const ownFoods = useMemo(
     () => [...new Map([...recentServings, ...favourites].map(({ food }) => [food.id, food])).values()],
     [recentServings, favourites],
@@ -69,11 +67,7 @@ export function LogFoodSheet({ slot, onClose }: { slot: EntrySlot; onClose(): vo
       title={t('foods.addToMeal', { meal: MEAL_NAMES[slot.meal][language] })}
       ownFoods={ownFoods}
       lists={lists}
-      summary={
-        entries.length > 0
-          ? t('diary.mealSummary', { count: entries.length, kcal: formatNumber(kcal, language) })
-          : undefined
-      }
+      summary={<MealTotal slot={slot} />}
       onAdd={(serving) => addEntries([createServingEntry(serving, slot, language)])}
       onEnterManually={setFreeTextName}
       renderAccessory={renderFavouriteButton}

@@ -1,6 +1,7 @@
 import { createUsualServing } from '@mesura/domain/diary';
 import { type ComponentProps, useMemo } from 'react';
-import { FoodSearchSheet, type ServingList } from '../../components/food/FoodSearchSheet';
+import type { ServingList } from '../../components/food/FoodResults';
+import { FoodSearchSheet } from '../../components/food/FoodSearchSheet';
 import { useFoodCatalog } from '../../hooks/useFoodCatalog';
 import { useTranslation } from '../../i18n/LanguageProvider';
 
