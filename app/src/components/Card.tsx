@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { layoutStyles } from '../constants/layoutStyles';
-import { colors, radii, spacing, type Tone, tones } from '../constants/theme';
+import { colors, radii, spacing, type Tone } from '../constants/theme';
+import { toneStyles } from '../constants/toneStyles';
 import { AppText } from './AppText';
 
 interface CardProps extends PropsWithChildren {
@@ -14,7 +15,7 @@ interface CardProps extends PropsWithChildren {
 
 export function Card({ title, action, tone = 'neutral', style, children }: CardProps) {
   return (
-    <View style={[styles.card, { backgroundColor: tones[tone].card }, style]}>
+    <View style={[styles.card, toneStyles[tone].card, style]}>
       {title !== undefined && (
         <View style={[layoutStyles.spacedRow, Boolean(action) && styles.titleRowWithAction]}>
           <AppText role="heading" variant="heading">

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing, tones } from '../constants/theme';
+import { colors, radii, sizes, spacing } from '../constants/theme';
+import { toneStyles } from '../constants/toneStyles';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -12,7 +13,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, isSelected, onPress, role = 'radio', disabled }: ChipProps) {
-  const tone = isSelected ? tones.accent : tones.neutral;
+  const { fill, text } = isSelected ? toneStyles.accent : toneStyles.neutral;
   return (
     <Touchable
       role={role}
@@ -21,8 +22,8 @@ export function Chip({ label, isSelected, onPress, role = 'radio', disabled }: C
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, { backgroundColor: tone.fill }, isSelected && styles.selected]}>
-        <AppText variant="small" style={{ color: tone.text }}>
+      <View style={[styles.chip, fill, isSelected && styles.selected]}>
+        <AppText variant="small" style={text}>
           {label}
         </AppText>
       </View>

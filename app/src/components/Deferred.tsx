@@ -1,6 +1,8 @@
-import { type PropsWithChildren, useDeferredValue } from 'react';
+import { type PropsWithChildren, startTransition, useEffect, useState } from 'react';
 
-/** Mounts its children in a background render, so that the rest of the screen is drawn first. */
+/** Mounts its children in a background render after its own, so that the rest of the screen is drawn first. */
 export function Deferred({ children }: PropsWithChildren) {
-  return useDeferredValue(true, false) && children;
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => startTransition(() => setIsMounted(true)), []);
+  return isMounted && children;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { colors } from '../constants/theme';
 import type { IconName } from '../platform/services';
 import { useServices } from '../platform/useServices';
@@ -11,7 +12,7 @@ interface IconProps {
   color?: string;
 }
 
-export function Icon({ name, size = 24, color = colors.secondary }: IconProps) {
+export const Icon = memo(({ name, size = 24, color = colors.secondary }: IconProps) => {
   const { IconFont } = useServices();
   return <IconFont name={name} size={size} color={color} aria-hidden />;
-}
+});

@@ -1,9 +1,10 @@
-import { addCalendarDays, type CalendarDate, formatDate, listWeekDates } from '@mesura/domain/dates';
+import { getWeekRange } from '@mesura/domain/appointments';
+import { type CalendarDate, formatDate } from '@mesura/domain/dates';
 import { averageLoggedDays, findTargetOnDate, listLoggedDays, summarizeDay } from '@mesura/domain/diary';
 import type { Language } from '@mesura/domain/language';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Banner, Card, Columns, Pill, QueryView, WeekButtons } from '../../components';
+import { Banner, Card, Columns, Deferred, Pill, QueryView, WeekButtons } from '../../components';
 import { NutrientGrid } from '../../components/food/NutrientGrid';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { usePracticeToday } from '../../hooks/useClock';
@@ -19,8 +20,7 @@ import { styles } from './styles';
 import { TargetCard } from './TargetCard';
 
 function formatWeekRange(date: CalendarDate, language: Language): string {
-  const [monday = date] = listWeekDates(date);
-  const sunday = addCalendarDays(monday, 6);
+  const { from: monday, to: sunday } = getWeekRange(date);
   const isWithinMonth = monday.slice(0, 7) === sunday.slice(0, 7);
   const start = isWithinMonth ? Number(monday.slice(8)) : formatDate(monday, language, 'dayMonth');
   return `${start} – ${formatDate(sunday, language)}`;
@@ -67,12 +67,12 @@ export function WeekReview() {
         </Card>
         {isWide && averagesCard}
       </>
-      <>
+      <Deferred>
         {weekQuery.data && (
           <DayReview day={summarizeDay(weekQuery.data, date)} target={findTargetOnDate(targets, date)} />
         )}
         {!isWide && averagesCard}
-      </>
+      </Deferred>
     </Columns>
   );
 }

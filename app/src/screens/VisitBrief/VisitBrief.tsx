@@ -1,4 +1,4 @@
-import { QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
+import { Deferred, QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { PatientIdContext } from '../../hooks/usePatientId';
 import { usePatient } from '../../hooks/usePatients';
@@ -23,18 +23,20 @@ export function VisitBrief({ route }: RootScreenProps<'VisitBrief'>) {
   return (
     <PatientIdContext key={patientId} value={patientId}>
       <Screen header={header}>
-        <ScrollContent>
-          <PlanAllergyAlert />
-          <PatientAttentionCard />
-          <QueryView query={briefQuery}>
-            {(brief) => (
-              <>
-                <BriefCards brief={brief} />
-                <NotesCard />
-              </>
-            )}
-          </QueryView>
-        </ScrollContent>
+        <Deferred>
+          <ScrollContent>
+            <PlanAllergyAlert />
+            <PatientAttentionCard />
+            <QueryView query={briefQuery}>
+              {(brief) => (
+                <>
+                  <BriefCards brief={brief} />
+                  <NotesCard />
+                </>
+              )}
+            </QueryView>
+          </ScrollContent>
+        </Deferred>
       </Screen>
     </PatientIdContext>
   );
