@@ -26,11 +26,18 @@ interface Candidates {
   isNameOnly: boolean;
 }
 
+/** Lists the ids that the person's record may have, in order of precedence. */
+function listRecordIds({ identity, recordId, legacyRecordId }: Person): string[] {
+  return [identity.externalId, recordId, legacyRecordId].flatMap((id) => id ?? []);
+}
+
 /** Finds each person's possible records: by id, or else by name and a shared detail, or else by name alone. */
 function findCandidates(people: Person[], records: PatientRecord[]): Candidates[] {
   const recordsById = new Map(records.map((record) => [record.id, record]));
-  const findById = ({ recordId, identity }: Person) =>
-    recordsById.get(identity.externalId ?? '') ?? recordsById.get(recordId);
+  const findById = (person: Person) =>
+    listRecordIds(person)
+      .map((id) => recordsById.get(id))
+      .find(Boolean);
   const claimedRecords = new Set(people.map(findById));
   const unclaimedByName = groupBy(
     records.filter((record) => !claimedRecords.has(record)),
@@ -103,14 +110,14 @@ export async function matchPatients(
     const { person, isNameOnly } = candidate;
     const [record, ...otherRecords] = candidate.records;
     const { recordId, rowNumber } = person;
-    const { externalId, ...details } = person.identity;
+    const { externalId, verbatim, ...details } = person.identity;
     const nameCell = describeCell('name', details.name);
     if (otherRecords.length > 0 || (record && claimsByRecord.get(record.id)?.length !== 1)) {
       logProblem(log, rowNumber, nameCell, CAUSES.ambiguousPerson, OUTCOMES.patientSkipped);
     } else if (record) {
       logUnchangedDetails(person, record, log);
       targets.push({ record, isNew: false, series: person });
-    } else if (formerIds.has(recordId) || formerIds.has(externalId ?? '')) {
+    } else if (listRecordIds(person).some((id) => formerIds.has(id))) {
       logProblem(log, rowNumber, nameCell, CAUSES.transferred, OUTCOMES.patientSkipped);
     } else {
       if (isNameOnly && !namesakePolicy) {

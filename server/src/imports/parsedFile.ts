@@ -8,6 +8,8 @@ export type PersonDetails = Pick<Patient, 'name' | 'email' | 'phone' | 'birthDat
 export interface Identity extends PersonDetails {
   /** The file's own identifier of the person. In a practice export it is the id of the record. */
   externalId: string | null;
+  /** The name with its placeholder cells, and the phone even if it is zero. Set only when either differs. */
+  verbatim?: Pick<PersonDetails, 'name' | 'phone'>;
 }
 
 /** The measurement of one row. It may still lack a height. */
@@ -27,6 +29,8 @@ export interface ReadingSeries {
 export interface Person extends ReadingSeries {
   /** The id that the person's record has if an import creates it. */
   recordId: string;
+  /** The id derived from `identity.verbatim`. Stored records may have it, but no new record gets it. */
+  legacyRecordId?: string;
   /** The id of the record if an import created it without readings, as happens when they all had problems. */
   emptyRecordId: string;
   /** The name as `normalizeSearchText` returns it. */

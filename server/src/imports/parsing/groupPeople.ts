@@ -42,6 +42,14 @@ function deriveRecordId(nutritionistId: string, nameKey: string, identity: Ident
   return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
 }
 
+function deriveLegacyRecordId(nutritionistId: string, identity: Identity, firstReading?: Reading): string | undefined {
+  if (!identity.verbatim) {
+    return undefined;
+  }
+  const { name, phone } = identity.verbatim;
+  return deriveRecordId(nutritionistId, normalizeSearchText(name), { ...identity, phone }, firstReading);
+}
+
 function scoreDetails(identity: Identity): number {
   return 2 * countConfirmingDetails(identity) + (identity.sex ? 1 : 0);
 }
@@ -118,7 +126,8 @@ export function groupPeople(parsedRows: ParsedRow[], nutritionistId: string, log
       }
       const recordId = deriveRecordId(nutritionistId, nameKey, identity, series.readings[0]);
       const emptyRecordId = deriveRecordId(nutritionistId, nameKey, identity);
-      return { recordId, emptyRecordId, nameKey, identity, rowNumber, ...series };
+      const legacyRecordId = deriveLegacyRecordId(nutritionistId, identity, series.readings[0]);
+      return { recordId, emptyRecordId, legacyRecordId, nameKey, identity, rowNumber, ...series };
     }),
   );
 }

@@ -3,8 +3,17 @@ import { validateInput } from '@mesura/domain/validation';
 import type { Identity } from '../parsedFile';
 import { CAUSES, describeCell, logProblem, OUTCOMES } from '../problems';
 import type { SheetRow } from '../reading/sheet';
+import { MISSING_VALUE } from './placeholders';
 import type { RowContext } from './rowContext';
-import { FORMULA_ERROR, getCell, getFullName, listPatientCells, type Table } from './table';
+import {
+  FORMULA_ERROR,
+  getCell,
+  getFullName,
+  getVerbatimCell,
+  listNameCells,
+  listPatientCells,
+  type Table,
+} from './table';
 
 const SUMMARY_LABEL = /^((grand |sub)?total(s|es| general)?|sum|suma|average|mean|promedio|media):?$/i;
 
@@ -14,6 +23,12 @@ function isPersonName(text: string): boolean {
 
 function isRepeatedHeader(table: Table, row: SheetRow): boolean {
   return table.columns.every(({ header, field }, index) => !field || row.cells[index] === header);
+}
+
+function getVerbatimDetails(table: Table, row: SheetRow, texts: { name: string; phone: string }): Identity['verbatim'] {
+  const name = listNameCells(table, row).join(' ');
+  const phone = getVerbatimCell(table, row, 'phone').replace(MISSING_VALUE, '');
+  return name === texts.name && phone === texts.phone ? undefined : { name, phone: phone || null };
 }
 
 /** Returns the person that `row` describes, or logs why the row is skipped. */
@@ -60,7 +75,8 @@ function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowContext):
     logProblem(log, row.number, describeCell('sex', sexText), CAUSES.unknownSex, OUTCOMES.valueSkipped);
   }
   const { email = null, phone = null, birthDate = null } = result.data;
-  return { name: result.data.name, email, phone, birthDate, sex, externalId };
+  const verbatim = getVerbatimDetails(table, row, texts);
+  return { name: result.data.name, email, phone, birthDate, sex, externalId, verbatim };
 }
 
 /** Memoizes `parseIdentity` for the rows that have no problem, since each visit of a patient repeats their details. */

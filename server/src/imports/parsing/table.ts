@@ -15,9 +15,7 @@ import { truncateText } from '../problems';
 import type { Sheet, SheetRow } from '../reading/sheet';
 import { countKnownHeaders, findHeaderIndex, recognizeHeader } from './headers';
 import { normalizeKeyword, UNITS_BY_WORD } from './keywords';
-
-/** What scales and people write in place of a value. */
-const MISSING_VALUE = /^([-–—]+|n\/?[ad]|s\/d|null|none|no|no tiene|sin (datos?|correo))$/i;
+import { isPlaceholder } from './placeholders';
 
 /** The result of a failed formula in an English or Spanish spreadsheet, such as "#DIV/0!" or "#¿NOMBRE?". */
 export const FORMULA_ERROR = /#(N\/[AD]|[¡¿]?[A-Z/0]{3,12}[!?])/;
@@ -100,17 +98,28 @@ export function buildTable(sheets: Sheet[], options: Pick<ImportOptions, 'sheet'
   return { ...table, columns, columnsByAttribute };
 }
 
-/** Returns the text of a cell; empty when the column is not mapped or the cell marks a missing value. */
-export function getCell(table: Table, row: SheetRow, attribute: ImportAttribute): string {
+export function getVerbatimCell(table: Table, row: SheetRow, attribute: ImportAttribute): string {
   const column = table.columnsByAttribute[attribute];
-  const text = (column && row.cells[column.index]) ?? '';
-  return MISSING_VALUE.test(text) ? '' : text;
+  return (column && row.cells[column.index]) ?? '';
 }
 
-export function getFullName({ columns }: Table, { cells }: SheetRow): string {
+/** Returns the text of a cell; empty when the column is not mapped or the cell is a placeholder. */
+export function getCell(table: Table, row: SheetRow, attribute: ImportAttribute): string {
+  const text = getVerbatimCell(table, row, attribute);
+  return isPlaceholder(text, attribute) ? '' : text;
+}
+
+/** Lists the non-empty cells of the name columns, surnames last. */
+export function listNameCells({ columns }: Table, { cells }: SheetRow): string[] {
   const listCells = (field: 'name' | 'lastName') =>
     cells.filter((cell, index) => cell && columns[index]?.field === field);
-  return [...listCells('name'), ...listCells('lastName')].join(' ');
+  return [...listCells('name'), ...listCells('lastName')];
+}
+
+export function getFullName(table: Table, row: SheetRow): string {
+  return listNameCells(table, row)
+    .filter((cell) => !isPlaceholder(cell, 'name'))
+    .join(' ');
 }
 
 export function isPatientColumn(column: ImportColumn | undefined): boolean {
