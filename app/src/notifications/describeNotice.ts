@@ -31,6 +31,10 @@ export function describeNotice(content: NoticeContent, options: FormatOptions): 
   if (content.kind === 'patientLinked' && !content.isInvitedEmail) {
     return t('notices.messages.patientLinkedWithOtherEmail', { name, email: content.accountEmail });
   }
+  if (content.kind === 'patientTransferredIn' && content.emailMismatch) {
+    const { invitedName, accountEmail } = content.emailMismatch;
+    return t('notices.messages.patientTransferredInWithOtherEmail', { name, invitedName, email: accountEmail });
+  }
   return t(`notices.messages.${content.kind}`, { name });
 }
 

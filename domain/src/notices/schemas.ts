@@ -30,12 +30,16 @@ const noticeContentSchema = z.discriminatedUnion('kind', [
     timeZone: z.string(),
   }),
   personSchema.extend({ kind: z.literal('patientLinked'), accountEmail: z.string(), isInvitedEmail: z.boolean() }),
+  personSchema.extend({
+    kind: z.literal('patientTransferredIn'),
+    /** Present when the account's address is not the invited one. */
+    emailMismatch: z.object({ invitedName: z.string(), accountEmail: z.string() }).optional(),
+  }),
   personSchema.extend({ kind: z.literal('diaryCommented'), date: calendarDateSchema }),
   personSchema.extend({
     kind: z.enum([
       'recommendationPublished',
       'planPublished',
-      'patientTransferredIn',
       'patientTransferredOut',
       'patientAccountDeleted',
       'practiceClosed',

@@ -1,10 +1,15 @@
 import type { Practice } from '@mesura/domain/practices';
+import type { Actor } from '../audit/auditEntries';
 import type { Database, DatabaseTransaction } from '../db/database';
 import { ApiError } from '../http/errors';
 import type { LockedPatient } from '../patients/patientAccess';
 import { getPractice } from '../practices/queries';
 import { FailedAttemptError, runThrottled } from '../throttles/throttle';
 import { ALREADY_LINKED, INVALID_INVITE, PRACTICE_INACTIVE } from './errors';
+
+export interface PatientUser extends Actor {
+  email: string;
+}
 
 export interface Invite {
   /** The record that holds the code. */

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@mesura/domain/dates';
 import type { InviteRedemption } from '@mesura/domain/invites';
 import { schedulePatientReminders } from '../appointments/reminders';
-import { type Actor, recordAuditEntry } from '../audit/auditEntries';
+import { recordAuditEntry } from '../audit/auditEntries';
 import type { DatabaseTransaction } from '../db/database';
 import { ApiError } from '../http/errors';
 import { createNotice } from '../notices/createNotice';
@@ -15,12 +15,8 @@ import {
   INVITE_EMAIL_MISMATCH,
   TRANSFER_UNCONFIRMED,
 } from './errors';
-import { type Invite, lockInvite } from './lockInvite';
+import { type Invite, lockInvite, type PatientUser } from './lockInvite';
 import { NO_INVITE } from './issueInvite';
-
-interface PatientUser extends Actor {
-  email: string;
-}
 
 /** Protects a record from an invite that reached the wrong person. */
 async function verifyIdentity(

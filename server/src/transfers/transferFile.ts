@@ -1,11 +1,11 @@
 import { getCalendarDate } from '@mesura/domain/dates';
 import { cancelFutureAppointments } from '../appointments/cancelFutureAppointments';
-import { type Actor, recordAuditEntry } from '../audit/auditEntries';
+import { recordAuditEntry } from '../audit/auditEntries';
 import type { DatabaseTransaction } from '../db/database';
 import { mergeTargets } from '../diary/mergeTargets';
 import { mergeEvaluations } from '../evaluations/mergeEvaluations';
 import { mergeGoals } from '../goals/mergeGoals';
-import type { Invite } from '../invites/lockInvite';
+import type { Invite, PatientUser } from '../invites/lockInvite';
 import { createNotice } from '../notices/createNotice';
 import { deletePatientNotices } from '../notices/deleteNotices';
 import type { LockedPatient } from '../patients/patientAccess';
@@ -65,6 +65,7 @@ async function mergeRecords(db: DatabaseTransaction, transfer: Transfer, now: Da
 async function joinPractice(
   db: DatabaseTransaction,
   { ownRecord, invitedRecord, nutritionistId }: Transfer,
+  accountEmail: string,
   now: Date,
 ): Promise<void> {
   await db
@@ -85,10 +86,12 @@ async function joinPractice(
     .where('nutritionistId', '=', nutritionistId)
     .where('patientId', '=', ownRecord.id)
     .execute();
+  const emailMismatch =
+    invitedRecord.email === accountEmail ? undefined : { invitedName: invitedRecord.name, accountEmail };
   await createNotice(db, {
     userId: nutritionistId,
     patientId: ownRecord.id,
-    content: { kind: 'patientTransferredIn', personName: ownRecord.name },
+    content: { kind: 'patientTransferredIn', personName: ownRecord.name, emailMismatch },
     dueAt: now,
   });
 }
@@ -97,14 +100,14 @@ async function joinPractice(
 export async function transferFile(
   db: DatabaseTransaction,
   transfer: Transfer,
-  actor: Actor,
+  user: PatientUser,
   now: Date,
 ): Promise<void> {
   const { ownRecord, nutritionistId } = transfer;
   const { practiceName } = transfer.practice;
   await leavePractice(db, ownRecord, now);
   await mergeRecords(db, transfer, now);
-  await joinPractice(db, transfer, now);
+  await joinPractice(db, transfer, user.email, now);
   await db
     .insertInto('transferLogs')
     .values({
@@ -116,7 +119,7 @@ export async function transferFile(
     .execute();
   await recordAuditEntry(db, {
     patientId: ownRecord.id,
-    actor,
+    actor: user,
     action: 'transferred',
     details: { practiceName },
     at: now,

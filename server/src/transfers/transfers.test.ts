@@ -1,6 +1,7 @@
 import { accountRoutes } from '@mesura/domain/accounts';
 import { inviteRoutes } from '@mesura/domain/invites';
 import { measurementRoutes } from '@mesura/domain/measurements';
+import { noticeRoutes } from '@mesura/domain/notices';
 import { patientRoutes } from '@mesura/domain/patients';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
@@ -43,6 +44,10 @@ async function listWeights(client) {
 
 async function listPatients(nutritionist) {
   return (await nutritionist.call(patientRoutes.list)).items;
+}
+
+async function listNoticeContents(nutritionist) {
+  return (await nutritionist.call(noticeRoutes.list)).items.map(({ content }) => content);
 }
 
 function listTransferLogs() {
@@ -97,6 +102,18 @@ test("the transfer appears in the file's history", async () => {
   expect((await patient.call(patientRoutes.listHistory, { params })).items).toMatchObject([
     { action: 'transferred', actorName: 'Ana Ruiz', practiceName: 'Clínica Sol' },
     { action: 'linked', practiceName: 'Vega Nutrition' },
+  ]);
+});
+
+test('the new nutritionist is notified of the transfer', async () => {
+  await confirmTransfer(await inviteToNewPractice());
+  expect(await listNoticeContents(newNutritionist)).toEqual([{ kind: 'patientTransferredIn', personName: 'Ana Ruiz' }]);
+});
+
+test('the notice names the invite and the account when the address is not the invited one', async () => {
+  await confirmTransfer(await inviteToNewPractice({ name: 'Leo Ruiz', email: 'leo@mesura.test' }));
+  expect(await listNoticeContents(newNutritionist)).toMatchObject([
+    { personName: 'Ana Ruiz', emailMismatch: { invitedName: 'Leo Ruiz', accountEmail: patient.user.email } },
   ]);
 });
 

@@ -52,6 +52,10 @@ export const notices = {
       en: '{{name}} joined your practice with their file.',
       es: '{{name}} se ha unido a tu consulta con su expediente.',
     },
+    patientTransferredInWithOtherEmail: {
+      en: '{{name}} joined with their file, using the invite for {{invitedName}}. Their address, {{email}}, is not the one you invited. If they are someone else, invite {{invitedName}} again.',
+      es: '{{name}} se ha unido con su expediente usando la invitación de {{invitedName}}. Su correo, {{email}}, no es el que invitaste. Si es otra persona, vuelve a invitar a {{invitedName}}.',
+    },
     patientTransferredOut: {
       en: '{{name}} moved to another nutritionist. Any upcoming visits are cancelled.',
       es: '{{name}} se ha trasladado a otra consulta. Si tenía próximas citas, se han cancelado.',
