@@ -12,8 +12,13 @@ export interface AuditEntry {
   patientId: string;
   actor: Actor;
   action: AuditAction;
-  /** For a correction or a removal, `previous` holds the values that it replaced. */
-  details?: { previous?: object; practiceName?: string };
+  details?: {
+    /** The values that a correction or a removal replaced. */
+    previous?: object;
+    practiceName?: string;
+    /** The id of the same person's record that a transfer merged into this one. */
+    mergedRecordId?: string;
+  };
   at: Date;
 }
 

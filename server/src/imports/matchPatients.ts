@@ -5,7 +5,13 @@ import type { Database } from '../db/database';
 import { compareNamesakes, PATIENT_DETAILS } from './identity';
 import type { ParsedFile, Person, ReadingSeries } from './parsedFile';
 import { CAUSES, describeAttribute, describeCell, logProblem, OUTCOMES, type ProblemLog } from './problems';
-import { findEmptyRecordIds, listPracticeRecords, loadDatedWeights, type PatientRecord } from './queries';
+import {
+  findEmptyRecordIds,
+  listPracticeRecords,
+  loadDatedWeights,
+  type PatientRecord,
+  type PracticeRecords,
+} from './queries';
 
 /** A record, existing or to be created, and the readings that the file has for it. */
 export interface ImportTarget {
@@ -27,15 +33,18 @@ interface Candidates {
 }
 
 /** Lists the ids that the person's record may have, in order of precedence. */
-function listRecordIds({ identity, recordId, legacyRecordId }: Person): string[] {
-  return [identity.externalId, recordId, legacyRecordId].flatMap((id) => id ?? []);
+function listRecordIds({ identity, recordId, legacyRecordId }: Person, { survivingIds }: PracticeRecords): string[] {
+  return [identity.externalId, recordId, legacyRecordId]
+    .flatMap((id) => id ?? [])
+    .map((id) => survivingIds.get(id) ?? id);
 }
 
 /** Finds each person's possible records: by id, or else by name and a shared detail, or else by name alone. */
-function findCandidates(people: Person[], records: PatientRecord[]): Candidates[] {
+function findCandidates(people: Person[], practice: PracticeRecords): Candidates[] {
+  const { records } = practice;
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const findById = (person: Person) =>
-    listRecordIds(person)
+    listRecordIds(person, practice)
       .map((id) => recordsById.get(id))
       .find(Boolean);
   const claimedRecords = new Set(people.map(findById));
@@ -96,8 +105,8 @@ export async function matchPatients(
   { people, log }: ParsedFile,
   namesakePolicy: ImportOptions['namesakes'],
 ): Promise<MatchResult> {
-  const { records, formerIds } = await listPracticeRecords(db, nutritionistId);
-  const candidates = (await confirmNameMatches(db, findCandidates(people, records))).map((candidate) =>
+  const practice = await listPracticeRecords(db, nutritionistId);
+  const candidates = (await confirmNameMatches(db, findCandidates(people, practice))).map((candidate) =>
     candidate.isNameOnly && namesakePolicy !== 'same' ? { ...candidate, records: [] } : candidate,
   );
   const claimsByRecord = groupBy(
@@ -117,7 +126,7 @@ export async function matchPatients(
     } else if (record) {
       logUnchangedDetails(person, record, log);
       targets.push({ record, isNew: false, series: person });
-    } else if (listRecordIds(person).some((id) => formerIds.has(id))) {
+    } else if (listRecordIds(person, practice).some((id) => practice.formerIds.has(id))) {
       logProblem(log, rowNumber, nameCell, CAUSES.transferred, OUTCOMES.patientSkipped);
     } else {
       if (isNameOnly && !namesakePolicy) {

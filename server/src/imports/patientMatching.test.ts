@@ -1,7 +1,15 @@
+import { inviteRoutes } from '@mesura/domain/invites';
 import { measurementRoutes } from '@mesura/domain/measurements';
 import { patientRoutes } from '@mesura/domain/patients';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createNutritionist, generateEmail, setUpTestServer, signUpUser, transferPatient } from '../../../dev/testing';
+import {
+  createLinkedPatient,
+  createNutritionist,
+  generateEmail,
+  setUpTestServer,
+  signUpUser,
+  transferPatient,
+} from '../../../dev/testing';
 import { addEvaluation } from '../evaluations/testing/addEvaluation';
 import { importFile, listMeasurements, listPatients, previewFile } from './testing/importFile';
 import { HEADER, VISITS } from './testing/visitRows';
@@ -105,6 +113,39 @@ describe('importing a file again', () => {
     await importFile(nutritionist, VISITS);
     const { patients } = await importFile(await createNutritionist(server.url), VISITS);
     expect(patients).toMatchObject([{ isNew: true }, { isNew: true }]);
+  });
+});
+
+describe('importing a file again after a transfer replaced its record', () => {
+  let patient;
+
+  beforeEach(async () => {
+    patient = await createLinkedPatient(await createNutritionist(server.url));
+  });
+
+  async function importAndTransfer(lines) {
+    const { id } = await importFirstPatient(lines);
+    const { inviteCode } = await nutritionist.call(patientRoutes.invite, { params: { id } });
+    await patient.call(inviteRoutes.redeem, { body: { code: inviteCode, confirmTransfer: true } });
+  }
+
+  test('adds nothing', async () => {
+    const lines = [HEADER, `Ana Ruiz López,${patient.user.email},,2024-03-01,70,175`];
+    await importAndTransfer(lines);
+    expect(await importFile(nutritionist, lines)).toMatchObject({ patients: [], existingMeasurementCount: 1 });
+  });
+
+  test('adds nothing once the patient has transferred out', async () => {
+    const lines = ['Name,Email', `Ana Ruiz López,${patient.user.email}`];
+    await importAndTransfer(lines);
+    await transferPatient(patient, await createNutritionist(server.url));
+    expect((await importFile(nutritionist, lines)).patients).toEqual([]);
+  });
+
+  test('creates a separate record when another address used the invite', async () => {
+    const lines = ['Name,Email', `Leo Ruiz,${generateEmail()}`];
+    await importAndTransfer(lines);
+    expect((await importFile(nutritionist, lines)).patients).toMatchObject([{ name: 'Leo Ruiz', isNew: true }]);
   });
 });
 

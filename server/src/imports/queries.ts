@@ -15,10 +15,12 @@ export interface PatientRecord extends PersonDetails {
 
 type DatedWeight = Pick<KnownMeasurement, 'date' | 'weightKg'>;
 
-interface PracticeRecords {
+export interface PracticeRecords {
   records: PatientRecord[];
   /** The ids of the records that were transferred out. */
   formerIds: Set<string>;
+  /** Maps the id of each record that a transfer merged to the id of the record that survived. */
+  survivingIds: Map<string, string>;
 }
 
 export async function getPatientRecord(db: Database, caller: Caller, patientId: string): Promise<PatientRecord> {
@@ -29,6 +31,18 @@ export async function getPatientRecord(db: Database, caller: Caller, patientId: 
     .executeTakeFirst();
   assertPatientAccess(caller, patient);
   return patient;
+}
+
+async function loadSurvivingIds(db: Database, patientIds: string[]): Promise<Map<string, string>> {
+  const mergedRecordId = sql<string>`details ->> 'mergedRecordId'`;
+  const rows = await db
+    .selectFrom('auditEntries')
+    .select(['patientId', mergedRecordId.as('mergedId')])
+    .where('patientId', '=', sql<string>`any(${patientIds})`)
+    .where('action', '=', 'transferred')
+    .where(mergedRecordId, 'is not', null)
+    .execute();
+  return new Map(rows.map(({ mergedId, patientId }) => [mergedId, patientId]));
 }
 
 export async function listPracticeRecords(db: Database, nutritionistId: string): Promise<PracticeRecords> {
@@ -42,7 +56,9 @@ export async function listPracticeRecords(db: Database, nutritionistId: string):
     .select('patientId')
     .where('nutritionistId', '=', nutritionistId)
     .execute();
-  return { records, formerIds: new Set(formerRows.map(({ patientId }) => patientId)) };
+  const formerIds = new Set(formerRows.map(({ patientId }) => patientId));
+  const survivingIds = await loadSurvivingIds(db, [...records.map(({ id }) => id), ...formerIds]);
+  return { records, formerIds, survivingIds };
 }
 
 /** Returns those of `patientIds` that have no email, account or clinical data. */

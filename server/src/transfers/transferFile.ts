@@ -103,7 +103,7 @@ export async function transferFile(
   user: PatientUser,
   now: Date,
 ): Promise<void> {
-  const { ownRecord, nutritionistId } = transfer;
+  const { ownRecord, invitedRecord, nutritionistId } = transfer;
   const { practiceName } = transfer.practice;
   await leavePractice(db, ownRecord, now);
   await mergeRecords(db, transfer, now);
@@ -117,11 +117,13 @@ export async function transferFile(
       at: now,
     })
     .execute();
+  // An invite to another address may describe someone else, whose imported rows must not reach this file.
+  const mergedRecordId = invitedRecord.email === user.email ? invitedRecord.id : undefined;
   await recordAuditEntry(db, {
     patientId: ownRecord.id,
     actor: user,
     action: 'transferred',
-    details: { practiceName },
+    details: { practiceName, mergedRecordId },
     at: now,
   });
 }
