@@ -12,13 +12,13 @@ interface Author {
 
 /** Serializes the transaction with a transfer, an unlink and the user's other devices. Returns the record's id. */
 async function lockOwnRecord(db: DatabaseTransaction, userId: string): Promise<string> {
-  const { id } = await db
-    .selectFrom('patients')
-    .select('id')
-    .where('userId', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new ApiError(NO_ACCESS));
-  return id;
+  const query = db.selectFrom('patients').select('id').where('userId', '=', userId).forNoKeyUpdate();
+  // `attachDiary` may delete the record while the first query waits for its lock. The second finds the linked record.
+  const record = (await query.executeTakeFirst()) ?? (await query.executeTakeFirst());
+  if (!record) {
+    throw new ApiError(NO_ACCESS);
+  }
+  return record.id;
 }
 
 /** The keys are column names, as `json_populate_recordset` requires. */

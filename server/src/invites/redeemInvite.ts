@@ -5,6 +5,7 @@ import { recordAuditEntry } from '../audit/auditEntries';
 import type { DatabaseTransaction } from '../db/database';
 import { ApiError } from '../http/errors';
 import { createNotice } from '../notices/createNotice';
+import { attachDiary, isDetachedDiary } from '../patients/detachedDiary';
 import { hasClinicalData } from '../patients/patientTables';
 import { FailedAttemptError } from '../throttles/throttle';
 import { transferFile } from '../transfers/transferFile';
@@ -61,7 +62,21 @@ async function linkAccount(db: DatabaseTransaction, invite: Invite, user: Patien
   });
 }
 
-/** Links `user` to the invited record or, if they have a record, transfers it. Returns the id of their record. */
+/** Transfers the file that `user` has from a practice, or else links them to the invited record. */
+async function applyInvite(db: DatabaseTransaction, invite: Invite, user: PatientUser, now: Date): Promise<string> {
+  const { ownRecord, invitedRecord } = invite;
+  if (ownRecord && !(await isDetachedDiary(db, ownRecord))) {
+    await transferFile(db, { ...invite, ownRecord }, user, now);
+    return ownRecord.id;
+  }
+  if (ownRecord) {
+    await attachDiary(db, ownRecord.id, invitedRecord.id);
+  }
+  await linkAccount(db, invite, user, now);
+  return invitedRecord.id;
+}
+
+/** Returns the id of the record that `user` has afterwards. */
 export async function redeemInvite(
   db: DatabaseTransaction,
   user: PatientUser,
@@ -69,17 +84,11 @@ export async function redeemInvite(
   now: Date,
 ): Promise<string> {
   const invite = await lockInvite(db, user.userId, code, now);
-  const { ownRecord } = invite;
-  if (ownRecord && !confirmTransfer) {
+  if (invite.ownRecord && !confirmTransfer) {
     throw new ApiError(TRANSFER_UNCONFIRMED);
   }
   await verifyIdentity(db, invite, { email: user.email, birthDate });
-  if (ownRecord) {
-    await transferFile(db, { ...invite, ownRecord }, user, now);
-  } else {
-    await linkAccount(db, invite, user, now);
-  }
-  const { id: patientId } = ownRecord ?? invite.invitedRecord;
+  const patientId = await applyInvite(db, invite, user, now);
   await schedulePatientReminders(db, patientId, now);
   return patientId;
 }
