@@ -9,16 +9,12 @@ export async function mergeTargets(
   db: DatabaseTransaction,
   { ownRecordId, invitedRecordId, today }: RecordMerge,
 ): Promise<void> {
-  const ownTargets = await listTargets(db, ownRecordId);
-  const invitedTargets = await listTargets(db, invitedRecordId);
-  if (ownTargets.length === 0 || invitedTargets.length === 0) {
-    return;
-  }
   // A target that the old practice scheduled would later replace the new nutritionist's.
   await db.deleteFrom('planTargets').where('patientId', '=', ownRecordId).where('startDate', '>', today).execute();
 
-  const currentTarget = findTargetOnDate(invitedTargets, today);
-  if (!currentTarget) {
+  const ownTargets = await listTargets(db, ownRecordId);
+  const currentTarget = findTargetOnDate(await listTargets(db, invitedRecordId), today);
+  if (ownTargets.length === 0 || !currentTarget) {
     return;
   }
   await db

@@ -82,6 +82,12 @@ describe('after a transfer', () => {
     expect(await getDailyKcal('2024-03-19')).toBe(2000);
   });
 
+  test('a target that the old practice scheduled is cancelled when the new nutritionist has set none yet', async () => {
+    await setTarget('2024-04-01', 2200);
+    await transferWithTargets([]);
+    expect(await getDailyKcal('2024-04-01')).toBe(2000);
+  });
+
   test('a target that the old practice scheduled does not replace the new one', async () => {
     await setTarget('2024-04-01', 2200);
     await transferWithTargets([{ startDate: TODAY, dailyKcal: 1600 }]);
