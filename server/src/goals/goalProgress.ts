@@ -2,6 +2,9 @@ import type { CalendarDate } from '@mesura/domain/dates';
 import { GOAL_METRICS } from '@mesura/domain/goals';
 import { sql } from 'kysely';
 
+/** A reading dated at most this long before its goal was set counts as a visit that was entered late. */
+const LATE_ENTRY_DAYS = 30;
+
 // Subqueries correlated with a row of `goals`. Nothing is stored, so correcting a measurement reopens its goal.
 
 const metricBranches = GOAL_METRICS.map(
@@ -25,7 +28,12 @@ const meetsTarget = sql`
 
 /** Admits a visit that is entered late, but not old history, whether it predates the goal or is imported later. */
 const wasLatestSinceGoalWasSet = sql`
-  coalesce(reading.superseded_at, 'infinity') > greatest(reading.recorded_at, goals.recorded_at)`;
+  reading.date >= goals.start_date - ${sql.lit(LATE_ENTRY_DAYS)}
+  and reading.superseded_at > greatest(reading.recorded_at, goals.recorded_at)`;
+
+const canAchieveGoal = sql`(
+  reading.date > goals.start_date or reading.superseded_at is null or (${wasLatestSinceGoalWasSet})
+)`;
 
 export const latestValue = sql<number | null>`(
   select ${metricValue} from measurements
@@ -42,5 +50,5 @@ const wasTargetEverMet = sql`exists (
 
 export const achievedDate = sql<CalendarDate | null>`(
   select min(reading.date) from (${readings}) reading
-  where ${wasTargetEverMet} and ${meetsTarget} and (reading.date > goals.start_date or ${wasLatestSinceGoalWasSet})
+  where ${wasTargetEverMet} and ${meetsTarget} and ${canAchieveGoal}
 )`;

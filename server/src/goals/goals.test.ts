@@ -86,6 +86,26 @@ test('an old weight entered after the goal was set does not achieve it', async (
   expect((await fetchGoal()).status).toBe('active');
 });
 
+test.each([
+  ['2019-06-01', 'active'],
+  ['2027-01-29', 'active'],
+  ['2027-01-30', 'achieved'],
+])(
+  "a target met on %s and entered before today's weight leaves a goal set on 1 March %s",
+  async (date, expectedStatus) => {
+    await addGoal(nutritionist, patientId);
+    await addWeight(date, 68);
+    await addWeight('2027-03-01', 80);
+    expect((await fetchGoal()).status).toBe(expectedStatus);
+  },
+);
+
+test('an old weight achieves a goal while it is the latest', async () => {
+  await addGoal(nutritionist, patientId);
+  await addWeight('2019-06-01', 68);
+  expect(await fetchGoal()).toMatchObject({ status: 'achieved', progressPct: 100 });
+});
+
 test('old history imported in one transaction does not achieve a goal that had no data', async () => {
   await addGoal(nutritionist, patientId);
   await server.db
