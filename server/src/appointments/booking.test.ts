@@ -84,6 +84,11 @@ test('a retry with the same id returns the same visit', async () => {
   expect(second).toEqual(first);
 });
 
+test('a retry with another time returns the first visit, for the client to update', async () => {
+  const visit = await bookVisit();
+  expect(await bookVisit({ id: visit.id, startsAt: LATER_START })).toEqual(visit);
+});
+
 test("the id of another patient's visit is a conflict", async () => {
   const { id } = await bookVisit();
   const otherPatient = await invitePatient(practice.nutritionist);

@@ -9,6 +9,7 @@ import {
   removeUnservedMenus,
 } from '@mesura/domain/plans';
 import type { Actor } from '../audit/auditEntries';
+import { assertStored } from '../db/assertStored';
 import type { DatabaseTransaction } from '../db/database';
 import { createIdConflictError } from '../db/idempotentInsert';
 import { getPatientAllergies } from '../evaluations/queries';
@@ -40,14 +41,15 @@ export async function publishPlan(
   publication: Publication,
   { author, now }: { author: Actor; now: Date },
 ): Promise<MealPlan> {
-  const storedPlan = publication.id && (await findPlan(db, patient.id, publication.id));
-  if (storedPlan) {
-    return storedPlan;
-  }
   const allergies = await getPatientAllergies(db, patient.id);
   // The editor's copy of an own food may predate a correction that was made in another window.
   const correctedContent = correctAllergens(publication.content, await listAllergenCorrections(db, author.userId));
   const content = removeFlaggedSwaps(removeUnservedMenus(correctedContent), allergies);
+  const storedPlan = publication.id && (await findPlan(db, patient.id, publication.id));
+  if (storedPlan) {
+    assertStored(storedPlan, { content });
+    return storedPlan;
+  }
   assertPublishable({ ...publication, content }, allergies);
 
   const version = await db

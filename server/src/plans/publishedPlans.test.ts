@@ -70,6 +70,18 @@ describe('publishing', () => {
     expect(notices).toEqual([{ content: { kind: 'planPublished', personName: 'Laura Vega' } }]);
   });
 
+  test('refuses a retry with edited content', async () => {
+    const { id } = await addPlan(nutritionist, params.id);
+    const response = await sendPlan({ id, content: { ...VALID_PLAN, notes: 'Edited' } });
+    expect(response).toMatchObject({ status: 409, body: { code: 'already_saved' } });
+  });
+
+  test('accepts an unchanged retry after an allergy is recorded', async () => {
+    const { id } = await addPlan(nutritionist, params.id);
+    await recordAllergies({ allergens: ['peanut'] });
+    expect(await sendPlan({ id })).toMatchObject({ status: 201, body: { id, allergyAlert: PEANUT_ALLERGY } });
+  });
+
   test("refuses the id of another patient's plan", async () => {
     const { id } = await addPlan(nutritionist, (await invitePatient(nutritionist)).id);
     expect(await sendPlan({ id })).toMatchObject({ status: 409, body: { code: 'conflict' } });

@@ -1,4 +1,5 @@
 import { calculateAverageKcal, type PlanContent, type TemplateSummary } from '@mesura/domain/plans';
+import { assertStored } from '../db/assertStored';
 import type { Database } from '../db/database';
 import { createIdConflictError, keepExistingRow } from '../db/idempotentInsert';
 import { ApiError, NO_ACCESS } from '../http/errors';
@@ -24,12 +25,12 @@ export function getTemplate(
     .executeTakeFirstOrThrow(() => new ApiError(NO_ACCESS));
 }
 
-export function insertTemplate(
+export async function insertTemplate(
   db: Database,
   nutritionistId: string,
   { content, ...details }: { id?: string; name: string; content: PlanContent },
 ): Promise<TemplateSummary> {
-  return db
+  const { content: storedContent, ...summary } = await db
     .insertInto('planTemplates')
     .values({
       ...details,
@@ -39,8 +40,10 @@ export function insertTemplate(
       content: JSON.stringify(content),
     })
     .onConflict(keepExistingRow('planTemplates', 'nutritionistId'))
-    .returning(SUMMARY_COLUMNS)
+    .returning([...SUMMARY_COLUMNS, 'content'])
     .executeTakeFirstOrThrow(createIdConflictError);
+  assertStored({ name: summary.name, content: storedContent }, { name: details.name, content });
+  return summary;
 }
 
 export async function deleteTemplate(db: Database, nutritionistId: string, templateId: string): Promise<void> {
