@@ -2,7 +2,7 @@ import type { FileEvent } from '@mesura/domain/patients';
 import type { Generated, JSONColumnType } from 'kysely';
 import type { Timestamp } from '../db/columns';
 
-type AuditedRecord = 'details' | 'measurement' | 'goal' | 'recommendation' | 'visitNote';
+type AuditedRecord = 'details' | 'measurement' | 'goal' | 'recommendation' | 'visitNote' | 'diaryComment';
 
 export type AuditAction = FileEvent['action'] | `${AuditedRecord}${'Corrected' | 'Removed'}` | 'imported';
 

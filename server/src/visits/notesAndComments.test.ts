@@ -24,21 +24,21 @@ async function listBodies(client, route) {
   return (await client.call(route, { params })).items.map(({ body }) => body);
 }
 
+function listAuditEntries(actionPrefix) {
+  return server.db
+    .selectFrom('auditEntries')
+    .select(['action', 'details'])
+    .where('patientId', '=', params.id)
+    .where('action', 'like', `${actionPrefix}%`)
+    .execute();
+}
+
 describe('a visit note', () => {
   function readResponseText({ headers, body }) {
     if (headers.get('content-type') === 'application/pdf') {
       return readPdfText(body);
     }
     return Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
-  }
-
-  function listNoteAuditEntries() {
-    return server.db
-      .selectFrom('auditEntries')
-      .select(['action', 'details'])
-      .where('patientId', '=', params.id)
-      .where('action', 'like', 'visitNote%')
-      .execute();
   }
 
   test('is listed newest first', async () => {
@@ -75,14 +75,14 @@ describe('a visit note', () => {
       body: { body: 'Works days.' },
     });
     expect(await listBodies(nutritionist, visitNoteRoutes.list)).toEqual(['Works days.']);
-    expect(await listNoteAuditEntries()).toEqual([{ action: 'visitNoteCorrected', details: { previous } }]);
+    expect(await listAuditEntries('visitNote')).toEqual([{ action: 'visitNoteCorrected', details: { previous } }]);
   });
 
   test('is removed with an audit entry', async () => {
     const previous = await addVisitNote(nutritionist, params.id);
     await nutritionist.call(visitNoteRoutes.delete, { params: { ...params, noteId: previous.id } });
     expect(await listBodies(nutritionist, visitNoteRoutes.list)).toEqual([]);
-    expect(await listNoteAuditEntries()).toEqual([{ action: 'visitNoteRemoved', details: { previous } }]);
+    expect(await listAuditEntries('visitNote')).toEqual([{ action: 'visitNoteRemoved', details: { previous } }]);
   });
 
   test('cannot be reached through another record', async () => {
@@ -136,6 +136,12 @@ describe('a diary comment', () => {
   ])('of %i characters gets status %i', async (length, status) => {
     const body = { ...VALID_COMMENT, body: 'a'.repeat(length) };
     expect(await nutritionist.send(diaryCommentRoutes.create, { params, body })).toMatchObject({ status });
+  });
+
+  test('keeps its text in the audit trail when it is removed', async () => {
+    const previous = await addComment(nutritionist, params.id);
+    await deleteComment(previous);
+    expect(await listAuditEntries('diaryComment')).toEqual([{ action: 'diaryCommentRemoved', details: { previous } }]);
   });
 
   test("is removed with its notice, and without another day's", async () => {

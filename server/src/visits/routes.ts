@@ -57,9 +57,16 @@ export const visitEndpoints = [
     addDiaryComment(db, patient, body, { author: caller, now }),
   ),
 
-  implementRoute(diaryCommentRoutes.delete, async ({ db, caller, patient, params }) => {
-    const comment = await getDiaryComment(db, patient.id, params.commentId);
-    assertAuthor(caller, comment);
-    await deleteDiaryComment(db, comment);
+  implementRoute(diaryCommentRoutes.delete, async ({ db, caller, patient, params, now }) => {
+    const previous = await getDiaryComment(db, patient.id, params.commentId);
+    assertAuthor(caller, previous);
+    await recordAuditEntry(db, {
+      patientId: patient.id,
+      actor: caller,
+      action: 'diaryCommentRemoved',
+      details: { previous },
+      at: now,
+    });
+    await deleteDiaryComment(db, previous);
   }),
 ];
