@@ -45,7 +45,7 @@ async function releasePatientRecord(db: DatabaseTransaction, caller: Caller, now
     await db.deleteFrom('patients').where('id', '=', patient.id).execute();
     return;
   }
-  await cancelFutureAppointments(db, { patientId: patient.id, reason: 'patientAccountDeleted', now });
+  await cancelFutureAppointments(db, { patientId: patient.id, changedBy: 'patient', now });
   await recordAuditEntry(db, { patientId: patient.id, actor: caller, action: 'unlinked', at: now });
   await createNotice(db, {
     userId: patient.nutritionistId,
@@ -65,7 +65,7 @@ async function closePractice(db: DatabaseTransaction, caller: Caller, now: Date)
     .forUpdate()
     .execute();
   for (const { id: patientId, userId } of patients) {
-    await cancelFutureAppointments(db, { patientId, reason: 'practiceClosed', now });
+    await cancelFutureAppointments(db, { patientId, changedBy: 'nutritionist', now });
     if (userId) {
       await deletePracticeOnlyRows(db, patientId);
       await createNotice(db, {

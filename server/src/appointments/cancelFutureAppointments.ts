@@ -1,10 +1,11 @@
 import { LIVE_STATUSES } from '@mesura/domain/appointments';
+import type { Role } from '@mesura/domain/contract';
 import type { Database, DatabaseTransaction } from '../db/database';
 import { recordCancellation } from './changeAppointment';
 
 interface Cancellation {
   patientId: string;
-  reason: 'transfer' | 'patientAccountDeleted' | 'practiceClosed';
+  changedBy: Role;
   now: Date;
 }
 
@@ -22,9 +23,8 @@ export function listFutureAppointments(db: Database, patientId: string, now: Dat
 /** Cancels the visits that have not started, and notifies. The transaction must hold the patient's row lock. */
 export async function cancelFutureAppointments(
   db: DatabaseTransaction,
-  { patientId, reason, now }: Cancellation,
+  { patientId, changedBy, now }: Cancellation,
 ): Promise<void> {
-  const changedBy = reason === 'practiceClosed' ? 'nutritionist' : 'patient';
   for (const { id } of await listFutureAppointments(db, patientId, now)) {
     await recordCancellation(db, id, { changedBy, now });
   }

@@ -72,3 +72,5 @@ export const enqueueDueRemindersJob: Job = {
       }
     }),
 };
+
+export const appointmentJobs: Job[] = [sendChangeMailJob, sendReminderMailJob, enqueueDueRemindersJob];

@@ -20,15 +20,10 @@ export interface Job<Payload = unknown> {
 }
 
 /** Queues `job`. When `db` is a transaction, the job exists only if that transaction commits. */
-export async function enqueueJob<Payload>(
-  db: Database,
-  job: Job<Payload>,
-  payload: Payload,
-  runAt?: Date,
-): Promise<void> {
+export async function enqueueJob<Payload>(db: Database, job: Job<Payload>, payload: Payload): Promise<void> {
   await sql`
     select 1 from graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json, run_at := ${runAt ?? null}, max_attempts := ${MAX_ATTEMPT_COUNT}
+      ${job.name}, ${JSON.stringify(payload)}::json, max_attempts := ${MAX_ATTEMPT_COUNT}
     )
   `.execute(db);
 }

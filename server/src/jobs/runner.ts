@@ -2,8 +2,9 @@ import { Logger as WorkerLogger, parseCronItems, run, type Runner } from 'graphi
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import { deleteExpiredRowsJob } from '../accounts/deleteExpiredRows';
+import { appointmentJobs } from '../appointments/mailJobs';
 import { sendMailJob } from '../mail/queue';
-import { noticeJobs } from '../notices/jobs';
+import { deleteExpiredNoticesJob } from '../notices/jobs';
 import type { Job, JobContext } from './job';
 
 const JOB_CONCURRENCY = 2;
@@ -13,7 +14,7 @@ const LOCK_TIMEOUT_SECONDS = 60;
 
 const SUPERVISION_INTERVAL_MS = 5000;
 
-const JOBS: Job[] = [sendMailJob, deleteExpiredRowsJob, ...noticeJobs];
+const JOBS: Job[] = [sendMailJob, deleteExpiredRowsJob, deleteExpiredNoticesJob, ...appointmentJobs];
 
 export interface JobRunner {
   stop(): Promise<void>;

@@ -1,4 +1,3 @@
-import { enqueueDueRemindersJob, sendChangeMailJob, sendReminderMailJob } from '../appointments/mailJobs';
 import type { Job } from '../jobs/job';
 
 export const deleteExpiredNoticesJob: Job = {
@@ -8,10 +7,3 @@ export const deleteExpiredNoticesJob: Job = {
     await db.deleteFrom('notices').where('expiresAt', '<', clock.now().toISOString()).execute();
   },
 };
-
-export const noticeJobs: Job[] = [
-  sendChangeMailJob,
-  sendReminderMailJob,
-  enqueueDueRemindersJob,
-  deleteExpiredNoticesJob,
-];

@@ -20,7 +20,7 @@ async function leavePractice(db: DatabaseTransaction, record: LockedPatient, now
   if (!nutritionistId) {
     return;
   }
-  await cancelFutureAppointments(db, { patientId, reason: 'transfer', now });
+  await cancelFutureAppointments(db, { patientId, changedBy: 'patient', now });
   await db.updateTable('appointments').set({ nutritionistId: null }).where('patientId', '=', patientId).execute();
   await deletePracticeOnlyRows(db, patientId);
   await deletePatientNotices(db, nutritionistId, patientId);
