@@ -2,11 +2,7 @@ import { MAX_IMPORT_ROW_COUNT } from '@mesura/domain/imports';
 import type { LocalizedText } from '@mesura/domain/language';
 import { formatNumber } from '@mesura/domain/numbers';
 import type { ErrorDefinition } from '../http/errors';
-
-export const MAX_COLUMN_COUNT = 256;
-export const MAX_CELL_COUNT = 2_000_000;
-export const MAX_UNPACKED_MEGABYTES = 32;
-export const MAX_NAMESAKE_COUNT = 500;
+import { MAX_CELL_COUNT, MAX_COLUMN_COUNT, MAX_NAMESAKE_COUNT, MAX_UNPACKED_MEGABYTES } from './limits';
 
 function defineLimitError(message: LocalizedText): ErrorDefinition {
   return { status: 413, code: 'too_large', message };

@@ -2,8 +2,8 @@ import { ownFoodRoutes, planDraftRoutes, planRoutes, planTemplateRoutes } from '
 import { recordAuditEntry } from '../audit/auditEntries';
 import { implementRoute } from '../http/endpoint';
 import { ApiError, NO_ACCESS } from '../http/errors';
+import { buildFileName } from '../http/fileName';
 import { loadLetterhead } from '../pdf/letterhead';
-import { buildFileName } from '../reports/fileName';
 import { deleteDraftRevision, findDraft, saveDraft } from './drafts';
 import { deleteOwnFood, listOwnFoods, saveOwnFood } from './ownFoods';
 import { findPlan, findPlanInForce, listPlanVersions } from './publishedPlans';

@@ -3,10 +3,10 @@ import { reportRoutes } from '@mesura/domain/reports';
 import { recordAuditEntry } from '../audit/auditEntries';
 import { implementRoute } from '../http/endpoint';
 import { ApiError, type ErrorDefinition } from '../http/errors';
+import { buildFileName } from '../http/fileName';
 import { lockPatient } from '../patients/patientAccess';
 import { generateReportCsv } from './csv/generateReportCsv';
 import { getReportTitle } from './describeReport';
-import { buildFileName } from './fileName';
 import { loadReport } from './loadReport';
 
 // Not `no_access`, on which the app removes the patient's own file from its cache.

@@ -2,15 +2,8 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { ApiError } from '../../http/errors';
-import {
-  defineQuoteError,
-  MAX_CELL_COUNT,
-  MAX_COLUMN_COUNT,
-  TOO_MANY_CELLS,
-  TOO_MANY_COLUMNS,
-  TOO_MANY_ROWS,
-  UNREADABLE_FILE,
-} from '../errors';
+import { defineQuoteError, TOO_MANY_CELLS, TOO_MANY_COLUMNS, TOO_MANY_ROWS, UNREADABLE_FILE } from '../errors';
+import { MAX_CELL_COUNT, MAX_COLUMN_COUNT } from '../limits';
 import { findHeaderIndex } from '../parsing/headers';
 import { createStringInterner, MAX_SHEET_ROW_COUNT, type SheetRow } from './sheet';
 

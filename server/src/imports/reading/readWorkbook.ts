@@ -1,14 +1,8 @@
 import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { ApiError } from '../../http/errors';
-import {
-  MAX_CELL_COUNT,
-  MAX_COLUMN_COUNT,
-  TOO_MANY_CELLS,
-  TOO_MANY_COLUMNS,
-  TOO_MANY_ROWS,
-  UNREADABLE_FILE,
-} from '../errors';
+import { TOO_MANY_CELLS, TOO_MANY_COLUMNS, TOO_MANY_ROWS, UNREADABLE_FILE } from '../errors';
+import { MAX_CELL_COUNT, MAX_COLUMN_COUNT } from '../limits';
 import { createStringInterner, MAX_SHEET_ROW_COUNT, type Sheet } from './sheet';
 
 const EXCEL_SIGNIFICANT_DIGITS = 15;

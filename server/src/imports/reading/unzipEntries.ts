@@ -1,6 +1,7 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import { ApiError } from '../../http/errors';
-import { MAX_UNPACKED_MEGABYTES, UNPACKED_TOO_LARGE, UNREADABLE_FILE } from '../errors';
+import { UNPACKED_TOO_LARGE, UNREADABLE_FILE } from '../errors';
+import { MAX_UNPACKED_MEGABYTES } from '../limits';
 
 const MAX_UNPACKED_BYTES = MAX_UNPACKED_MEGABYTES * 1024 * 1024;
 
