@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { ROLES } from '../contract';
-import { inviteCodeSchema } from '../invites';
 import { personNameSchema } from '../patients';
 import { practiceNameSchema, practiceSchema } from '../practices';
 import {
@@ -11,6 +10,7 @@ import {
   idSchema,
   instantSchema,
   languageSchema,
+  oneTimeCodeSchema,
   timeZoneSchema,
 } from '../validation';
 
@@ -67,7 +67,7 @@ export const signUpSchema = z.object({
   language: languageSchema.optional(),
   timeZone: timeZoneSchema.optional(),
   practiceName: allowBlank(practiceNameSchema),
-  inviteCode: allowBlank(inviteCodeSchema),
+  inviteCode: allowBlank(oneTimeCodeSchema),
   birthDate: calendarDateSchema.nullish(),
 });
 
@@ -79,7 +79,7 @@ export const resetRequestSchema = z.object({ email: emailSchema });
 
 export const passwordResetSchema = z.object({
   email: emailSchema,
-  code: inviteCodeSchema,
+  code: oneTimeCodeSchema,
   password: newPasswordSchema,
 });
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { calendarDateSchema, createRequiredTextSchema, instantSchema } from '../validation';
+import { calendarDateSchema, instantSchema, oneTimeCodeSchema } from '../validation';
 
 /** 32 symbols, without the look-alikes 0, O, 1 and I. */
 export const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -8,12 +8,8 @@ export const INVITE_CODE_LENGTH = 6;
 
 export const INVITE_TTL_DAYS = 14;
 
-export const inviteCodeSchema = createRequiredTextSchema(40).overwrite((code) =>
-  code.replace(/[\s-]/g, '').toUpperCase(),
-);
-
 export const inviteRedemptionSchema = z.object({
-  code: inviteCodeSchema,
+  code: oneTimeCodeSchema,
   confirmTransfer: z.boolean().optional(),
   birthDate: calendarDateSchema.nullish(),
 });

@@ -2,6 +2,8 @@ import type { LocalizedText } from '../language';
 
 export const MACRONUTRIENTS = ['proteinG', 'carbsG', 'fatG'] as const;
 
+export const ENERGY_AND_MACROS = ['kcal', ...MACRONUTRIENTS] as const;
+
 export const OPTIONAL_NUTRIENTS = [
   ...MACRONUTRIENTS,
   'fibreG',

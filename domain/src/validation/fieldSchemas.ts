@@ -80,6 +80,11 @@ export function createRequiredTextSchema(maxLength: number) {
     .meta({ minLength: 1, maxLength });
 }
 
+/** An invite code or a password reset code. Case, spaces and hyphens are ignored. */
+export const oneTimeCodeSchema = createRequiredTextSchema(40).overwrite((code) =>
+  code.replace(/[\s-]/g, '').toUpperCase(),
+);
+
 /** Makes a text field optional: blank text parses to `null`, and an absent key stays absent. */
 export function allowBlank<Schema extends z.ZodType<unknown, string>>(schema: Schema) {
   return z

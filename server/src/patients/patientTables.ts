@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Database, Tables } from '../db/database';
 
 // Every table with a foreign key to `patients` is in exactly one of these lists; a test compares them with the schema.
+// The exception is `formerPatients`, which `transferFile` handles itself.
 
 /** Health data. It moves with the file, and its presence makes an invite check who redeems it. */
 export const CLINICAL_TABLES = [

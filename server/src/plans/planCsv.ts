@@ -1,12 +1,9 @@
 import { formatHouseholdQuantity, MEAL_NAMES, MEALS } from '@mesura/domain/diary';
 import type { Language } from '@mesura/domain/language';
-import { MACRONUTRIENTS, NUTRIENT_NAMES, NUTRIENT_UNITS, scaleNutrients } from '@mesura/domain/nutrients';
+import { ENERGY_AND_MACROS, NUTRIENT_NAMES, NUTRIENT_UNITS, scaleNutrients } from '@mesura/domain/nutrients';
 import { roundHalfUp } from '@mesura/domain/numbers';
 import { describeServing, formatWeekdays, listMealItems, type PlanContent, type PlanItem } from '@mesura/domain/plans';
-
-type CsvRow = (string | number | null)[];
-
-const CSV_NUTRIENTS = ['kcal', ...MACRONUTRIENTS] as const;
+import type { CsvRow } from '../csv/csvTable';
 
 const LEADING_HEADERS = {
   en: ['Menu', 'Days', 'Meal', 'Food', 'Portion', 'Weight (g)'],
@@ -16,7 +13,9 @@ const LEADING_HEADERS = {
 const TRAILING_HEADERS = { en: ['Swaps', 'Notes'], es: ['Equivalencias', 'Notas'] };
 
 export function buildPlanCsvHeader(language: Language): string[] {
-  const nutrientHeaders = CSV_NUTRIENTS.map((name) => `${NUTRIENT_NAMES[name][language]} (${NUTRIENT_UNITS[name]})`);
+  const nutrientHeaders = ENERGY_AND_MACROS.map(
+    (name) => `${NUTRIENT_NAMES[name][language]} (${NUTRIENT_UNITS[name]})`,
+  );
   return [...LEADING_HEADERS[language], ...nutrientHeaders, ...TRAILING_HEADERS[language]];
 }
 
@@ -26,7 +25,7 @@ function buildItemCells(item: PlanItem, language: Language): CsvRow {
     item.food.name[language],
     formatHouseholdQuantity(item, language),
     item.grams,
-    ...CSV_NUTRIENTS.map((name) => nutrients[name] && roundHalfUp(nutrients[name], 1)),
+    ...ENERGY_AND_MACROS.map((name) => nutrients[name] && roundHalfUp(nutrients[name], 1)),
     item.swaps.map((swap) => describeServing(swap, language)).join('; '),
   ];
 }

@@ -14,7 +14,7 @@ import {
 } from '@mesura/domain/evaluations';
 import { type Goal, GOAL_STATUS_NAMES } from '@mesura/domain/goals';
 import { formatMetricLabel, type Measurement, METRIC_NAMES, METRIC_RANGES, METRICS } from '@mesura/domain/measurements';
-import { MACRONUTRIENTS, type Nutrients, OPTIONAL_NUTRIENTS } from '@mesura/domain/nutrients';
+import { ENERGY_AND_MACROS, type Nutrients, OPTIONAL_NUTRIENTS } from '@mesura/domain/nutrients';
 import type { Recommendation } from '@mesura/domain/recommendations';
 import type { VisitNote } from '@mesura/domain/visits';
 import { createFieldColumn, type CsvColumn } from '../../csv/csvTable';
@@ -85,7 +85,7 @@ export const DIARY_ENTRY_COLUMNS: CsvColumn<NewDiaryEntry & { nutrients: Nutrien
 
 export const DAY_TOTALS_COLUMNS: CsvColumn<DayTotals>[] = [
   DATE_COLUMN,
-  ...(['kcal', ...MACRONUTRIENTS] as const).map((nutrient) => createFieldColumn(getNutrientHeader(nutrient), nutrient)),
+  ...ENERGY_AND_MACROS.map((nutrient) => createFieldColumn(getNutrientHeader(nutrient), nutrient)),
   createFieldColumn(LABELS.targetKcal, 'targetKcal'),
   createFieldColumn(LABELS.waterMl, 'waterMl'),
 ];

@@ -1,15 +1,19 @@
 import { formatDate } from '@mesura/domain/dates';
-import { type DiaryEntry, MEAL_NAMES, MEALS, summarizeDay } from '@mesura/domain/diary';
+import { type DiaryEntry, formatWaterVolume, MEAL_NAMES, MEALS, summarizeDay } from '@mesura/domain/diary';
 import type { Language } from '@mesura/domain/language';
 import { averageValues, formatNumber, formatShortNumber } from '@mesura/domain/numbers';
-import { formatNutrient, MACRONUTRIENTS, NUTRIENT_NAMES, NUTRIENT_UNITS, sumNutrients } from '@mesura/domain/nutrients';
+import {
+  ENERGY_AND_MACROS,
+  formatNutrient,
+  NUTRIENT_NAMES,
+  NUTRIENT_UNITS,
+  sumNutrients,
+} from '@mesura/domain/nutrients';
 import { drawParagraph, drawSubheading, drawTable, type Pdf, type TableCell, type TableRow } from '../../pdf';
 import type { DayTotals } from '../diaryQueries';
 import { LABELS } from '../labels';
 import type { SectionData } from '../loadReport';
 import { createNumberColumn, formatOptionalNumber } from './cells';
-
-const PRINTED_NUTRIENTS = ['kcal', ...MACRONUTRIENTS] as const;
 
 const NUMBER_WIDTH = 53;
 
@@ -17,7 +21,7 @@ const FIRST_DAY_HEIGHT = 260;
 
 type Diary = SectionData['diary'];
 
-type Amounts = Pick<DayTotals, (typeof PRINTED_NUTRIENTS)[number]>;
+type Amounts = Pick<DayTotals, (typeof ENERGY_AND_MACROS)[number]>;
 
 /** Puts the unit on the header's second line, whatever the length of `name`. */
 function createAmountColumn(name: string, unit: string) {
@@ -25,13 +29,13 @@ function createAmountColumn(name: string, unit: string) {
 }
 
 function createNutrientColumns(language: Language) {
-  return PRINTED_NUTRIENTS.map((nutrient) =>
+  return ENERGY_AND_MACROS.map((nutrient) =>
     createAmountColumn(NUTRIENT_NAMES[nutrient][language], NUTRIENT_UNITS[nutrient]),
   );
 }
 
 function formatAmounts(amounts: Amounts, language: Language): string[] {
-  return PRINTED_NUTRIENTS.map((nutrient) => formatOptionalNumber(amounts[nutrient], language));
+  return ENERGY_AND_MACROS.map((nutrient) => formatOptionalNumber(amounts[nutrient], language));
 }
 
 function averageKnownValues(values: (number | null)[]): number | null {
@@ -40,7 +44,7 @@ function averageKnownValues(values: (number | null)[]): number | null {
 }
 
 function buildAverageRow(label: string, days: DayTotals[], language: Language): string[] {
-  const averages = (['targetKcal', ...PRINTED_NUTRIENTS] as const).map((field) =>
+  const averages = (['targetKcal', ...ENERGY_AND_MACROS] as const).map((field) =>
     formatOptionalNumber(averageKnownValues(days.map((day) => day[field])), language),
   );
   return [label, formatNumber(days.length, language), ...averages];
@@ -82,7 +86,7 @@ function buildDayRows(day: DayTotals, { detailedEntries, comments }: Diary, lang
   const details = [
     formatDate(date, language, 'weekday'),
     targetKcal && `${LABELS.target[language]} ${formatNutrient('kcal', targetKcal, language)}`,
-    waterMl && `${LABELS.water[language]} ${formatShortNumber(waterMl / 1000, language, 2)} L`,
+    waterMl && `${LABELS.water[language]} ${formatWaterVolume(waterMl, language)}`,
   ];
   const groupHeader: TableCell[] = [
     { text: formatDate(date, language), style: 'strong' },
