@@ -193,7 +193,7 @@ describe('a problem names its row and cause', () => {
     ['Ana,ana@,2024-03-01,70,175', 'Email “ana@”'],
     [',,2024-03-01,70,175', 'The name is missing.'],
     ['-----,,,,', 'a divider'],
-    ['Total,,,70,175', 'looks like a total'],
+    ['Total,,,70,175', 'may be a total'],
   ])('for %s', async (line, expectedMessage) => {
     const { patients, problems } = await previewFile(nutritionist, ['Name,Email,Date,Weight,Height', '', line]);
     expect(problems).toEqual([{ row: 3, message: expect.stringContaining(expectedMessage) }]);

@@ -119,8 +119,8 @@ export async function matchPatients(
     const { person, isNameOnly } = candidate;
     const [record, ...otherRecords] = candidate.records;
     const { recordId, rowNumber } = person;
-    const { externalId, verbatim, ...details } = person.identity;
-    const nameCell = describeCell('name', details.name);
+    const { name, email, phone, birthDate, sex } = person.identity;
+    const nameCell = describeCell('name', name);
     if (otherRecords.length > 0 || (record && claimsByRecord.get(record.id)?.length !== 1)) {
       logProblem(log, rowNumber, nameCell, CAUSES.ambiguousPerson, OUTCOMES.patientSkipped);
     } else if (record) {
@@ -132,7 +132,7 @@ export async function matchPatients(
       if (isNameOnly && !namesakePolicy) {
         logProblem(log, rowNumber, nameCell, CAUSES.namesake, OUTCOMES.addedSeparately);
       }
-      targets.push({ record: { id: recordId, ...details }, isNew: true, series: person });
+      targets.push({ record: { id: recordId, name, email, phone, birthDate, sex }, isNew: true, series: person });
     }
   }
   const namesakes = candidates.filter(({ isNameOnly }) => isNameOnly).map(({ person }) => person.identity.name);

@@ -39,8 +39,8 @@ export const CAUSES = {
     es: 'Hay más celdas que encabezados, quizá porque un valor contiene el separador.',
   },
   notAPerson: {
-    en: 'This looks like a total, a divider or a repeated header.',
-    es: 'Parece un total, un separador o un encabezado repetido.',
+    en: 'This is not a name. It may be a total, a divider or a repeated header.',
+    es: 'No es un nombre. Puede ser un total, un separador o un encabezado repetido.',
   },
   formulaError: { en: 'The formula in this cell gives an error.', es: 'La fórmula de esta celda da un error.' },
   assumedMetricUnit: {

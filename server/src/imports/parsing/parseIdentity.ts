@@ -25,16 +25,11 @@ function isRepeatedHeader(table: Table, row: SheetRow): boolean {
   return table.columns.every(({ header, field }, index) => !field || row.cells[index] === header);
 }
 
-function getVerbatimDetails(table: Table, row: SheetRow, texts: { name: string; phone: string }): Identity['verbatim'] {
-  const name = listNameCells(table, row).join(' ');
-  const phone = getVerbatimCell(table, row, 'phone').replace(MISSING_VALUE, '');
-  return name === texts.name && phone === texts.phone ? undefined : { name, phone: phone || null };
-}
-
 /** Returns the person that `row` describes, or logs why the row is skipped. */
 function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowContext): Identity | null {
   const name = getFullName(table, row);
-  if (!name) {
+  const verbatimName = listNameCells(table, row).join(' ');
+  if (!verbatimName) {
     logProblem(log, row.number, CAUSES.noName, OUTCOMES.rowSkipped);
     return null;
   }
@@ -43,8 +38,8 @@ function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowContext):
     return null;
   }
   const externalId = getCell(table, row, 'externalId') || null;
-  if ((!externalId && !isPersonName(name)) || isRepeatedHeader(table, row)) {
-    logProblem(log, row.number, describeCell('name', name), CAUSES.notAPerson, OUTCOMES.rowSkipped);
+  if (!name || (!externalId && !isPersonName(name)) || isRepeatedHeader(table, row)) {
+    logProblem(log, row.number, describeCell('name', verbatimName), CAUSES.notAPerson, OUTCOMES.rowSkipped);
     return null;
   }
 
@@ -75,7 +70,9 @@ function parseIdentity(row: SheetRow, { table, dates, sexes, log }: RowContext):
     logProblem(log, row.number, describeCell('sex', sexText), CAUSES.unknownSex, OUTCOMES.valueSkipped);
   }
   const { email = null, phone = null, birthDate = null } = result.data;
-  const verbatim = getVerbatimDetails(table, row, texts);
+  const verbatimPhone = getVerbatimCell(table, row, 'phone').replace(MISSING_VALUE, '');
+  const hasPlaceholder = verbatimName !== name || verbatimPhone !== texts.phone;
+  const verbatim = hasPlaceholder ? { name: verbatimName, phone: verbatimPhone || null } : undefined;
   return { name: result.data.name, email, phone, birthDate, sex, externalId, verbatim };
 }
 
