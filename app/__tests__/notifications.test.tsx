@@ -1,7 +1,6 @@
 import { authRoutes } from '@mesura/domain/accounts';
 import { appointmentRoutes } from '@mesura/domain/appointments';
 import { AndroidNotificationSetting, AuthorizationStatus, device, emitPress, resetDevice } from '@notifee/react-native';
-import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns';
 import { bookVisitInHours } from '../../dev/api/appointments';
@@ -11,6 +10,7 @@ import {
   launchApp,
   pressButton,
   quitApp,
+  returnToForeground,
   SERVER_URL,
   setAirplaneMode,
 } from './testing/phone';
@@ -35,11 +35,6 @@ async function enableReminders(account = patient) {
   await pressButton('Turn on');
   await waitFor(() => expect(device.triggers.size).toBe(2));
   return [...device.triggers.values()];
-}
-
-async function returnToForeground() {
-  await act(async () => focusManager.setFocused(false));
-  await act(async () => focusManager.setFocused(true));
 }
 
 async function reconnectNetwork() {

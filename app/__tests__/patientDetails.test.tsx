@@ -1,9 +1,9 @@
 import { patientRoutes } from '@mesura/domain/patients';
 import Clipboard from '@react-native-clipboard/clipboard';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Platform, Share } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { createNutritionist, invitePatient, launchApp, pressButton, SERVER_URL } from './testing/phone';
+import { confirmPicker } from './testing/picker';
 
 let nutritionist;
 let record;
@@ -14,20 +14,9 @@ beforeEach(async () => {
   await launchApp({ account: nutritionist, url: `mesura://patients/${record.id}/details` });
 });
 
-async function pickDate(label, date) {
-  if (Platform.OS === 'android') {
-    DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, date));
-    await pressButton(label);
-    return;
-  }
-  await pressButton(label);
-  await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
-  await pressButton('Done');
-}
-
 test("the system's date picker sets the local calendar date", async () => {
   await pressButton('Edit');
-  await pickDate('Date of birth', new Date(1990, 4, 14, 23, 30));
+  await confirmPicker('Date of birth', () => new Date(1990, 4, 14, 23, 30));
   await pressButton('Save');
 
   await waitFor(async () => {

@@ -1,5 +1,5 @@
 import { emitNetworkState } from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -39,6 +39,17 @@ export async function launchApp({ account, url = null, ...serviceOverrides } = {
 
 export function quitApp() {
   return screen.unmountAsync();
+}
+
+export async function returnToForeground() {
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
+}
+
+/** Returns every stored entry of the read cache as one string. */
+export async function readStoredCache() {
+  const keys = await services.cacheStorage.getAllKeys();
+  return (await Promise.all(keys.map((key) => services.cacheStorage.getItem(key)))).join();
 }
 
 /** While it is enabled, the test's own API clients cannot reach the server either. */

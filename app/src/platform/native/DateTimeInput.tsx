@@ -1,6 +1,5 @@
-import { formatDate, getCalendarDate, parseCalendarDate } from '@mesura/domain/dates';
+import { formatDate, formatTime, getCalendarDate, parseCalendarDate } from '@mesura/domain/dates';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { AppText, Button, Icon, IconButton, Sheet, Touchable } from '../../components';
@@ -11,13 +10,17 @@ import type { DateTimeInputProps } from '../services';
 
 const DEFAULT_TIME = '09:00';
 
+/**
+ * For a past date, the native picker applies the local zone's historical UTC offset, whereas Hermes may apply the
+ * current one. A time is therefore exchanged in UTC. A date is exchanged at local noon, which absorbs the difference.
+ */
+const TIME_PICKER_ZONE = 'UTC';
+
 function toPickerDate({ mode, value, maxDate }: DateTimeInputProps): Date {
   if (mode === 'date') {
     return parseCalendarDate(value ?? maxDate ?? getCalendarDate(new Date()));
   }
-  const [hours, minutes] = (value ?? DEFAULT_TIME).split(':').map(Number);
-  // A fixed day without a daylight-saving transition, so that every time of day exists.
-  return new Date(2001, 0, 15, hours, minutes);
+  return new Date(`2001-01-15T${value ?? DEFAULT_TIME}:00Z`);
 }
 
 export function DateTimeInput(props: DateTimeInputProps) {
@@ -28,11 +31,12 @@ export function DateTimeInput(props: DateTimeInputProps) {
   const displayedValue = value && mode === 'date' ? formatDate(value, language) : value;
   const pickerOptions = {
     mode,
+    timeZoneName: mode === 'time' ? TIME_PICKER_ZONE : undefined,
     maximumDate: maxDate ? parseCalendarDate(maxDate) : undefined,
   };
 
   function commitDate(date: Date) {
-    onChange(mode === 'date' ? getCalendarDate(date) : lightFormat(date, 'HH:mm'));
+    onChange(mode === 'date' ? getCalendarDate(date) : formatTime(date, TIME_PICKER_ZONE));
     setIosDraft(null);
   }
 
