@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import * as z from 'zod';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, DividedList, FormSheet, useSchemaForm } from '../../components';
-import { useUpdatePractice } from '../../hooks/usePracticeSettings';
+import { useAddBreak } from '../../hooks/usePracticeSettings';
 import { useTranslation } from '../../i18n/LanguageProvider';
 import { RemovableRow } from './RemovableRow';
 import { type EditorProps, SettingsCard } from './SettingsCard';
@@ -13,12 +13,11 @@ const formSchema = z.object({ range: timeRangeSchema });
 
 function BreakEditor({ title, onClose }: EditorProps) {
   const { t } = useTranslation();
-  const { breaks } = usePractice();
-  const { mutateAsync: updatePractice } = useUpdatePractice();
+  const { mutateAsync: addBreak } = useAddBreak();
   const form = useSchemaForm({
     schema: formSchema,
     defaultValues: { range: ['14:00', '15:00'] },
-    onSubmit: ({ range }) => updatePractice({ breaks: [...breaks, range].sort() }).then(onClose),
+    onSubmit: ({ range }) => addBreak(range).then(onClose),
   });
   const { field } = useController({ control: form.control, name: 'range' });
   return (
@@ -31,6 +30,7 @@ function BreakEditor({ title, onClose }: EditorProps) {
 export function BreaksCard() {
   const { t } = useTranslation();
   const { breaks } = usePractice();
+  const { mutateAsync: addBreak } = useAddBreak();
   return (
     <SettingsCard
       title={t('practice.breaks')}
@@ -42,7 +42,13 @@ export function BreaksCard() {
       ) : (
         <DividedList>
           {breaks.map((range, index) => (
-            <RemovableRow key={index} setting="breaks" index={index} label={range.join('–')} />
+            <RemovableRow
+              key={index}
+              setting="breaks"
+              index={index}
+              label={range.join('–')}
+              onUndo={() => addBreak(range)}
+            />
           ))}
         </DividedList>
       )}

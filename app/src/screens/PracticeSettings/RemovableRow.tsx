@@ -10,10 +10,11 @@ interface RemovableRowProps {
   label: string;
   setting: keyof Pick<PracticeSettings, 'breaks' | 'timeOff'>;
   index: number;
+  onUndo(): Promise<unknown>;
 }
 
 /** Shows entry `index` of the list `setting`, with a button that removes it and offers to undo that. */
-export function RemovableRow({ label, setting, index }: RemovableRowProps) {
+export function RemovableRow({ label, setting, index, onUndo }: RemovableRowProps) {
   const { t } = useTranslation();
   const entries = usePractice()[setting];
   const { showToast } = useOverlay();
@@ -26,7 +27,7 @@ export function RemovableRow({ label, setting, index }: RemovableRowProps) {
     await updatePractice({ [setting]: entries.filter((_, entryIndex) => entryIndex !== index) });
     showToast({
       message: t('practice.removed', { label }),
-      action: { label: t('common.undo'), onPress: () => updatePractice({ [setting]: entries }) },
+      action: { label: t('common.undo'), onPress: onUndo },
     });
   }
 

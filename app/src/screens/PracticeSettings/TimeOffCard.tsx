@@ -6,7 +6,7 @@ import * as z from 'zod';
 import { usePractice } from '../../auth/useAccount';
 import { AppText, DateField, DividedList, FormSheet, useSchemaForm } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
-import { useUpdatePractice } from '../../hooks/usePracticeSettings';
+import { useAddTimeOff } from '../../hooks/usePracticeSettings';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { RemovableRow } from './RemovableRow';
 import { type EditorProps, SettingsCard } from './SettingsCard';
@@ -22,16 +22,12 @@ function formatDateRange({ from, to }: DateRange, language: Language): string {
 
 function TimeOffEditor({ title, onClose }: EditorProps) {
   const { t } = useTranslation();
-  const { timeOff } = usePractice();
   const today = usePracticeToday();
-  const { mutateAsync: updatePractice } = useUpdatePractice();
+  const { mutateAsync: addTimeOff } = useAddTimeOff();
   const form = useSchemaForm({
     schema: formSchema,
     defaultValues: { from: today, to: null },
-    onSubmit(range) {
-      const latestFirst = [...timeOff, range].sort((first, second) => second.from.localeCompare(first.from));
-      return updatePractice({ timeOff: latestFirst }).then(onClose);
-    },
+    onSubmit: (range) => addTimeOff(range).then(onClose),
   });
   return (
     <FormSheet form={form} title={title} onClose={onClose}>
@@ -51,6 +47,7 @@ export function TimeOffCard() {
   const { t } = useTranslation();
   const language = useLanguage();
   const { timeOff } = usePractice();
+  const { mutateAsync: addTimeOff } = useAddTimeOff();
   return (
     <SettingsCard
       title={t('practice.timeOff')}
@@ -62,7 +59,13 @@ export function TimeOffCard() {
       ) : (
         <DividedList>
           {timeOff.map((range, index) => (
-            <RemovableRow key={index} setting="timeOff" index={index} label={formatDateRange(range, language)} />
+            <RemovableRow
+              key={index}
+              setting="timeOff"
+              index={index}
+              label={formatDateRange(range, language)}
+              onUndo={() => addTimeOff(range)}
+            />
           ))}
         </DividedList>
       )}

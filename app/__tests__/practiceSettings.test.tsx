@@ -1,0 +1,39 @@
+import { accountRoutes } from '@mesura/domain/accounts';
+import { formatTime } from '@mesura/domain/dates';
+import { practiceRoutes } from '@mesura/domain/practices';
+import { screen } from '@testing-library/react-native';
+import { addHours } from 'date-fns';
+import { createNutritionist, launchApp, pressButton, SERVER_URL } from './testing/phone';
+import { confirmPicker } from './testing/picker';
+
+const MORNING_BREAK = ['11:00', '11:30'];
+const LUNCH_BREAK = ['14:00', '15:00'];
+
+let nutritionist;
+
+beforeEach(async () => {
+  nutritionist = await createNutritionist(SERVER_URL);
+  await nutritionist.call(practiceRoutes.update, { body: { breaks: [MORNING_BREAK] } });
+  await launchApp({ account: nutritionist, url: 'mesura://settings/practice' });
+});
+
+test('the picked time is kept when the native picker and the JavaScript engine use different UTC offsets', async () => {
+  await pressButton('Add break');
+
+  await confirmPicker('Break: start', ({ value, timeZoneName = 'America/Cancun' }) =>
+    addHours(value, 10 - parseInt(formatTime(value, timeZoneName), 10)),
+  );
+
+  expect(screen.getByRole('button', { name: 'Break: start' })).toHaveAccessibilityValue({ text: '10:00' });
+});
+
+test('undoing the removal of a break keeps a break that was added since', async () => {
+  await pressButton('Remove 11:00–11:30');
+  await screen.findByText('Removed 11:00–11:30');
+  await nutritionist.call(practiceRoutes.update, { body: { breaks: [LUNCH_BREAK] } });
+
+  await pressButton('Undo');
+
+  await screen.findByText('11:00–11:30');
+  expect((await nutritionist.call(accountRoutes.get)).practice.breaks).toEqual([MORNING_BREAK, LUNCH_BREAK]);
+});
