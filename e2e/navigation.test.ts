@@ -73,6 +73,33 @@ test('Escape asks before it discards typed text', async ({ openPage, nutritionis
   await expect(getField(page, 'Full name')).toHaveValue('Tom');
 });
 
+test.describe("the browser's Back button with a dirty form", () => {
+  let page;
+
+  test.beforeEach(async ({ openPage, nutritionist }) => {
+    await invitePatient(nutritionist);
+    page = await openPage(nutritionist, '/patients');
+    await getPatientRow(page, 'Ana Ruiz').click();
+    await getButton(page, 'Add measurement').click();
+    await getField(page, 'Weight (kg)').fill('70');
+    await page.goBack();
+  });
+
+  test('keeps the form and its URL after "Keep editing"', async () => {
+    await getButton(getDialog(page), 'Keep editing').click();
+
+    await expect(getField(page, 'Weight (kg)')).toHaveValue('70');
+    await expect(page).toHaveURL(/\/measurements$/);
+  });
+
+  test('returns to the list after "Discard"', async () => {
+    await getButton(getDialog(page), 'Discard').click();
+
+    await expect(page).toHaveURL('/patients');
+    await expect(getField(page, 'Weight (kg)')).toBeHidden();
+  });
+});
+
 test('a screen that throws offers a way back', async ({ openPage, nutritionist, patient }) => {
   const page = await openPage(nutritionist, `/patients/${patient.patientId}/measurements`);
   // React logs the error that this test provokes.

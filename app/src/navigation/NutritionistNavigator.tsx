@@ -14,6 +14,7 @@ import { PracticeSettings } from '../screens/PracticeSettings';
 import { Settings } from '../screens/Settings';
 import { Subscription } from '../screens/Subscription';
 import { VisitBrief } from '../screens/VisitBrief';
+import { getRoutePatientId, keyRoutesByPatient } from './keyRoutesByPatient';
 import { ROOT_STACK_PROPS, RootStack } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 import { NUTRITIONIST_TABS } from './tabs';
@@ -34,7 +35,7 @@ function NutritionistTabs() {
 
 function renderLayout({ state, children }: PropsWithChildren<{ state: NavigationState }>) {
   const route = state.routes[state.index];
-  const { patientId } = (route?.params ?? {}) as { patientId?: string };
+  const patientId = getRoutePatientId(route);
   const sectionTab = patientId ? 'Patients' : SECTION_TABS[route?.name ?? ''];
   const selectedTab = sectionTab ?? getSelectedTab(state) ?? 'Agenda';
   const hasListPane = selectedTab === 'Patients' && route?.name !== 'PlanEditor' && route?.name !== 'Import';
@@ -56,7 +57,7 @@ export default function NutritionistNavigator() {
   return (
     <NotificationProvider>
       <PatientListProvider>
-        <RootStack.Navigator {...ROOT_STACK_PROPS} layout={renderLayout}>
+        <RootStack.Navigator {...ROOT_STACK_PROPS} layout={renderLayout} UNSTABLE_router={keyRoutesByPatient}>
           <RootStack.Screen name="NutritionistTabs" component={NutritionistTabs} />
           <RootStack.Screen name="PatientProfile" component={PatientProfile} />
           <RootStack.Screen

@@ -1,5 +1,6 @@
 import { useIsOffline } from '../../api/ConnectionProvider';
 import { useTranslation } from '../../i18n/LanguageProvider';
+import { useConfirmScreenRemoval } from '../../navigation/useConfirmScreenRemoval';
 import { Banner } from '../Banner';
 import type { ButtonVariant } from '../Button';
 import { useOverlay } from '../overlay/useOverlay';
@@ -14,7 +15,7 @@ interface FormSheetProps extends SheetProps {
   worksOffline?: boolean;
 }
 
-/** A form in a sheet. Closing it with unsaved changes asks first. */
+/** A form in a sheet. With unsaved changes, closing it or removing its screen asks first. */
 export function FormSheet({
   form,
   submitLabel,
@@ -28,20 +29,24 @@ export function FormSheet({
   const { askConfirmation } = useOverlay();
   const isBlocked = useIsOffline() && !worksOffline;
 
+  function confirmDiscard() {
+    return askConfirmation({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+  }
+
   async function requestClose() {
-    const canClose =
-      !form.isDirty ||
-      (await askConfirmation({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) {
+    if (!form.isDirty || (await confirmDiscard())) {
       onClose();
     }
   }
+
+  // A form may leave its screen from `onSubmit`.
+  useConfirmScreenRemoval(form.isDirty && !form.isSubmitting, confirmDiscard);
 
   return (
     <Form form={form}>
