@@ -1,14 +1,18 @@
 import { execFileSync } from 'node:child_process';
 import { exists, readFile } from '@dr.pogodin/react-native-fs';
 import { screen, waitFor } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns';
 import RNPrint from 'react-native-print';
 import Share from 'react-native-share';
 import { addMeasurement } from '../../server/src/measurements/testing/addMeasurement';
+import { createNativeServices } from '../src/platform/native/services';
 import {
   createLinkedPatient,
   createNutritionist,
   launchApp,
   pressButton,
+  quitApp,
+  returnToForeground,
   SERVER_URL,
   services,
   setAirplaneMode,
@@ -99,10 +103,36 @@ test('a practice with an expired subscription shares its zip', async () => {
   });
 });
 
-test('signing out deletes the exported files', async () => {
+async function exportPractice() {
   await launchApp({ account: await createNutritionist(SERVER_URL), url: 'mesura://settings' });
   await pressButton(/Export the practice/);
-  const path = await waitForSharedPath();
+  return waitForSharedPath();
+}
+
+test('a cold start deletes the exported files', async () => {
+  const path = await exportPractice();
+  await quitApp();
+
+  await launchApp({ files: createNativeServices(SERVER_URL).files });
+
+  await waitFor(async () => expect(await exists(path)).toBe(false));
+});
+
+test.each([
+  [55, 'keeps', true],
+  [65, 'deletes', false],
+])('returning to the app %i minutes after an export %s the file', async (minutes, _outcome, isKept) => {
+  const path = await exportPractice();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(addMinutes(new Date(), minutes).getTime());
+
+  await returnToForeground();
+  clock.mockRestore();
+
+  expect(await exists(path)).toBe(isKept);
+});
+
+test('signing out deletes the exported files', async () => {
+  const path = await exportPractice();
 
   await pressButton('Sign out');
   await screen.findByRole('button', { name: 'Sign in' });

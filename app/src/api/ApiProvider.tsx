@@ -14,7 +14,7 @@ const ANONYMOUS_USER = { userId: 'anonymous', role: 'patient', token: undefined 
 const ApiContext = createContext<{ api: ApiClient; readCache: ReadCache } | null>(null);
 
 function UserApiProvider({ children }: PropsWithChildren) {
-  const { serverUrl, cacheStorage } = useServices();
+  const { serverUrl, cacheStorage, files } = useServices();
   const { credentials, getLatestCredentials, endSession } = useSession();
   const { userId, role, token } = credentials ?? ANONYMOUS_USER;
   const [readCache] = useState(() =>
@@ -28,12 +28,18 @@ function UserApiProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     readCache.restore();
-    const unsubscribe = focusManager.subscribe((isFocused) => isFocused && readCache.prune());
+    files.prune?.();
+    const unsubscribe = focusManager.subscribe((isFocused) => {
+      if (isFocused) {
+        readCache.prune();
+        files.prune?.();
+      }
+    });
     return () => {
       unsubscribe();
       readCache.queryClient.clear();
     };
-  }, [readCache]);
+  }, [readCache, files]);
 
   const value = useMemo(() => {
     const api = createApiClient({
@@ -46,7 +52,10 @@ function UserApiProvider({ children }: PropsWithChildren) {
           await endSession(body.message);
         }
         if (body.code === 'no_access' && isPatientRoute(route) && params?.id) {
-          await purgePatients(readCache, [params.id]);
+          // With a second parameter, only that row may be missing. The refetched indexes reveal a lost record.
+          if (Object.keys(params).length === 1) {
+            await purgePatients(readCache, [params.id]);
+          }
           refetchRecordIndexes(readCache);
         }
       },

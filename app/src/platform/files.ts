@@ -12,4 +12,6 @@ export interface FileService {
   print(file: DownloadedFile): Promise<void>;
   /** Deletes the exported files that the app still holds. */
   clear(): Promise<void>;
+  /** Deletes the exported files once they have expired. Absent where the app stores none. */
+  prune?(): Promise<void>;
 }

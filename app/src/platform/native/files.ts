@@ -6,6 +6,9 @@ import type { DownloadedFile, FileService } from '../files';
 
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
+/** How long the receiving app has to read an exported file. */
+const EXPORT_MAX_AGE_MS = 60 * 60 * 1000;
+
 /** A blob is held in native memory; only one chunk of it at a time passes through JavaScript. */
 const CHUNK_BYTES = 1024 * 1024;
 
@@ -31,17 +34,34 @@ async function writeToCache({ name, content }: DownloadedFile): Promise<string> 
   return path;
 }
 
-export const files: FileService = {
-  async share(file) {
-    await Share.open({ url: `file://${await writeToCache(file)}`, type: file.mimeType, failOnCancel: false });
-  },
-  async print(file) {
-    // On Android, a `file://` URL would be requested over HTTP.
-    await RNPrint.print({ filePath: await writeToCache(file), jobName: file.name });
-  },
-  async clear() {
-    if (await exists(EXPORT_DIRECTORY)) {
-      await unlink(EXPORT_DIRECTORY);
-    }
-  },
-};
+async function deleteExports(): Promise<void> {
+  if (await exists(EXPORT_DIRECTORY)) {
+    await unlink(EXPORT_DIRECTORY);
+  }
+}
+
+export function createFileService(): FileService {
+  // The files of an earlier process count as expired.
+  let expiresAtMs = 0;
+
+  function storeExport(file: DownloadedFile): Promise<string> {
+    expiresAtMs = Date.now() + EXPORT_MAX_AGE_MS;
+    return writeToCache(file);
+  }
+
+  return {
+    async share(file) {
+      await Share.open({ url: `file://${await storeExport(file)}`, type: file.mimeType, failOnCancel: false });
+    },
+    async print(file) {
+      // On Android, a `file://` URL would be requested over HTTP.
+      await RNPrint.print({ filePath: await storeExport(file), jobName: file.name });
+    },
+    clear: deleteExports,
+    async prune() {
+      if (Date.now() > expiresAtMs) {
+        await deleteExports();
+      }
+    },
+  };
+}

@@ -6,7 +6,7 @@ import { createKeychainStore } from './credentialStore';
 import { DateTimeInput } from './DateTimeInput';
 import { DragArea } from './DragArea';
 import { filePicker } from './filePicker';
-import { files } from './files';
+import { createFileService } from './files';
 import { notifications } from './notifications';
 import { SlidingView } from './SlidingView';
 import { textSharing } from './textSharing';
@@ -18,7 +18,7 @@ export function createNativeServices(serverUrl: string): Services {
     credentialStore: createKeychainStore(deviceStorage),
     cacheStorage: createAsyncStorage(storageNames.cache),
     deviceStorage,
-    files,
+    files: createFileService(),
     filePicker,
     notifications,
     textSharing,
