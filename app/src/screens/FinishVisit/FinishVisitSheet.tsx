@@ -1,6 +1,7 @@
 import { type Appointment, isUpcoming } from '@mesura/domain/appointments';
 import type { Measurement } from '@mesura/domain/measurements';
 import { View } from 'react-native';
+import { isInitialLoad } from '../../api/isInitialLoad';
 import { AppText, Avatar, FormSheet, Pill, Sheet, Spinner, TextField, VisibleToPatientPill } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { usePatientAppointments } from '../../hooks/useAppointments';
@@ -72,9 +73,9 @@ function FinishVisitForm({
 
 export function FinishVisitSheet({ appointment, onClose }: FinishVisitSheetProps) {
   const { t } = useTranslation();
-  const { data: measurements = [], isPending, isFetched } = useMeasurements(appointment.patientId);
-  // The form prefills the height from the measurements. A retry after a failed read must not unmount it.
-  if (isPending && !isFetched) {
+  const measurementsQuery = useMeasurements(appointment.patientId);
+  // The form prefills the height from the measurements.
+  if (isInitialLoad(measurementsQuery)) {
     return (
       <Sheet title={t('visits.finish.title')} onClose={onClose}>
         <Spinner />
@@ -83,7 +84,7 @@ export function FinishVisitSheet({ appointment, onClose }: FinishVisitSheetProps
   }
   return (
     <PatientIdContext value={appointment.patientId}>
-      <FinishVisitForm appointment={appointment} measurements={measurements} onClose={onClose} />
+      <FinishVisitForm appointment={appointment} measurements={measurementsQuery.data ?? []} onClose={onClose} />
     </PatientIdContext>
   );
 }

@@ -1,5 +1,6 @@
 import type { Goal } from '@mesura/domain/goals';
 import { useState } from 'react';
+import { isInitialLoad } from '../../api/isInitialLoad';
 import { AppText, Button, Columns, EmptyState, QueryView, ScrollContent, TabToolbar } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useGoals } from '../../hooks/useGoals';
@@ -16,7 +17,7 @@ export function Goals() {
   const today = usePracticeToday();
   const guardWrite = useWriteGuard();
   const goalsQuery = useGoals(patientId);
-  const { data: measurements = [], isPending: areMeasurementsPending } = useMeasurements(patientId);
+  const measurementsQuery = useMeasurements(patientId);
   const [editor, setEditor] = useState<{ goal?: Goal }>();
   const addButton = <Button icon="plus" label={t('goals.add')} {...guardWrite(() => setEditor({}))} />;
 
@@ -53,8 +54,12 @@ export function Goals() {
   return (
     <ScrollContent>
       <QueryView query={goalsQuery}>{renderGoals}</QueryView>
-      {editor && !areMeasurementsPending && (
-        <GoalSheet goal={editor.goal} measurements={measurements} onClose={() => setEditor(undefined)} />
+      {editor && !isInitialLoad(measurementsQuery) && (
+        <GoalSheet
+          goal={editor.goal}
+          measurements={measurementsQuery.data ?? []}
+          onClose={() => setEditor(undefined)}
+        />
       )}
     </ScrollContent>
   );

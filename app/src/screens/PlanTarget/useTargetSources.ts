@@ -2,6 +2,7 @@ import type { CalendarDate } from '@mesura/domain/dates';
 import { findTargetOnDate, type PlanTarget } from '@mesura/domain/diary';
 import { calculateEquationAge, type EnergyInputs } from '@mesura/domain/energy';
 import { findLatestValue } from '@mesura/domain/measurements';
+import { isInitialLoad } from '../../api/isInitialLoad';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useEvaluations } from '../../hooks/useEvaluations';
 import { useMeasurements } from '../../hooks/useMeasurements';
@@ -26,7 +27,7 @@ export function useTargetSources(): TargetSources | null {
     useEvaluations(patientId),
     useTargets(patientId),
   ] as const;
-  if (queries.some(({ isPending }) => isPending)) {
+  if (queries.some(isInitialLoad)) {
     return null;
   }
   const [{ data: patient }, { data: measurements = [] }, { data: evaluations = [] }, { data: targets = [] }] = queries;
