@@ -20,6 +20,13 @@ async function openNewTab(page) {
   return newTab;
 }
 
+async function changePassword(page) {
+  await getButton(page, 'Change password').click();
+  await fillFields(page, { 'Current password': DEV_PASSWORD, 'New password': 'a new password' });
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Password changed')).toBeVisible();
+}
+
 test('by default a session lasts only as long as its tab', async ({ openPage, patient }) => {
   const page = await openPage(null);
   await submitSignIn(page, patient.user.email);
@@ -50,6 +57,18 @@ test("sign-out leaves neither the token nor the user's data in the browser", asy
   expect(await readBrowserStorage(page)).not.toMatch(new RegExp(`Ana Ruiz|${patient.token}|${patient.patientId}`));
 });
 
+test('an offline sign-out ends the session in the other tabs', async ({ server, openPage, patient }) => {
+  const page = await openPage(patient, '/settings');
+  const otherTab = await openNewTab(page);
+  await expect(getText(otherTab, 'Hello, Ana')).toBeVisible();
+  await page.context().route(`${server.url}/api/**`, (route) => route.abort());
+
+  await getButton(page, 'Sign out').click();
+
+  await expect(getButton(otherTab, 'Sign in')).toBeVisible();
+  expect(await readBrowserStorage(otherTab)).not.toContain(patient.patientId);
+});
+
 test('a 401 returns to sign-in with the reason', async ({ openPage, nutritionist }) => {
   const page = await openPage(nutritionist, '/settings');
   await expect(getButton(page, 'Sign out')).toBeVisible();
@@ -76,15 +95,24 @@ test('a forgotten password is reset with the emailed code', async ({ server, ope
 
 test('changing the password keeps this browser signed in', async ({ server, openPage, patient }) => {
   const page = await openPage(patient, '/settings');
-  await getButton(page, 'Change password').click();
-  await fillFields(page, { 'Current password': DEV_PASSWORD, 'New password': 'a new password' });
-  await getButton(page, 'Save').click();
-  await expect(getText(page, 'Password changed')).toBeVisible();
+  await changePassword(page);
 
   await page.goto('/');
 
   await expect(getText(page, 'Hello, Ana')).toBeVisible();
   await expect(signInUser(server.url, patient.user.email)).rejects.toThrow('401');
+});
+
+test('changing the password keeps the other tabs signed in', async ({ openPage, patient }) => {
+  const page = await openPage(patient, '/settings');
+  const otherTab = await openNewTab(page);
+  await openTab(otherTab, 'Settings');
+  await changePassword(page);
+
+  const response = otherTab.waitForResponse((candidate) => candidate.request().method() === 'PATCH');
+  await otherTab.getByRole('radio', { name: 'Español' }).click();
+
+  expect((await response).status()).toBe(200);
 });
 
 test('the language chosen in Settings survives a reload', async ({ openPage, patient }) => {

@@ -69,6 +69,20 @@ export function SessionProvider({ children }: PropsWithChildren) {
     [services],
   );
 
+  useEffect(
+    () =>
+      services.credentialStore.subscribeToChanges?.((credentials) => {
+        if (credentials) {
+          // Keeping a replaced token would cause a 401, which ends the session in every tab.
+          latestCredentials.current = credentials;
+          setState({ credentials, entryPath: '/' });
+        } else {
+          actions.endSession();
+        }
+      }),
+    [services, actions],
+  );
+
   const value = useMemo(() => state && { ...state, ...actions }, [state, actions]);
   return value && <SessionContext value={value}>{children}</SessionContext>;
 }

@@ -16,4 +16,6 @@ export interface CredentialStore {
   /** When `staySignedIn` is omitted, the previous choice applies. */
   save(credentials: Credentials, staySignedIn?: boolean): Promise<void>;
   clear(): Promise<void>;
+  /** Reports the changes that another browser tab makes to the credentials. Returns a function that unsubscribes. */
+  subscribeToChanges?(listener: (credentials: Credentials | null) => void): () => void;
 }

@@ -18,12 +18,13 @@ export function createBrowserStorage(): Pick<Services, 'credentialStore' | 'cach
     !sessionStorage.getItem(storageKeys.credentials) && Boolean(localStorage.getItem(storageKeys.credentials));
   const getCredentialStorage = () => (isPersistent ? localStorage : sessionStorage);
   const getCacheStorage = () => (isPersistent ? persistentCacheStorage : tabCacheStorage);
+  const readCredentials = () =>
+    JSON.parse(getCredentialStorage().getItem(storageKeys.credentials) ?? 'null') as Credentials | null;
 
   return {
     credentialStore: {
       offersStaySignedIn: true,
-      load: async () =>
-        JSON.parse(getCredentialStorage().getItem(storageKeys.credentials) ?? 'null') as Credentials | null,
+      load: async () => readCredentials(),
       async save(credentials, staySignedIn = isPersistent) {
         isPersistent = staySignedIn;
         getCredentialStorage().setItem(storageKeys.credentials, JSON.stringify(credentials));
@@ -31,6 +32,15 @@ export function createBrowserStorage(): Pick<Services, 'credentialStore' | 'cach
       async clear() {
         getCredentialStorage().removeItem(storageKeys.credentials);
         isPersistent = false;
+      },
+      subscribeToChanges(listener) {
+        function handleStorageEvent({ key }: StorageEvent) {
+          if (isPersistent && key === storageKeys.credentials) {
+            listener(readCredentials());
+          }
+        }
+        window.addEventListener('storage', handleStorageEvent);
+        return () => window.removeEventListener('storage', handleStorageEvent);
       },
     },
     cacheStorage: {
