@@ -1,10 +1,9 @@
-import { formatDate, formatTime, getCalendarDate } from '@mesura/domain/dates';
 import type { InvitePreview } from '@mesura/domain/invites';
 import { View } from 'react-native';
 import { useAccount } from '../../auth/useAccount';
 import { AppText, Banner, Card, Icon, type IconName, Pill } from '../../components';
-import { usePracticeTimeZone } from '../../hooks/useClock';
-import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
+import { useFormatVisitTime } from '../../hooks/useVisitTime';
+import { useTranslation } from '../../i18n/LanguageProvider';
 import { styles } from './styles';
 
 function Consequence({ icon, text }: { icon: IconName; text: string }) {
@@ -20,13 +19,9 @@ function Consequence({ icon, text }: { icon: IconName; text: string }) {
 
 export function TransferPreview({ preview }: { preview: InvitePreview }) {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const timeZone = usePracticeTimeZone();
+  const formatVisitTime = useFormatVisitTime();
   const { nutritionist } = useAccount();
-  const visitLines = preview.cancelledVisits.map(
-    ({ startsAt }) =>
-      `${formatDate(getCalendarDate(startsAt, timeZone), language, 'weekdayDayMonth')} · ${formatTime(startsAt, timeZone)}`,
-  );
+  const visitLines = preview.cancelledVisits.map(({ startsAt }) => formatVisitTime(startsAt));
   return (
     <>
       <Card tone="accent">
