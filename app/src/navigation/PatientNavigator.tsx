@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useAccount } from '../auth/useAccount';
 import { DiaryProvider } from '../diary/DiaryProvider';
 import { PatientIdContext } from '../hooks/usePatientId';
+import { usePurgeUnlinkedRecords } from '../hooks/usePurgeUnlinkedRecords';
 import { useTranslation } from '../i18n/LanguageProvider';
 import { NotificationProvider } from '../notifications/NotificationProvider';
 import { Diary } from '../screens/Diary';
@@ -38,6 +39,7 @@ function renderLayout({ state, children }: PropsWithChildren<{ state: Navigation
 export default function PatientNavigator() {
   const { t } = useTranslation();
   const { patientId } = useAccount();
+  usePurgeUnlinkedRecords();
   return (
     <PatientIdContext value={patientId ?? null}>
       <DiaryProvider>
