@@ -1,6 +1,6 @@
 import { patientRoutes } from '@mesura/domain/patients';
 import Clipboard from '@react-native-clipboard/clipboard';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { createNutritionist, invitePatient, launchApp, pressButton, SERVER_URL } from './testing/phone';
 import { confirmPicker } from './testing/picker';

@@ -13,7 +13,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 const GATEWAY_STATUSES = [502, 503, 504];
 
-export type RequestInput = RouteUrlInput & { body?: unknown };
+type RequestInput = RouteUrlInput & { body?: unknown };
 
 interface ApiClientOptions {
   serverUrl: string;

@@ -16,6 +16,9 @@ export class ApiError extends Error {
 /** No usable response arrived. The server may or may not have applied the request. */
 export class NetworkError extends Error {}
 
+/** The app refused an input without a request. `message` is in the user's language. */
+export class InputError extends Error {}
+
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.body.code === code;
 }
@@ -24,6 +27,9 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
 export function describeError(error: unknown): string {
   if (error instanceof ApiError) {
     return error.body.message;
+  }
+  if (error instanceof InputError) {
+    return error.message;
   }
   return i18n.t(error instanceof NetworkError ? 'common.networkError' : 'common.unexpectedError');
 }

@@ -1,5 +1,4 @@
 import { attentionRoutes, type ReasonKind } from '@mesura/domain/attention';
-import { patientRoutes } from '@mesura/domain/patients';
 import { useApiMutation } from '../api/useApiMutation';
 import { selectItems, useApiQuery } from '../api/useApiQuery';
 
@@ -30,8 +29,4 @@ export function useSetArchived(patientId: string) {
   return useApiMutation((api, isArchived: boolean) =>
     api.call(isArchived ? attentionRoutes.archive : attentionRoutes.restore, { params: { id: patientId } }),
   );
-}
-
-export function useResendInvite() {
-  return useApiMutation((api, patientId: string) => api.call(patientRoutes.invite, { params: { id: patientId } }));
 }

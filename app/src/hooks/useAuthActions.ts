@@ -34,8 +34,6 @@ export function useAuthActions() {
   };
 }
 
-export function useUpdateAccount() {
-  return useApiMutation((api, body: { name?: string; language?: Language }) =>
-    api.call(accountRoutes.update, { body }),
-  );
+export function useUpdateLanguage() {
+  return useApiMutation((api, language: Language) => api.call(accountRoutes.update, { body: { language } }));
 }

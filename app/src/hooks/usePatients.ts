@@ -31,8 +31,8 @@ export function useUpdatePatient(patientId: string) {
   );
 }
 
-export function useReissueInvite(patientId: string) {
-  return useApiMutation((api) => api.call(patientRoutes.invite, { params: { id: patientId } }));
+export function useReissueInvite() {
+  return useApiMutation((api, patientId: string) => api.call(patientRoutes.invite, { params: { id: patientId } }));
 }
 
 export function useUnlinkAccount(patientId: string) {

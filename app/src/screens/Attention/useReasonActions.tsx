@@ -1,7 +1,8 @@
 import { type ReasonKind, SNOOZE_DAYS } from '@mesura/domain/attention';
 import { useState } from 'react';
 import { useOverlay } from '../../components';
-import { useResendInvite, useSetSnoozed } from '../../hooks/useAttention';
+import { useSetSnoozed } from '../../hooks/useAttention';
+import { useReissueInvite } from '../../hooks/usePatients';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useTranslation } from '../../i18n/LanguageProvider';
 import { useOpenPatient } from '../../navigation/useOpenPatient';
@@ -16,7 +17,7 @@ export function useReasonActions() {
   const guardWrite = useWriteGuard();
   const openPatient = useOpenPatient();
   const { mutateAsync: setSnoozed } = useSetSnoozed();
-  const { mutateAsync: resendInvite } = useResendInvite();
+  const { mutateAsync: reissueInvite } = useReissueInvite();
   const [bookingPatientId, setBookingPatientId] = useState<string | null>(null);
 
   function getResolveProps(patientId: string, kind: ReasonKind) {
@@ -33,7 +34,7 @@ export function useReasonActions() {
       case 'noNextVisit':
         return guardWrite(() => setBookingPatientId(patientId));
       case 'inviteExpiring':
-        return guardWrite(() => resendInvite(patientId).then(() => showToast({ message: t('attention.inviteSent') })));
+        return guardWrite(() => reissueInvite(patientId).then(() => showToast({ message: t('attention.inviteSent') })));
     }
   }
 

@@ -4,7 +4,7 @@ import type { Language } from '@mesura/domain/language';
 import { formatShortMetricValue, METRIC_NAMES, METRICS } from '@mesura/domain/measurements';
 import { AppText, ListRow, PagedList } from '../../components';
 import { useLanguage } from '../../i18n/LanguageProvider';
-import { INITIAL_ROW_COUNT } from './styles';
+import { INITIAL_ROW_COUNT } from './constants';
 
 const SECONDARY_METRICS = METRICS.filter((metric) => metric !== 'weightKg');
 

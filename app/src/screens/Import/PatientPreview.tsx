@@ -5,8 +5,8 @@ import { SEX_NAMES } from '@mesura/domain/patients';
 import { useState } from 'react';
 import { AppText, ListRow, PagedList, Pill, Sheet } from '../../components';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
+import { INITIAL_ROW_COUNT } from './constants';
 import { MeasurementPreview } from './MeasurementPreview';
-import { INITIAL_ROW_COUNT } from './styles';
 
 function listDetails({ birthDate, sex, email, phone }: ImportedPatient, language: Language): (string | null)[] {
   return [birthDate && formatDate(birthDate, language), sex && SEX_NAMES[sex][language], email, phone];

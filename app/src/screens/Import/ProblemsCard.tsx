@@ -3,7 +3,8 @@ import { formatNumber } from '@mesura/domain/numbers';
 import { View } from 'react-native';
 import { AppText, Card, PagedList, Pill } from '../../components';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
-import { INITIAL_ROW_COUNT, styles } from './styles';
+import { INITIAL_ROW_COUNT } from './constants';
+import { styles } from './styles';
 
 export function ProblemsCard({ summary: { problems, problemCount } }: { summary: ImportSummary }) {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 
 export const COLUMN_MIN_WIDTH = 340;
-export const INITIAL_ROW_COUNT = 6;
 
 export const styles = StyleSheet.create({
   introCard: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },

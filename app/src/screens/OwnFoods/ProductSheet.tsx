@@ -1,6 +1,6 @@
 import { ALLERGEN_NAMES, ALLERGENS } from '@mesura/domain/allergens';
 import { GRAMS_RANGE } from '@mesura/domain/diary';
-import { MACRONUTRIENTS, NUTRIENT_NAMES } from '@mesura/domain/nutrients';
+import { MACRONUTRIENTS, NUTRIENT_NAMES, PER_100G_GRAMS_RANGE, PER_100G_KCAL_RANGE } from '@mesura/domain/nutrients';
 import { type Product, productSchema } from '@mesura/domain/plans';
 import {
   AppText,
@@ -17,10 +17,6 @@ import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useFoodGroupField } from './useFoodGroupField';
 
 const LABEL_NUTRIENTS = ['kcal', ...MACRONUTRIENTS] as const;
-
-const KCAL_RANGE = { min: 0, max: 1000, unit: 'kcal' };
-
-const MACRO_RANGE = { min: 0, max: 100, unit: 'g' };
 
 interface ProductSheetProps {
   product: Partial<Product>;
@@ -54,7 +50,7 @@ export function ProductSheet({ product, onSubmit, onClose }: ProductSheetProps) 
             control={control}
             name={`per100g.${name}`}
             label={NUTRIENT_NAMES[name][language]}
-            range={name === 'kcal' ? KCAL_RANGE : MACRO_RANGE}
+            range={name === 'kcal' ? PER_100G_KCAL_RANGE : PER_100G_GRAMS_RANGE}
           />
         ))}
       </Columns>

@@ -46,7 +46,7 @@ function LinkedAccount({ patient }: { patient: Patient }) {
 function MissingAccount({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const guardWrite = useWriteGuard();
-  const { mutateAsync: reissueInvite } = useReissueInvite(patient.id);
+  const { mutateAsync: reissueInvite } = useReissueInvite();
   if (!patient.email) {
     return <AppText color="secondary">{t('patients.emailRequired')}</AppText>;
   }
@@ -61,7 +61,7 @@ function MissingAccount({ patient }: { patient: Patient }) {
         variant={patient.inviteCode ? 'text' : 'primary'}
         icon="email-fast-outline"
         label={t(patient.inviteCode ? 'patients.sendNewCode' : 'patients.sendInvite')}
-        {...guardWrite(reissueInvite)}
+        {...guardWrite(() => reissueInvite(patient.id))}
       />
     </>
   );

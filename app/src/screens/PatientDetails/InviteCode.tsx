@@ -26,6 +26,13 @@ export function InviteCode({ patient: { inviteCode: code, inviteExpiresAt, email
 
   const { copyText, shareText } = textSharing;
   const shareMessage = t('patients.shareMessage', { code, url: `${serverUrl}/join?code=${code}` });
+
+  function shareInvite() {
+    return shareText
+      ? shareText(shareMessage)
+      : copyText(shareMessage).then(() => showToast({ message: t('patients.inviteCopied') }));
+  }
+
   return (
     <>
       <View style={styles.codeBox}>
@@ -46,21 +53,7 @@ export function InviteCode({ patient: { inviteCode: code, inviteExpiresAt, email
           label={t('patients.copyCode')}
           onPress={() => copyText(code).then(() => showToast({ message: t('patients.codeCopied') }))}
         />
-        {shareText ? (
-          <Button
-            variant="secondary"
-            icon="share-variant"
-            label={t('patients.shareCode')}
-            onPress={() => shareText(shareMessage)}
-          />
-        ) : (
-          <Button
-            variant="secondary"
-            icon="share-variant"
-            label={t('patients.shareCode')}
-            onPress={() => copyText(shareMessage).then(() => showToast({ message: t('patients.inviteCopied') }))}
-          />
-        )}
+        <Button variant="secondary" icon="share-variant" label={t('patients.shareCode')} onPress={shareInvite} />
       </Columns>
     </>
   );

@@ -5,9 +5,9 @@ import { usePatient } from '../../hooks/usePatients';
 import { useTranslation } from '../../i18n/LanguageProvider';
 import type { RootScreenProps } from '../../navigation/types';
 import { FileHistoryCard } from '../MyFile';
-import { VisitListCard } from '../PatientVisits';
 import { AccountCard } from './AccountCard';
 import { DetailsCard } from './DetailsCard';
+import { VisitListCard } from './VisitListCard';
 
 export function PatientDetails({ route }: RootScreenProps<'PatientDetails'>) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { type Patient, patientDetailsSchema, SEXES } from '@mesura/domain/patients';
-import { ChoiceField, DateField, FormSheet, Pill, TextField, useSchemaForm } from '../../components';
+import { ChoiceField, DateField, FormSheet, TextField, useSchemaForm, VisibleToPatientPill } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useUpdatePatient } from '../../hooks/usePatients';
 import { useTranslation } from '../../i18n/LanguageProvider';
@@ -17,7 +17,7 @@ export function PatientDetailsSheet({ patient, onClose }: { patient: Patient; on
   const sexOptions = SEXES.map((value) => ({ value, label: t(`patients.sexes.${value}`) }));
   return (
     <FormSheet form={form} title={t('patients.details')} onClose={onClose}>
-      <Pill tone="info" icon="eye-outline" label={t('common.visibleToPatient')} />
+      <VisibleToPatientPill />
       <TextField control={control} name="name" kind="name" label={t('common.fullName')} />
       <TextField
         control={control}

@@ -1,10 +1,11 @@
+import { listCurrentGoals } from '@mesura/domain/goals';
 import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../auth/useAccount';
 import { AppText, Button, Card, Columns, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { PlanAllergyAlert } from '../../components/plan/PlanAllergyAlert';
 import { useTranslation } from '../../i18n/LanguageProvider';
+import { GoalListCard } from '../Goals/GoalListCard';
 import { NoticesButton } from '../Notices';
-import { GoalSummaryCard } from './GoalSummaryCard';
 import { LatestRecommendationCard } from './LatestRecommendationCard';
 import { NextAppointmentCard } from './NextAppointmentCard';
 import { styles } from './styles';
@@ -44,7 +45,7 @@ export function PatientHome() {
             <TodayCard />
           </>
           <>
-            <GoalSummaryCard />
+            <GoalListCard selectGoals={listCurrentGoals} />
             <LatestRecommendationCard />
           </>
         </Columns>

@@ -2,16 +2,16 @@ import { calculateRemainingKcal, type EntrySlot, findTargetOnDate, suggestNextMe
 import { formatNumber } from '@mesura/domain/numbers';
 import { formatNutrient } from '@mesura/domain/nutrients';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, Button, Card, ProgressRing } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
-import { spacing } from '../../constants/theme';
 import { useNow, useToday } from '../../hooks/useClock';
 import { useDiaryDay } from '../../hooks/useDiary';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useTargets } from '../../hooks/useTargets';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { LogFoodSheet } from '../Diary';
+import { styles } from './styles';
 
 export function TodayCard() {
   const { t } = useTranslation();
@@ -62,7 +62,3 @@ export function TodayCard() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  logButton: { alignSelf: 'flex-start', marginLeft: -spacing.xs, marginBottom: -spacing.sm },
-});

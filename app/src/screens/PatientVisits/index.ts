@@ -1,2 +1,2 @@
 export { PatientVisits } from './PatientVisits';
-export { VisitListCard } from './VisitListCard';
+export { VisitList } from './VisitList';

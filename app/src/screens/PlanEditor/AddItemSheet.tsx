@@ -8,7 +8,7 @@ import {
   upsertMenu,
 } from '@mesura/domain/plans';
 import { v4 as generateUuid } from 'uuid';
-import { ApiError } from '../../api/errors';
+import { InputError } from '../../api/errors';
 import { AllergenPill } from '../../components/plan/AllergenPill';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { PracticeFoodSearchSheet } from '../OwnFoods';
@@ -22,7 +22,7 @@ export function AddItemSheet({ menu, meal, onClose }: { menu: Menu; meal: Meal; 
   function addItem(serving: Serving) {
     if (menu.items.length >= MAX_MENU_ITEM_COUNT) {
       // The server would refuse every later save of the draft, so the refusal is raised here.
-      throw new ApiError(422, { code: 'validation', message: t('planEditor.menuFull', { max: MAX_MENU_ITEM_COUNT }) });
+      throw new InputError(t('planEditor.menuFull', { max: MAX_MENU_ITEM_COUNT }));
     }
     store.setContent(upsertMenu(content, upsertItem(menu, createPlanItem(generateUuid(), meal, serving))));
   }

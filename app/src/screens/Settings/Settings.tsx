@@ -7,7 +7,7 @@ import { useAccount } from '../../auth/useAccount';
 import { AppText, Avatar, Card, Screen, ScreenHeader, ScrollContent, useOverlay } from '../../components';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { sizes } from '../../constants/theme';
-import { useUpdateAccount } from '../../hooks/useAuthActions';
+import { useUpdateLanguage } from '../../hooks/useAuthActions';
 import { LanguagePicker } from '../../i18n/LanguagePicker';
 import { useTranslation } from '../../i18n/LanguageProvider';
 import { AccountMenu } from './AccountMenu';
@@ -21,10 +21,10 @@ export function Settings() {
   const { user, patientId } = useAccount();
   const isOffline = useIsOffline();
   const isTab = useRoute().name === 'Settings';
-  const { mutate: updateAccount } = useUpdateAccount();
+  const { mutate: updateLanguage } = useUpdateLanguage();
 
   function changeLanguage(language: Language) {
-    updateAccount({ language }, { onError: (error) => showToast({ message: describeError(error), isError: true }) });
+    updateLanguage(language, { onError: (error) => showToast({ message: describeError(error), isError: true }) });
   }
 
   return (

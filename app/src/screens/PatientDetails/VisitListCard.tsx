@@ -5,7 +5,7 @@ import { usePatientId } from '../../hooks/usePatientId';
 import { useTranslation } from '../../i18n/LanguageProvider';
 import { type VisitSheet, VisitSheets } from '../Agenda/VisitSheets';
 import { BookVisitButton } from '../AppointmentEditor';
-import { VisitList } from './VisitList';
+import { VisitList } from '../PatientVisits';
 
 /** The nutritionist's view of a patient's visits. */
 export function VisitListCard() {
