@@ -37,3 +37,16 @@ test('undoing the removal of a break keeps a break that was added since', async 
   await screen.findByText('11:00–11:30');
   expect((await nutritionist.call(accountRoutes.get)).practice.breaks).toEqual([MORNING_BREAK, LUNCH_BREAK]);
 });
+
+test('adding time off keeps a range that was added on another device', async () => {
+  const earlierRange = { from: '2020-08-01', to: '2020-08-15' };
+  await pressButton('Add time off');
+  await confirmPicker('First day', () => new Date(2030, 0, 7, 12));
+  await nutritionist.call(practiceRoutes.update, { body: { timeOff: [earlierRange] } });
+
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Remove 7 Jan 2030' });
+  const { practice } = await nutritionist.call(accountRoutes.get);
+  expect(practice.timeOff).toEqual([{ from: '2030-01-07', to: '2030-01-07' }, earlierRange]);
+});
