@@ -19,18 +19,14 @@ function pickItems<Item>(items: Item[], indexes: number[]): Item[] {
   return indexes.map((index) => items[index]).filter((item) => item !== undefined);
 }
 
-/** Returns a look-up by id that builds its map on first use. */
-function createRowFinder(rows: string[]): (id: string) => string | undefined {
-  let rowsById: Map<string, string> | undefined;
-  return (id) => {
-    rowsById ??= new Map(rows.map((row) => [readFoodId(row), row]));
-    return rowsById.get(id);
-  };
+function indexRowsById(rows: string[]): Map<string, string> {
+  return new Map(rows.map((row) => [readFoodId(row), row]));
 }
 
 export function createFoodCatalog({ everydayRows, everydayIndex, usdaRows, usdaIndex }: FoodTable): FoodCatalog {
-  const findEverydayRow = createRowFinder(everydayRows);
-  const findUsdaRow = createRowFinder(usdaRows);
+  const everydayRowsById = indexRowsById(everydayRows);
+  // This index is large and rarely needed, so it is built on first use.
+  let usdaRowsById: Map<string, string> | undefined;
   const foodsByRow = new Map<string, Food>();
   const ownIndexes = new WeakMap<Food[], NameIndex>();
 
@@ -50,7 +46,7 @@ export function createFoodCatalog({ everydayRows, everydayIndex, usdaRows, usdaI
 
   return {
     findFood(id) {
-      const row = findEverydayRow(id) ?? findUsdaRow(id);
+      const row = everydayRowsById.get(id) ?? (usdaRowsById ??= indexRowsById(usdaRows)).get(id);
       return row === undefined ? undefined : getFood(row);
     },
 

@@ -1,15 +1,13 @@
 import { GRAMS_RANGE, type Serving, servingSchema } from '@mesura/domain/diary';
 import type { Portion } from '@mesura/domain/foods';
 import { isInRange } from '@mesura/domain/numbers';
-import { formatNutrient, MACRONUTRIENTS, NUTRIENT_NAMES, scaleNutrients } from '@mesura/domain/nutrients';
+import { ENERGY_AND_MACROS, formatNutrient, NUTRIENT_NAMES, scaleNutrients } from '@mesura/domain/nutrients';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText, FormSheet, NumberField, type SheetProps, useSchemaForm } from '..';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { PortionPicker } from './PortionPicker';
-
-const PREVIEW_NUTRIENTS = ['kcal', ...MACRONUTRIENTS] as const;
 
 const amountSchema = servingSchema.pick({ grams: true });
 
@@ -52,7 +50,7 @@ export function PortionSheet({ serving, hasDirtyChildren, onSubmit, children, ..
       worksOffline
     >
       <View style={layoutStyles.spacedRow}>
-        {PREVIEW_NUTRIENTS.map((nutrient) => (
+        {ENERGY_AND_MACROS.map((nutrient) => (
           <View key={nutrient} style={layoutStyles.shrink}>
             <AppText variant="heading" color={nutrient === 'kcal' ? 'accent' : 'text'}>
               {formatNutrient(nutrient, nutrients && nutrients[nutrient], language)}

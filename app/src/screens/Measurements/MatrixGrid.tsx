@@ -1,7 +1,7 @@
 import { formatDate } from '@mesura/domain/dates';
 import type { Language } from '@mesura/domain/language';
 import { formatMatrixCell, type ProgressMatrix } from '@mesura/domain/measurements';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import Svg, { G, Line } from 'react-native-svg';
 import { ChartText } from '../../components/chart/ChartText';
 import { colors, spacing, typography } from '../../constants/theme';
@@ -23,16 +23,19 @@ function GridRow({ rowIndex, columnWidth, color, cells }: GridRowProps) {
   return (
     <G transform={`translate(0 ${rowIndex * ROW_HEIGHT})`}>
       {rowIndex > 0 && <Line x2={cells.length * columnWidth} y1={0.5} y2={0.5} stroke={colors.divider} />}
-      {cells.map(({ text, caption }, columnIndex) => (
-        <G key={columnIndex} transform={`translate(${(columnIndex + 1) * columnWidth - spacing.xs} 0)`}>
-          <ChartText y={TEXT_Y} fontSize={typography.small.fontSize} textAnchor="end" fill={color}>
-            {text}
-          </ChartText>
-          <ChartText y={CAPTION_Y} fontSize={typography.caption.fontSize} textAnchor="end">
-            {caption}
-          </ChartText>
-        </G>
-      ))}
+      {cells.map(({ text, caption }, columnIndex) => {
+        const x = (columnIndex + 1) * columnWidth - spacing.xs;
+        return (
+          <Fragment key={columnIndex}>
+            <ChartText x={x} y={TEXT_Y} fontSize={typography.small.fontSize} textAnchor="end" fill={color}>
+              {text}
+            </ChartText>
+            <ChartText x={x} y={CAPTION_Y} fontSize={typography.caption.fontSize} textAnchor="end">
+              {caption}
+            </ChartText>
+          </Fragment>
+        );
+      })}
     </G>
   );
 }

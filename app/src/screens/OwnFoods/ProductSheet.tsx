@@ -1,6 +1,6 @@
 import { ALLERGEN_NAMES, ALLERGENS } from '@mesura/domain/allergens';
 import { GRAMS_RANGE } from '@mesura/domain/diary';
-import { MACRONUTRIENTS, NUTRIENT_NAMES, PER_100G_GRAMS_RANGE, PER_100G_KCAL_RANGE } from '@mesura/domain/nutrients';
+import { ENERGY_AND_MACROS, NUTRIENT_NAMES, PER_100G_GRAMS_RANGE, PER_100G_KCAL_RANGE } from '@mesura/domain/nutrients';
 import { type Product, productSchema } from '@mesura/domain/plans';
 import {
   AppText,
@@ -15,8 +15,6 @@ import {
 } from '../../components';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { useFoodGroupField } from './useFoodGroupField';
-
-const LABEL_NUTRIENTS = ['kcal', ...MACRONUTRIENTS] as const;
 
 interface ProductSheetProps {
   product: Partial<Product>;
@@ -44,7 +42,7 @@ export function ProductSheet({ product, onSubmit, onClose }: ProductSheetProps) 
         {t('planEditor.ownFoods.per100g')}
       </AppText>
       <Columns minWidth={115}>
-        {LABEL_NUTRIENTS.map((name) => (
+        {ENERGY_AND_MACROS.map((name) => (
           <NumberField
             key={name}
             control={control}

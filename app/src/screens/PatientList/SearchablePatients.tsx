@@ -1,13 +1,14 @@
 import { createNormalizedNameMatcher } from '@mesura/domain/text';
 import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Banner, Button, ChipGroup, EmptyState, QueryView, SearchField, useBottomPadding } from '../../components';
+import { Banner, Button, ChipGroup, EmptyState, QueryView, useBottomPadding } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useTranslation } from '../../i18n/LanguageProvider';
 import { AttentionList } from '../Attention';
 import { NoPatients } from './NoPatients';
 import { PATIENT_FILTERS, usePatientListState } from './PatientListProvider';
 import { PatientRows } from './PatientRows';
+import { PatientSearchField } from './PatientSearchField';
 import { styles } from './styles';
 import { useListedPatients } from './useListedPatients';
 
@@ -59,7 +60,7 @@ export function SearchablePatients({ selectedPatientId }: { selectedPatientId?: 
 
   return (
     <View style={styles.results}>
-      <SearchField label={t('patients.search')} value={searchText} onChange={setSearchText} />
+      <PatientSearchField onChange={setSearchText} />
       {filterOptions.length > 1 && (
         <ChipGroup label={t('patients.filter')} options={filterOptions} value={filter} onChange={setSelectedFilter} />
       )}
