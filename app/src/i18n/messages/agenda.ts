@@ -9,7 +9,7 @@ export const agenda = {
   emptyRangeTitle: { en: 'No appointments on these days', es: 'No hay citas en estos días' },
   emptyMessage: {
     en: 'Nothing is booked from {{from}} to {{to}}. Use “+” to book a visit.',
-    es: 'No hay nada del {{from}} al {{to}}. Usa «+» para reservar una cita.',
+    es: 'No hay nada reservado del {{from}} al {{to}}. Usa «+» para reservar una cita.',
   },
   unmarkedCount_one: { en: '{{count}} past visit to mark', es: '{{count}} cita pasada por marcar' },
   unmarkedCount_other: { en: '{{count}} past visits to mark', es: '{{count}} citas pasadas por marcar' },

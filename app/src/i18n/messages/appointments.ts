@@ -41,6 +41,7 @@ export const appointments = {
     es: 'Pide a tu nutricionista que reserve tu próxima cita.',
   },
   allVisits: { en: 'All visits', es: 'Ver citas' },
+  seeVisits: { en: 'See my visits', es: 'Ver mis citas' },
   history: { en: 'Past and cancelled', es: 'Pasadas y canceladas' },
   noVisits: { en: 'No visits have been booked yet.', es: 'Aún no se ha reservado ninguna cita.' },
   changeDeadline: { en: 'You can change it until {{time}}.', es: 'Puedes cambiarla hasta el {{time}}.' },
@@ -49,12 +50,13 @@ export const appointments = {
     es: 'Solo puedes cancelar o reprogramar hasta {{hours}} horas antes de la cita. Contacta con tu nutricionista.',
   },
   practiceInactive: {
-    en: 'This practice is not taking new times in Mesura. To reschedule, contact your nutritionist.',
-    es: 'Esta consulta no acepta nuevas horas en Mesura. Para reprogramar, contacta con tu nutricionista.',
+    en: 'This visit cannot be rescheduled in Mesura for now. Contact your nutritionist.',
+    es: 'Por ahora no puedes reprogramar esta cita en Mesura. Contacta con tu nutricionista.',
   },
 
+  reconnectToChange: { en: 'Reconnect to change this visit.', es: 'Conéctate para cambiar esta cita.' },
   reschedule: { en: 'Reschedule', es: 'Reprogramar' },
-  currentTime: { en: 'Currently {{time}}', es: 'Ahora: {{time}}' },
+  currentTime: { en: 'Currently {{time}}', es: 'Cita actual: {{time}}' },
   chooseDay: { en: 'Choose a day', es: 'Elige un día' },
   chooseTime: { en: 'Choose a time', es: 'Elige una hora' },
   moveTitle: { en: 'Move your visit?', es: '¿Cambiar tu cita?' },
@@ -63,8 +65,8 @@ export const appointments = {
   moveVisit: { en: 'Move visit', es: 'Cambiar cita' },
   noSlotsTitle: { en: 'No free times', es: 'No hay horas libres' },
   noSlotsMessage: {
-    en: 'The next {{days}} days are full. Contact your nutritionist.',
-    es: 'Los próximos {{days}} días están completos. Contacta con tu nutricionista.',
+    en: 'Nothing is free in the next {{days}} days, so your visit stays as booked. To move it, contact your nutritionist.',
+    es: 'No hay disponibilidad en los próximos {{days}} días, así que tu cita se mantiene. Para cambiarla, contacta con tu nutricionista.',
   },
   cannotMoveTitle: { en: 'This visit cannot be moved', es: 'Esta cita no se puede cambiar' },
   notUpcoming: {

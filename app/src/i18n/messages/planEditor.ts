@@ -7,7 +7,7 @@ export const planEditor = {
     templates: { en: 'Your templates', es: 'Tus plantillas' },
     noTemplates: {
       en: 'None yet. While editing a plan, choose “Save as template” to reuse it with other patients.',
-      es: 'Aún no tienes. Al editar un plan, elige «Guardar como plantilla» para usarlo con otros pacientes.',
+      es: 'Aún no tienes ninguna. Al editar un plan, elige «Guardar como plantilla» para usarlo con otros pacientes.',
     },
     diary: { en: 'A day of the diary', es: 'Un día del diario' },
     noDiary: {
@@ -34,7 +34,8 @@ export const planEditor = {
     failed: { en: 'Not saved yet', es: 'Aún sin guardar' },
   },
   keptOnDevice: { en: 'Your changes are kept on this device.', es: 'Tus cambios se conservan en este dispositivo.' },
-  keepThisDraft: { en: 'Keep this version', es: 'Conservar esta versión' },
+  chooseDraft: { en: 'Choose a version.', es: 'Elige una versión.' },
+  keepThisDraft: { en: 'Keep this version', es: 'Conservar esta' },
   loadOtherDraft: { en: 'Load the other', es: 'Cargar la otra' },
   otherDraftLoaded: { en: 'The other version is loaded.', es: 'Se ha cargado la otra versión.' },
   undoUnavailable: {
@@ -60,6 +61,10 @@ export const planEditor = {
   weekdaysHint: {
     en: 'A day chosen here leaves its other menu.',
     es: 'El día que elijas aquí se quita de su otro menú.',
+  },
+  emptyMenu: {
+    en: 'This menu is empty. Use “+” on a meal to add foods.',
+    es: 'Este menú está vacío. Usa «+» en una comida para añadir alimentos.',
   },
   menuFull: { en: 'A menu holds at most {{max}} foods.', es: 'Un menú admite como máximo {{max}} alimentos.' },
   note: { en: 'Note', es: 'Nota' },
@@ -139,6 +144,10 @@ export const planEditor = {
     emptyMessage: {
       en: 'Add a product from its label, or a recipe from its ingredients.',
       es: 'Añade un producto a partir de su etiqueta, o una receta con sus ingredientes.',
+    },
+    offline: {
+      en: 'Offline. Reconnect to add or edit foods.',
+      es: 'Sin conexión. Conéctate para añadir o editar alimentos.',
     },
     whereToAdd: {
       en: 'Add them under “More actions” at the top of the plan.',

@@ -11,6 +11,12 @@ export const plans = {
     en: 'Start from a template, from a day of the diary or from nothing, and fit it to the target.',
     es: 'Empieza con una plantilla, con un día del diario o desde cero, y ajústalo al objetivo.',
   },
+  unpublishedTitle: { en: 'The plan is still a draft', es: 'El plan aún es un borrador' },
+  unpublishedMessage: {
+    en: 'Finish it and publish it so that the patient can see it.',
+    es: 'Termínalo y publícalo para que el paciente pueda verlo.',
+  },
+  openDiary: { en: 'Open diary', es: 'Abrir el diario' },
   create: { en: 'Create plan', es: 'Crear plan' },
   edit: { en: 'Edit plan', es: 'Editar plan' },
   continueDraft: { en: 'Continue draft', es: 'Continuar borrador' },

@@ -31,8 +31,8 @@ export const targets = {
     es: 'Esta ecuación no se aplica a este paciente. Elige otra.',
   },
   missingInputs: {
-    en: 'This equation needs: {{names}}. You can also type the energy.',
-    es: 'Esta ecuación necesita: {{names}}. También puedes escribir la energía.',
+    en: 'This equation needs: {{names}}. Add what is missing below or in the file, or type the energy.',
+    es: 'Esta ecuación necesita: {{names}}. Añade lo que falta abajo o en el expediente, o escribe la energía.',
   },
   inputs: {
     sex: { en: 'sex (female or male)', es: 'sexo (mujer u hombre)' },

@@ -3,7 +3,16 @@ export const visits = {
   brief: {
     sinceLastVisit: { en: 'Since the visit on {{date}}', es: 'Desde la cita del {{date}}' },
     beforeFirstVisit: { en: 'Before the first visit', es: 'Antes de la primera cita' },
-    noMeasurements: { en: 'No measurements yet.', es: 'Aún no hay mediciones.' },
+    empty: {
+      Measurements: {
+        message: { en: 'No measurements yet.', es: 'Aún no hay mediciones.' },
+        action: { en: 'Go to measurements', es: 'Ir a mediciones' },
+      },
+      Goals: {
+        message: { en: 'No active goal.', es: 'No hay metas activas.' },
+        action: { en: 'Go to goals', es: 'Ir a metas' },
+      },
+    },
     noNewMeasurements: {
       en: 'Nothing measured since then. These are the earlier figures.',
       es: 'No hay mediciones desde entonces. Estas son las cifras anteriores.',
@@ -12,7 +21,6 @@ export const visits = {
     changeBetween: { en: '{{change}}, {{from}} to {{to}}', es: '{{change}}, {{from}} a {{to}}' },
     lastMeasured: { en: 'Measured {{date}}', es: 'Dato del {{date}}' },
     goals: { en: 'Goals', es: 'Metas' },
-    noGoals: { en: 'No active goal. Set one on the Goals tab.', es: 'No hay metas activas. Fija una en Metas.' },
     previousProgress: { en: '{{percent}}% at the last visit', es: '{{percent}}% en la última cita' },
     goalProgress: {
       en: '{{metric}} goal ({{target}}): {{progress}}',

@@ -1,9 +1,11 @@
 import { buildOwnFoods, FOOD_GROUP_NAMES, type OwnFood, type Product, type Recipe } from '@mesura/domain/plans';
 import { useMemo, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
-import { Button, Columns, EmptyState, PagedList, QueryView, Sheet } from '../../components';
+import { useIsOffline } from '../../api/ConnectionProvider';
+import { Banner, Button, Columns, EmptyState, PagedList, QueryView, Sheet } from '../../components';
 import { LibraryRow } from '../../components/plan/LibraryRow';
 import { useDeleteOwnFood, useOwnFoods, useSaveOwnFood } from '../../hooks/useOwnFoods';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { ProductSheet } from './ProductSheet';
 import { RecipeSheet } from './RecipeSheet';
@@ -27,6 +29,8 @@ const NEW_RECIPE: Recipe = {
 export function OwnFoodsSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isOffline = useIsOffline();
+  const guardWrite = useWriteGuard();
   const query = useOwnFoods();
   const { mutateAsync: saveFood } = useSaveOwnFood();
   const { mutateAsync: deleteFood } = useDeleteOwnFood();
@@ -66,13 +70,14 @@ export function OwnFoodsSheet({ onClose }: { onClose(): void }) {
           key={definition.kind}
           variant="secondary"
           label={t(`planEditor.ownFoods.create.${definition.kind}`)}
-          onPress={() => setOpenFood({ id: generateUuid(), definition })}
+          {...guardWrite(() => setOpenFood({ id: generateUuid(), definition }))}
         />
       ))}
     </Columns>
   );
   return (
     <Sheet title={t('planEditor.ownFoods.title')} onClose={onClose} footer={footer}>
+      {isOffline && <Banner tone="warning" icon="cloud-off-outline" message={t('planEditor.ownFoods.offline')} />}
       <QueryView query={query}>
         {(foods) =>
           foods.length > 0 ? (

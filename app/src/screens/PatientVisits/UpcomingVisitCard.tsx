@@ -48,6 +48,11 @@ export function UpcomingVisitCard({ appointment, header }: { appointment: Appoin
           style={styles.button}
         />
       </Columns>
+      {isOffline && canCancel && (
+        <AppText variant="small" color="warning">
+          {t('appointments.reconnectToChange')}
+        </AppText>
+      )}
       {canReschedule ? (
         <AppText variant="caption" color="muted">
           {explanation}

@@ -7,6 +7,7 @@ import { useToday } from '../../hooks/useClock';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useCurrentPlan } from '../../hooks/usePlans';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
+import { OpenDiaryButton } from './OpenDiaryButton';
 import { PlannedDay } from './PlannedDay';
 import { ShoppingList } from './ShoppingList';
 
@@ -49,7 +50,9 @@ export function Plan() {
                 icon="silverware-fork-knife"
                 title={t('plans.emptyTitle')}
                 message={t('plans.emptyForPatient')}
-              />
+              >
+                <OpenDiaryButton />
+              </EmptyState>
             )
           }
         </QueryView>

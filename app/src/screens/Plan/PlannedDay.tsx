@@ -8,6 +8,7 @@ import { MealGrid } from '../../components/plan/MealGrid';
 import { colors } from '../../constants/theme';
 import { useDiaryDay } from '../../hooks/useDiary';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
+import { OpenDiaryButton } from './OpenDiaryButton';
 import { PlannedMeal } from './PlannedMeal';
 
 export function PlannedDay({ plan, today }: { plan: MealPlan; today: CalendarDate }) {
@@ -53,7 +54,9 @@ export function PlannedDay({ plan, today }: { plan: MealPlan; today: CalendarDat
           />
         </>
       ) : (
-        <EmptyState icon="calendar-blank-outline" title={t('plans.freeDayTitle')} message={t('plans.freeDayMessage')} />
+        <EmptyState icon="calendar-blank-outline" title={t('plans.freeDayTitle')} message={t('plans.freeDayMessage')}>
+          {date <= today && <OpenDiaryButton date={date === today ? undefined : date} />}
+        </EmptyState>
       )}
       {plan.content.notes !== '' && (
         <Card title={t('plans.notes')}>

@@ -1,6 +1,6 @@
 import { useState, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Screen, useBottomInset, useColumnStyle } from '../../components';
+import { Banner, Screen, useBottomInset, useColumnStyle } from '../../components';
 import { MealGrid } from '../../components/plan/MealGrid';
 import { layoutStyles } from '../../constants/layoutStyles';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -76,6 +76,7 @@ export function DraftEditor() {
         >
           {!isWide && <AllergyPill />}
           <MenuToolbar menu={menu} onSelect={setMenuId} />
+          {menu.items.length === 0 && <Banner message={t('planEditor.emptyMenu')} />}
           {!isWide && totals}
           <MealGrid
             key={menu.id}

@@ -3,7 +3,7 @@ import { getCurrentAllergies } from '@mesura/domain/evaluations';
 import { buildOwnFoods, refreshFoods, removeFlaggedSwaps } from '@mesura/domain/plans';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
-import { QueryView, Screen } from '../../components';
+import { QueryView, Screen, ScrollContent } from '../../components';
 import { usePracticeToday } from '../../hooks/useClock';
 import { useEvaluations } from '../../hooks/useEvaluations';
 import { useFoodCatalog } from '../../hooks/useFoodCatalog';
@@ -53,7 +53,7 @@ export function DraftLoader() {
   const pendingQuery: UseQueryResult | undefined = queries.find(({ data }) => data === undefined);
   return (
     <Screen header={<EditorHeader />}>
-      {pendingQuery && <QueryView query={pendingQuery}>{() => null}</QueryView>}
+      <ScrollContent>{pendingQuery && <QueryView query={pendingQuery}>{() => null}</QueryView>}</ScrollContent>
     </Screen>
   );
 }

@@ -13,4 +13,6 @@ export const styles = StyleSheet.create({
     borderTopColor: colors.divider,
   },
   mainAction: { flexGrow: 1, flexShrink: 1 },
+  conflictActions: { alignItems: 'stretch', maxWidth: sizes.formWidth },
+  conflictAction: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

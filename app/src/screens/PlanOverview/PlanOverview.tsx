@@ -50,8 +50,8 @@ export function PlanOverview() {
         ) : (
           <EmptyState
             icon="silverware-fork-knife"
-            title={t('plans.emptyTitle')}
-            message={t('plans.emptyForNutritionist')}
+            title={t(hasDraft ? 'plans.unpublishedTitle' : 'plans.emptyTitle')}
+            message={t(hasDraft ? 'plans.unpublishedMessage' : 'plans.emptyForNutritionist')}
           >
             {editorButton}
           </EmptyState>

@@ -1,7 +1,7 @@
 import { type Appointment, isLive } from '@mesura/domain/appointments';
 import type { Instant } from '@mesura/domain/dates';
 import { useState } from 'react';
-import { EmptyState, QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
+import { QueryView, Screen, ScreenHeader, ScrollContent } from '../../components';
 import { usePatientAppointments, useRescheduleSlots } from '../../hooks/useAppointments';
 import { usePatientId } from '../../hooks/usePatientId';
 import { useFormatVisitTime } from '../../hooks/useVisitTime';
@@ -10,11 +10,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useChangeRules } from '../PatientVisits/useChangeRules';
 import { ConfirmMoveSheet } from './ConfirmMoveSheet';
 import { SlotPicker } from './SlotPicker';
-
-function UnavailableState({ message }: { message: string }) {
-  const { t } = useTranslation();
-  return <EmptyState icon="calendar-lock-outline" title={t('appointments.cannotMoveTitle')} message={message} />;
-}
+import { UnavailableState } from './UnavailableState';
 
 function RescheduleContent({ appointment }: { appointment: Appointment }) {
   const slotsQuery = useRescheduleSlots(appointment.id);

@@ -2,11 +2,12 @@ import { getSlotRange, groupByDate, SLOT_DAY_COUNT } from '@mesura/domain/appoin
 import { type CalendarDate, formatDate, type Instant } from '@mesura/domain/dates';
 import { useMemo, useState } from 'react';
 import { useIsOffline } from '../../api/ConnectionProvider';
-import { AppText, Card, ChipGroup, Columns, EmptyState } from '../../components';
+import { AppText, Card, ChipGroup, Columns } from '../../components';
 import { useNow, usePracticeTimeZone } from '../../hooks/useClock';
 import { useTimeZoneLabel } from '../../hooks/useVisitTime';
 import { useLanguage, useTranslation } from '../../i18n/LanguageProvider';
 import { DayCalendar } from './DayCalendar';
+import { UnavailableState } from './UnavailableState';
 
 export function SlotPicker({ slots, onSelect }: { slots: { startsAt: Instant }[]; onSelect(startsAt: Instant): void }) {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function SlotPicker({ slots, onSelect }: { slots: { startsAt: Instant }[]
 
   if (!date) {
     const message = t('appointments.noSlotsMessage', { days: SLOT_DAY_COUNT });
-    return <EmptyState icon="calendar-remove-outline" title={t('appointments.noSlotsTitle')} message={message} />;
+    return <UnavailableState title={t('appointments.noSlotsTitle')} message={message} />;
   }
   return (
     <Columns minWidth={320}>
@@ -41,6 +42,11 @@ export function SlotPicker({ slots, onSelect }: { slots: { startsAt: Instant }[]
         <AppText variant="small" color="secondary">
           {[formatDate(date, language, 'full'), timeZoneLabel].filter(Boolean).join(' · ')}
         </AppText>
+        {isOffline && (
+          <AppText variant="small" color="warning">
+            {t('appointments.reconnectToChange')}
+          </AppText>
+        )}
         <ChipGroup
           label={t('appointments.freeTimes')}
           options={(slotsByDate.get(date) ?? []).map(({ startsAt, time }) => ({ value: startsAt, label: time }))}

@@ -6,6 +6,7 @@ import { usePracticeToday } from '../../hooks/useClock';
 import { useTranslation } from '../../i18n/LanguageProvider';
 import { GoalProgress } from '../Goals';
 import { AverageIntakeCard, DaysLoggedCard, TopFoodsCard } from './DiaryCards';
+import { EmptySectionCard } from './EmptySectionCard';
 import { useBriefTexts } from './useBriefTexts';
 
 function GoalsCard({ goals }: { goals: GoalChange[] }) {
@@ -13,7 +14,6 @@ function GoalsCard({ goals }: { goals: GoalChange[] }) {
   const today = usePracticeToday();
   return (
     <Card title={t('visits.brief.goals')}>
-      {goals.length === 0 && <AppText color="secondary">{t('visits.brief.noGoals')}</AppText>}
       {goals.map(({ goal, previousProgressPct }) => (
         <View key={goal.id}>
           <GoalProgress goal={goal} today={today} />
@@ -51,13 +51,11 @@ export function BriefCards({ brief }: { brief: Brief }) {
           ))}
         </Columns>
       ) : (
-        <Card>
-          <AppText color="secondary">{t('visits.brief.noMeasurements')}</AppText>
-        </Card>
+        <EmptySectionCard tab="Measurements" />
       )}
       <Columns minWidth={280}>
         <View style={layoutStyles.column}>
-          <GoalsCard goals={goals} />
+          {goals.length > 0 ? <GoalsCard goals={goals} /> : <EmptySectionCard tab="Goals" />}
           <DaysLoggedCard diary={diary} />
         </View>
         <View style={layoutStyles.column}>
