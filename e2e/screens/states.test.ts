@@ -1,22 +1,26 @@
 import { accountRoutes } from '@mesura/domain/accounts';
 import { auditScreen, expireSubscription, test } from '../support';
-import { loadScreen, seedDemo } from '../support/demo';
+import { loadScreen, PATIENT_PATHS, PRACTICE_PATHS, seedDemo } from '../support/demo';
 
-const PRACTICE_PATHS = ['/agenda', '/patients', '/notices'];
-const FILE_SECTIONS = ['measurements', 'diary', 'brief', 'plan'];
-const PATIENT_PATHS = ['/home', '/diary', '/plan', '/file'];
+const MAIN_PRACTICE_PATHS = ['/agenda', '/patients', '/notices'];
+const MAIN_FILE_SECTIONS = ['measurements', 'diary', 'brief', 'plan'];
+const MAIN_PATIENT_PATHS = ['/home', '/diary', '/plan', '/file'];
 
 /** Matches every API URL but those of the account and the patient's details, without which no screen mounts. */
 const SCREEN_DATA_URL = /\/api\/v1\/(?!me$|patients\/[\w-]+$)/;
 
 function listNutritionistPaths(patientId) {
-  return [...PRACTICE_PATHS, ...FILE_SECTIONS.map((section) => `/patients/${patientId}/${section}`)];
+  return [...MAIN_PRACTICE_PATHS, ...MAIN_FILE_SECTIONS.map((section) => `/patients/${patientId}/${section}`)];
+}
+
+function getScreenName(path) {
+  return path.split('/').at(-1).replace(/\W/g, '-');
 }
 
 async function auditPaths(page, paths, stateName) {
   for (const path of paths) {
     await loadScreen(page, path);
-    await auditScreen(page, `${stateName}-${path.split('/').at(-1)}`);
+    await auditScreen(page, `${stateName}-${getScreenName(path)}`);
   }
 }
 
@@ -27,10 +31,10 @@ async function openWithFailingRequests(openPage, account) {
 }
 
 test('A practice with an expired subscription', async ({ server, openPage, language }) => {
-  const { laura, ana } = await seedDemo(server);
+  const { laura, filePaths } = await seedDemo(server);
   await laura.call(accountRoutes.update, { body: { language } });
   await expireSubscription(laura);
-  await auditPaths(await openPage(laura), listNutritionistPaths(ana.patientId), 'expired');
+  await auditPaths(await openPage(laura), [...PRACTICE_PATHS, ...filePaths], 'expired');
 });
 
 test("A nutritionist's screens that fail to load", async ({ openPage, nutritionist, patient }) => {
@@ -45,7 +49,7 @@ test("A patient's screens that fail to load", async ({ openPage, patient }) => {
 test('Screens that are still loading', async ({ openPage, nutritionist, patient }) => {
   for (const [account, paths] of [
     [nutritionist, listNutritionistPaths(patient.patientId)],
-    [patient, PATIENT_PATHS],
+    [patient, MAIN_PATIENT_PATHS],
   ]) {
     const page = await openPage(account, '/icon.svg');
     // The handler never responds, so each request stays pending.
@@ -53,7 +57,7 @@ test('Screens that are still loading', async ({ openPage, nutritionist, patient 
     for (const path of paths) {
       await page.goto(path);
       await page.getByRole('progressbar').first().waitFor();
-      await auditScreen(page, `loading-${account.user.role}-${path.split('/').at(-1)}`);
+      await auditScreen(page, `loading-${account.user.role}-${getScreenName(path)}`);
     }
   }
 });
