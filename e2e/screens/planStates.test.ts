@@ -147,13 +147,14 @@ test("Patient's plan: empty, free day and offline", async ({
   await auditState(page, 'plan-empty', plans.emptyForPatient);
   await getButton(page, plans.openDiary[language]).click();
   await expect(page).toHaveURL('/diary');
-  const menus = VALID_PLAN.menus.map((menu) => ({ ...menu, weekdays: menu.weekdays.slice(0, 5) }));
+  // Monday is the free day, because it is never in the future.
+  const menus = VALID_PLAN.menus.map((menu) => ({ ...menu, weekdays: menu.weekdays.slice(1) }));
   await addPlan(nutritionist, patient.patientId, { content: { ...VALID_PLAN, menus } });
   await page.goto('/plan');
   const days = page.getByRole('radio', { name: plans.loggedMeals_other[language].replace('{{count}}', '0') });
-  await days.last().click();
-  await auditState(page, 'plan-free-day', plans.freeDayTitle);
   await days.first().click();
+  await auditState(page, 'plan-free-day', plans.freeDayTitle);
+  await days.last().click();
   await auditOffline(page, 'plan');
   await expect(getButton(page, plans.print[language])).toBeDisabled();
 });
