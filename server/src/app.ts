@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import { API_PREFIX, JSON_BODY_LIMIT_BYTES } from '@mesura/domain/contract';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyPluginAsync, LogController } from 'fastify';
 import { endpoints } from './endpoints';
@@ -7,7 +6,7 @@ import { enforceAccess } from './http/access';
 import { registerEndpoint } from './http/endpoint';
 import { handleError } from './http/errorHandler';
 import { ApiError, ROUTE_NOT_FOUND } from './http/errors';
-import { HELMET_OPTIONS } from './http/securityHeaders';
+import { setSecurityHeaders } from './http/securityHeaders';
 import type { Services } from './http/services';
 import { createWebAppPlugin } from './http/webApp';
 
@@ -52,7 +51,7 @@ export async function buildApp({
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
-  await app.register(helmet, HELMET_OPTIONS);
+  app.addHook('onRequest', setSecurityHeaders);
   await app.register(
     async (api) => {
       await api.register(compress, { threshold: COMPRESSION_THRESHOLD_BYTES, globalDecompression: false });

@@ -1,9 +1,11 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
 
 /** react-native-web adds its rules through the CSSOM to an empty `<style>` element; this is the hash of "". */
 const EMPTY_STYLE_HASH = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
 
-export const HELMET_OPTIONS: FastifyHelmetOptions = {
+// Built once here, whereas @fastify/helmet builds it again for each request.
+const helmetMiddleware = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -17,4 +19,8 @@ export const HELMET_OPTIONS: FastifyHelmetOptions = {
       frameAncestors: ["'self'"],
     },
   },
+});
+
+export const setSecurityHeaders: onRequestHookHandler = (request, reply, done) => {
+  helmetMiddleware(request.raw, reply.raw, (error) => done(error as Error | undefined));
 };
