@@ -24,6 +24,11 @@ export interface FileResponse {
   content: Uint8Array | Readable;
 }
 
+/** A response body that is already serialized. */
+export class JsonText {
+  constructor(readonly text: string) {}
+}
+
 interface PatientWriteRoute {
   method: Exclude<Route['method'], 'GET'>;
   path: `/patients/:id${string}`;
@@ -39,7 +44,7 @@ export type RouteContext<R extends Route> = Omit<Services, 'clock' | 'db'> & {
   body: R extends { body: z.ZodType } ? z.output<R['body']> : R extends { upload: object } ? Buffer : unknown;
 } & (R extends PatientWriteRoute ? { db: DatabaseTransaction; patient: LockedPatient } : { db: Database });
 
-type RouteResult<R extends Route> = R extends { response: 'file' } ? FileResponse : RouteOutput<R>;
+type RouteResult<R extends Route> = R extends { response: 'file' } ? FileResponse : RouteOutput<R> | JsonText;
 
 export interface Endpoint {
   route: Route;
@@ -103,6 +108,9 @@ export function registerEndpoint(api: FastifyInstance, endpoint: Endpoint, servi
     async handler(request, reply) {
       const result = await runHandler(endpoint, request, services);
       reply.status(getSuccessStatus(route));
+      if (result instanceof JsonText) {
+        return reply.type('application/json').send(result.text);
+      }
       if (route.response !== 'file') {
         return reply.send(result);
       }

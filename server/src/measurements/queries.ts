@@ -19,13 +19,17 @@ const COLUMNS = [
 
 const JSON_FIELDS = sql.join(COLUMNS.map((column) => sql`${sql.ref(column)} as "${sql.raw(column)}"`));
 
-/** Has PostgreSQL return one JSON array, which parses faster than hundreds of rows. */
-export async function listMeasurements(db: Database, patientId: string): Promise<Measurement[]> {
-  const { rows } = await sql<{ items: Measurement[] | null }>`
-    select json_agg(measurement) as items
+/** Has PostgreSQL return one JSON array, which costs the server less than hundreds of rows. */
+export async function readMeasurementsJson(db: Database, patientId: string): Promise<string> {
+  const { rows } = await sql<{ items: string | null }>`
+    select json_agg(measurement)::text as items
     from (select ${JSON_FIELDS} from measurements where patient_id = ${patientId} order by date, entry_order) measurement
   `.execute(db);
-  return rows[0]?.items ?? [];
+  return rows[0]?.items ?? '[]';
+}
+
+export async function listMeasurements(db: Database, patientId: string): Promise<Measurement[]> {
+  return JSON.parse(await readMeasurementsJson(db, patientId)) as Measurement[];
 }
 
 export function getMeasurement(db: Database, patientId: string, measurementId: string): Promise<Measurement> {

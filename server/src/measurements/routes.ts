@@ -1,12 +1,21 @@
 import { measurementRoutes } from '@mesura/domain/measurements';
 import { recordAuditEntry } from '../audit/auditEntries';
 import { assertStored } from '../db/assertStored';
-import { implementRoute } from '../http/endpoint';
+import { implementRoute, JsonText } from '../http/endpoint';
 import { assertNoFutureDate } from '../practices/queries';
-import { deleteMeasurement, getMeasurement, insertMeasurement, listMeasurements, updateMeasurement } from './queries';
+import {
+  deleteMeasurement,
+  getMeasurement,
+  insertMeasurement,
+  readMeasurementsJson,
+  updateMeasurement,
+} from './queries';
 
 export const measurementEndpoints = [
-  implementRoute(measurementRoutes.list, async ({ db, params }) => ({ items: await listMeasurements(db, params.id) })),
+  implementRoute(
+    measurementRoutes.list,
+    async ({ db, params }) => new JsonText(`{"items":${await readMeasurementsJson(db, params.id)}}`),
+  ),
 
   implementRoute(measurementRoutes.create, async ({ db, caller, patient, body, now }) => {
     await assertNoFutureDate(db, caller.userId, { date: body.date }, now);
