@@ -246,7 +246,7 @@ describe('query count', () => {
     return { queryCount, reasonCount: items.flatMap(({ reasons }) => reasons).length };
   }
 
-  test.each([15, 1500])('the list of %i patients with its reasons takes 7 queries', async (patientCount) => {
-    expect(await measureList(patientCount)).toEqual({ queryCount: 7, reasonCount: patientCount });
+  test.each([15, 1500])('the list of %i patients with its reasons takes 6 queries', async (patientCount) => {
+    expect(await measureList(patientCount)).toEqual({ queryCount: 6, reasonCount: patientCount });
   });
 });

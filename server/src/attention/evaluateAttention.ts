@@ -6,20 +6,12 @@ import {
 } from '@mesura/domain/attention';
 import { groupBy } from '@mesura/domain/collections';
 import { addCalendarDays } from '@mesura/domain/dates';
-import type { Goal } from '@mesura/domain/goals';
-import type { Patient } from '@mesura/domain/patients';
 import type { Database, Tables } from '../db/database';
-import { listGoals, listPracticeGoals } from '../goals/queries';
+import { listGoalsOfPatients } from '../goals/queries';
 import { ApiError, NO_ACCESS } from '../http/errors';
-import { getPatient, listPatients } from '../patients/queries';
+import { listPatientIds } from '../patients/queries';
 import { getPracticeDate } from '../practices/queries';
 import { listActiveSnoozes, listMeasurementsSince, listPatientActivity } from './queries';
-
-interface AttentionScope {
-  nutritionistId: string;
-  patients: Pick<Patient, 'id' | 'lastVisit'>[];
-  goals: Goal[];
-}
 
 function groupByPatient<Row extends { patientId: string }>(rows: Row[]): Map<string, Row[]> {
   return groupBy(rows, ({ patientId }) => patientId);
@@ -36,28 +28,26 @@ function applySnoozes(reasons: AttentionReason[], snoozes: Tables['attentionSnoo
   };
 }
 
-/** Runs the same queries for any number of `patients`. */
+/** Runs the same queries for any number of `patientIds`. */
 async function evaluateAttention(
   db: Database,
-  { nutritionistId, patients, goals }: AttentionScope,
+  nutritionistId: string,
+  patientIds: string[],
   now: Date,
 ): Promise<PatientAttention[]> {
   const today = await getPracticeDate(db, nutritionistId, now);
-  const patientIds = patients.map(({ id }) => id);
-  const [activities, measurementsByPatient, snoozesByPatient] = await Promise.all([
+  const [activities, goalsByPatient, measurementsByPatient, snoozesByPatient] = await Promise.all([
     listPatientActivity(db, patientIds, now),
+    listGoalsOfPatients(db, patientIds).then(groupByPatient),
     listMeasurementsSince(db, patientIds, addCalendarDays(today, -ATTENTION_THRESHOLDS.trend.windowDays)).then(
       groupByPatient,
     ),
     listActiveSnoozes(db, patientIds, today).then(groupByPatient),
   ]);
-  const goalsByPatient = groupByPatient(goals);
-  const lastVisitsByPatient = new Map(patients.map(({ id, lastVisit }) => [id, lastVisit]));
 
   return activities.map(({ patientId, isArchived, ...activity }) => {
     const facts = {
       ...activity,
-      lastVisit: lastVisitsByPatient.get(patientId) ?? null,
       goals: goalsByPatient.get(patientId) ?? [],
       measurements: measurementsByPatient.get(patientId) ?? [],
     };
@@ -71,9 +61,7 @@ export async function listPracticeAttention(
   nutritionistId: string,
   now: Date,
 ): Promise<PatientAttention[]> {
-  const [rows, goals] = await Promise.all([listPatients(db, nutritionistId), listPracticeGoals(db, nutritionistId)]);
-  const patients = rows.filter((row) => row.status !== 'transferred');
-  const items = await evaluateAttention(db, { nutritionistId, patients, goals }, now);
+  const items = await evaluateAttention(db, nutritionistId, await listPatientIds(db, nutritionistId), now);
   return items.filter(
     ({ isArchived, reasons, snoozedReasons }) => isArchived || reasons.length + snoozedReasons.length > 0,
   );
@@ -85,8 +73,7 @@ export async function getPatientAttention(
   patientId: string,
   now: Date,
 ): Promise<PatientAttention> {
-  const [patient, goals] = await Promise.all([getPatient(db, patientId), listGoals(db, patientId)]);
-  const [attention] = await evaluateAttention(db, { nutritionistId, patients: [patient], goals }, now);
+  const [attention] = await evaluateAttention(db, nutritionistId, [patientId], now);
   if (!attention) {
     throw new ApiError(NO_ACCESS);
   }

@@ -5,11 +5,8 @@ import { WATER_SOURCE_ID } from '@mesura/domain/diary';
 import { GOAL_METRICS } from '@mesura/domain/goals';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
-
-/** Binds `ids` as one array parameter, whatever their number. */
-function matchAnyId(ids: string[]) {
-  return sql<string>`any(${ids}::uuid[])`;
-}
+import { matchAnyId } from '../db/matchAnyId';
+import { lastVisitColumn } from '../patients/queries';
 
 export function listPatientActivity(db: Database, patientIds: string[], now: Date) {
   return db
@@ -18,6 +15,7 @@ export function listPatientActivity(db: Database, patientIds: string[], now: Dat
     .select([
       'patients.id as patientId',
       'birthDate',
+      lastVisitColumn,
       sql<boolean>`user_id is not null`.as('isLinked'),
       sql<boolean>`exists (select from archived_patients where patient_id = patients.id)`.as('isArchived'),
       sql<CalendarDate | null>`(invite_expires_at at time zone time_zone)::date`.as('inviteExpiryDate'),

@@ -3,6 +3,7 @@ import { calculateGoalProgress, type Goal, type GoalInput } from '@mesura/domain
 import { type InferResult, sql, type Updateable } from 'kysely';
 import type { Database } from '../db/database';
 import { createIdConflictError, keepExistingRow } from '../db/idempotentInsert';
+import { matchAnyId } from '../db/matchAnyId';
 import { ApiError, NO_ACCESS } from '../http/errors';
 import { achievedDate, latestValue } from './goalProgress';
 import type { GoalTables } from './tables';
@@ -29,10 +30,8 @@ export async function listGoals(db: Database, patientId: string): Promise<Goal[]
   return rows.map(toGoal);
 }
 
-/** Lists the goals of every current patient of `nutritionistId`, in one query. */
-export async function listPracticeGoals(db: Database, nutritionistId: string): Promise<Goal[]> {
-  const patientIds = db.selectFrom('patients').select('id').where('nutritionistId', '=', nutritionistId);
-  const rows = await selectGoals(db).where('patientId', 'in', patientIds).execute();
+export async function listGoalsOfPatients(db: Database, patientIds: string[]): Promise<Goal[]> {
+  const rows = await selectGoals(db).where('patientId', '=', matchAnyId(patientIds)).execute();
   return rows.map(toGoal);
 }
 

@@ -1,6 +1,7 @@
 import { groupBy } from '@mesura/domain/collections';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { matchAnyId } from '../db/matchAnyId';
 import type { Caller } from '../http/caller';
 import { assertPatientAccess } from '../patients/patientAccess';
 import { CLINICAL_TABLES } from '../patients/patientTables';
@@ -38,7 +39,7 @@ async function loadSurvivingIds(db: Database, patientIds: string[]): Promise<Map
   const rows = await db
     .selectFrom('auditEntries')
     .select(['patientId', mergedRecordId.as('mergedId')])
-    .where('patientId', '=', sql<string>`any(${patientIds})`)
+    .where('patientId', '=', matchAnyId(patientIds))
     .where('action', '=', 'transferred')
     .where(mergedRecordId, 'is not', null)
     .execute();
@@ -66,7 +67,7 @@ export async function findEmptyRecordIds(db: Database, patientIds: string[]): Pr
   const rows = await db
     .selectFrom('patients')
     .select('id')
-    .where('id', '=', sql<string>`any(${patientIds})`)
+    .where('id', '=', matchAnyId(patientIds))
     .where('email', 'is', null)
     .where('userId', 'is', null)
     .where((eb) =>
@@ -89,7 +90,7 @@ export async function loadDatedWeights(
   const rows = await db
     .selectFrom('measurements')
     .select(['patientId', 'date', 'weightKg'])
-    .where('patientId', '=', sql<string>`any(${patientIds})`)
+    .where('patientId', '=', matchAnyId(patientIds))
     .execute();
   const keys = new Set(rows.map((row) => getKey(row.patientId, row)));
   return (patientId, weight) => keys.has(getKey(patientId, weight));

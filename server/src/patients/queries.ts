@@ -11,7 +11,7 @@ const statusColumn = sql<Patient['status']>`
   case when patients.user_id is not null then 'linked' when invite_code is not null then 'pending' else 'unlinked' end
 `.as('status');
 
-const lastVisitColumn = sql<CalendarDate | null>`
+export const lastVisitColumn = sql<CalendarDate | null>`
   greatest(
     (select max(date) from measurements where patient_id = patients.id and source = 'visit'),
     (
@@ -39,6 +39,11 @@ export async function listPatients(db: Database, nutritionistId: string, query =
   return [...currentRows, ...formerRows]
     .filter(({ name }) => query === '' || matchesQuery(name))
     .sort((first, second) => nameCollator.compare(first.name, second.name));
+}
+
+export async function listPatientIds(db: Database, nutritionistId: string): Promise<string[]> {
+  const rows = await db.selectFrom('patients').select('id').where('nutritionistId', '=', nutritionistId).execute();
+  return rows.map(({ id }) => id);
 }
 
 export function getPatient(db: Database, patientId: string): Promise<Patient> {

@@ -3,7 +3,7 @@ import type { Practice } from '@mesura/domain/practices';
 import { type Batches, readInBatches } from '../csv/batches';
 import { buildCsvRow, buildCsvTable, type CsvColumn, type CsvTable, getCsvHeader } from '../csv/csvTable';
 import type { Database } from '../db/database';
-import { listPracticeGoals } from '../goals/queries';
+import { listGoalsOfPatients } from '../goals/queries';
 import {
   APPOINTMENT_COLUMNS,
   DATED_TEXT_COLUMNS,
@@ -57,7 +57,7 @@ export async function listExportTables(
       EVALUATION_COLUMNS,
       readInBatches(db.selectFrom('evaluations').selectAll(), patientIds, ['date', 'entryOrder']),
     ),
-    'goals.csv': buildTable(GOAL_COLUMNS, [await listPracticeGoals(db, nutritionistId)]),
+    'goals.csv': buildTable(GOAL_COLUMNS, [await listGoalsOfPatients(db, patientIds)]),
     'diary.csv': buildTable(DIARY_ENTRY_COLUMNS, readDiaryEntries(db, patientIds)),
     'diary-comments.csv': buildTable(
       DATED_TEXT_COLUMNS,
