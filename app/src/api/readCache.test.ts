@@ -67,3 +67,34 @@ test('purging a patient removes the entries that mention them by URL or content'
 
   expect(await storage.getAllKeys()).toEqual([expect.stringContaining('kept-id')]);
 });
+
+test('restoring loads a stored entry into memory', async () => {
+  await openCache().store(['/a'], 'cached');
+  const cache = openCache();
+  await cache.restore();
+  expect(cache.queryClient.getQueryData(['/a'])).toBe('cached');
+});
+
+test('restoring skips an expired entry', async () => {
+  await openCache().store(['/a'], 'cached');
+  jest.setSystemTime(Date.now() + 73 * HOUR_MS);
+  const cache = openCache();
+  await cache.restore();
+  expect(cache.queryClient.getQueryData(['/a'])).toBeUndefined();
+});
+
+test('restoring keeps data that arrived in the meantime', async () => {
+  await openCache().store(['/a'], 'old');
+  const cache = openCache();
+  const restoration = cache.restore();
+  cache.queryClient.setQueryData(['/a'], 'new');
+  await restoration;
+  expect(cache.queryClient.getQueryData(['/a'])).toBe('new');
+});
+
+test('a patient who is purged during a restore does not return to memory', async () => {
+  await openCache().store(['/patients/purged-id'], {});
+  const cache = openCache();
+  await Promise.all([cache.restore(), purgePatients(cache, ['purged-id'])]);
+  expect(cache.queryClient.getQueryData(['/patients/purged-id'])).toBeUndefined();
+});

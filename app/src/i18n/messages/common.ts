@@ -27,7 +27,7 @@ export const common = {
   loading: { en: 'Loading', es: 'Cargando' },
   loadFailed: { en: 'This could not be loaded', es: 'No se ha podido cargar' },
   offline: { en: 'Offline. Check your connection.', es: 'Sin conexión. Revisa tu red.' },
-  offlineBanner: { en: 'Offline. Showing saved data.', es: 'Sin conexión. Ves los datos guardados.' },
+  offlineBanner: { en: 'Offline. Showing saved data.', es: 'Sin conexión. Se muestran datos guardados.' },
   offlineForm: { en: 'Offline. You can save when you reconnect.', es: 'Sin conexión. Podrás guardar al recuperarla.' },
   networkError: {
     en: 'Mesura cannot be reached. Check your connection and try again.',

@@ -19,3 +19,6 @@ html {
 :is(#root, body) :is(input, textarea):focus-visible {
   outline-color: #22c55e;
 }
+:is(#root, body) [aria-invalid='true']:focus-visible {
+  outline-color: #ff6b6b;
+}

@@ -28,6 +28,7 @@ export function SearchablePatients({ selectedPatientId }: { selectedPatientId?: 
     return candidates.filter(({ normalizedName }) => matchesSearch(normalizedName));
   }, [candidates, searchText]);
 
+  const isBesideOverview = isWide && selectedPatientId === undefined;
   const filterOptions = availableFilters.map((value) => ({
     value,
     label: t(`patients.filters.${value}`, {
@@ -64,7 +65,7 @@ export function SearchablePatients({ selectedPatientId }: { selectedPatientId?: 
       {filterOptions.length > 1 && (
         <ChipGroup label={t('patients.filter')} options={filterOptions} value={filter} onChange={setSelectedFilter} />
       )}
-      {patientsQuery.isSuccess && attentionQuery.isLoadingError && (
+      {patientsQuery.isSuccess && attentionQuery.isLoadingError && !isBesideOverview && (
         <Banner
           tone="warning"
           message={t('attention.loadFailed')}
