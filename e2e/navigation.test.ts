@@ -39,27 +39,52 @@ test('the patient search ignores accents and case', async ({ openPage, nutrition
   await expect(getText(page, 'Tom Becker')).toBeHidden();
 });
 
-test('a list of 3,000 patients stays virtualized while it is hidden, and keeps its position', async ({
-  server,
-  openPage,
-  nutritionist,
-}) => {
-  const rows = Array.from({ length: 3000 }, (_, index) => ({
-    nutritionistId: nutritionist.user.id,
-    name: `Person ${1000 + index}`,
-    createdAt: new Date(),
-  }));
-  await server.db.insertInto('patients').values(rows).execute();
-  const page = await openPage(nutritionist, '/patients');
-  await getPatientRow(page, 'Person 1003').hover();
-  await page.mouse.wheel(0, 64 * 100);
+test.describe('a list of 3,000 patients', () => {
+  const getRowNames = (page) => page.getByText(/^Person \d+$/);
 
-  await getPatientRow(page, 'Person 1103').click();
-  await expect(page.getByRole('heading', { name: 'Person 1103' })).toBeVisible();
-  expect(await page.getByText(/^Person \d+$/).count()).toBeLessThan(100);
+  test.beforeEach(async ({ server, nutritionist }) => {
+    const rows = Array.from({ length: 3000 }, (_, index) => ({
+      nutritionistId: nutritionist.user.id,
+      name: `Person ${1000 + index}`,
+      createdAt: new Date(),
+    }));
+    await server.db.insertInto('patients').values(rows).execute();
+  });
 
-  await page.goBack();
-  await expect(getPatientRow(page, 'Person 1103')).toBeInViewport();
+  test('stays virtualized while it is hidden, and keeps its position', async ({ openPage, nutritionist }) => {
+    const page = await openPage(nutritionist, '/patients');
+    await getPatientRow(page, 'Person 1003').hover();
+    await page.mouse.wheel(0, 64 * 100);
+
+    await getPatientRow(page, 'Person 1103').click();
+    await expect(page.getByRole('heading', { name: 'Person 1103' })).toBeVisible();
+    expect(await getRowNames(page).count()).toBeLessThan(100);
+
+    await page.goBack();
+    await expect(getPatientRow(page, 'Person 1103')).toBeInViewport();
+  });
+
+  test('is virtualized when it mounts under another screen', async ({ openPage, nutritionist }) => {
+    const page = await openPage(nutritionist, '/subscription', { viewport: { width: 390, height: 844 } });
+    await getRowNames(page).first().waitFor({ state: 'attached' });
+
+    await getButton(page, 'Back').click();
+    await openTab(page, 'Patients');
+
+    await expect(getPatientRow(page, 'Person 1007')).toBeInViewport();
+    expect(await getRowNames(page).count()).toBeLessThan(100);
+  });
+});
+
+test('the keyboard cannot reach a hidden tab', async ({ openPage, patient }) => {
+  const page = await openPage(patient, '/diary');
+  const addButton = page.getByLabel('Add to Breakfast');
+  await addButton.waitFor();
+  await openTab(page, 'Settings');
+
+  await addButton.focus();
+
+  await expect(addButton).not.toBeFocused();
 });
 
 test('Escape asks before it discards typed text', async ({ openPage, nutritionist }) => {

@@ -16,6 +16,7 @@ async function listScreenLines(page) {
 }
 
 async function expectScreensToLoadOffline(page, server, paths) {
+  test.slow();
   const linesByPath = new Map();
   for (const path of paths) {
     await loadScreen(page, path);

@@ -40,13 +40,14 @@ const SHEETS = [
 ];
 
 test('Attention: error and empty', async ({ openPage, auditState, nutritionist, patient }) => {
-  const page = await openPage(nutritionist, '/icon.svg');
+  const page = await openPage(nutritionist, '/icon.svg', { viewport: { width: 390, height: 844 } });
   const interception = await interceptRoute(page, attentionRoutes.list);
   interception.refuse();
   await page.goto('/patients');
   await page.getByText(patient.user.name).waitFor();
   await auditState(page, 'attention-error', attention.loadFailed);
   interception.restore();
+  await page.setViewportSize({ width: 1440, height: 900 });
   await page.reload();
   await auditState(page, 'attention-empty', attention.emptyTitle);
 });

@@ -31,6 +31,11 @@ function listVisibleTexts() {
     });
 }
 
+async function listDefectiveTexts(page) {
+  const texts = await page.evaluate(listVisibleTexts);
+  return texts.filter(({ text, isClipped }) => isClipped || RAW_VALUE.test(text));
+}
+
 async function listAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
@@ -54,12 +59,10 @@ export async function auditScreen(page, name) {
     if (process.env.SCREENSHOT_DIRECTORY) {
       await page.screenshot({ path: `${process.env.SCREENSHOT_DIRECTORY}/${label}.png`, caret: 'initial' });
     }
-    const texts = await page.evaluate(listVisibleTexts);
-    expect
-      .soft(
-        texts.filter(({ text, isClipped }) => isClipped || RAW_VALUE.test(text)),
-        label,
-      )
+    // A chart is redrawn some frames after a resize.
+    await expect
+      .configure({ soft: true })
+      .poll(() => listDefectiveTexts(page), label)
       .toEqual([]);
     // The two phone widths render the same elements.
     if (viewport.width !== 390) {

@@ -30,6 +30,10 @@ export const PATIENT_PATHS = [
 
 export const PRACTICE_PATHS = ['/agenda', '/patients', '/notices', '/settings', '/settings/practice', '/subscription'];
 
+const LOADING_TEXT = /Loading|Cargando/;
+
+const LOAD_TIMEOUT_MS = 30_000;
+
 export async function seedDemo(server) {
   const { transferCode } = await prepareDemo(server);
   const ana = await signInUser(server.url, LINKED_PATIENTS.ana.email);
@@ -46,6 +50,12 @@ export async function seedDemo(server) {
 /** Loads `path` and waits until no part of the screen is loading. */
 export async function loadScreen(page, path) {
   await page.goto(path, { waitUntil: 'networkidle' });
-  await page.getByRole('main').waitFor();
-  await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveCount(0);
+  await expect(async () => {
+    const text = await page.getByRole('main').innerText();
+    // Deferred content mounts without a spinner, and before the page is idle.
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
+    expect(await page.getByRole('progressbar', { name: LOADING_TEXT }).count()).toBe(0);
+    expect(await page.getByRole('main').innerText()).toBe(text);
+    expect(text).not.toMatch(LOADING_TEXT);
+  }).toPass({ timeout: LOAD_TIMEOUT_MS });
 }
