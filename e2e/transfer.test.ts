@@ -1,3 +1,5 @@
+import { patientRoutes } from '@mesura/domain/patients';
+import { buildEntry, syncEntries } from '../server/src/diary/testing/diaryFixtures';
 import { expect, getButton, getField, getText, openTab, readBrowserStorage, test } from './support';
 import { loadScreen, seedDemo } from './support/demo';
 
@@ -47,4 +49,20 @@ test("after a transfer, the old nutritionist's browser storage holds only the li
 
   await expect.poll(() => countMentions(ana.patientId)).toBe(1);
   expect(await countMentions(ana.user.email)).toBe(0);
+});
+
+test('an unlinked patient who is invited again keeps their diary', async ({ openPage, nutritionist, patient }) => {
+  const params = { id: patient.patientId };
+  const entry = buildEntry();
+  await syncEntries(patient, [entry]);
+  await nutritionist.call(patientRoutes.unlink, { params });
+  const { inviteCode } = await nutritionist.call(patientRoutes.invite, { params });
+  const page = await openPage(patient, `/join?code=${inviteCode}`);
+
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Confirm transfer').click();
+
+  await expect(page).toHaveURL('/home');
+  await page.goto(`/diary?date=${entry.date}`);
+  await expect(getText(page, entry.foodName)).toBeVisible();
 });
